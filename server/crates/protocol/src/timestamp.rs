@@ -3,7 +3,7 @@ use std::ops::{Add, Sub};
 use std::str::FromStr;
 use std::time::Duration;
 
-use jiff::Zoned;
+use jiff::ZonedDateTime;
 use jiff::tz::TimeZone;
 use serde::{Deserialize, Serialize, Serializer};
 use utoipa::ToSchema;
@@ -40,8 +40,8 @@ impl Timestamp {
         Duration::from_millis(u64::try_from(self.0 - earlier.0).unwrap_or(0))
     }
 
-    pub fn to_zoned(self, time_zone: &TimeZone) -> Zoned {
-        jiff::Timestamp::from(self).to_zoned(time_zone.clone())
+    pub fn to_zoned(self, time_zone: &TimeZone) -> ZonedDateTime {
+        jiff::Timestamp::from(self).to_zoned_datetime(time_zone.clone())
     }
 }
 
@@ -71,8 +71,8 @@ impl From<jiff::Timestamp> for Timestamp {
     }
 }
 
-impl From<&Zoned> for Timestamp {
-    fn from(zoned: &Zoned) -> Self {
+impl From<&ZonedDateTime> for Timestamp {
+    fn from(zoned: &ZonedDateTime) -> Self {
         zoned.timestamp().into()
     }
 }
