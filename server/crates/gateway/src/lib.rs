@@ -3,4 +3,6 @@
 pub mod clock;
 pub mod config;
 pub mod database;
+pub mod recording;
 pub mod server_client;
+pub mod uplink;

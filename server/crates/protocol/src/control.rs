@@ -4,7 +4,9 @@ use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use crate::{CameraFailure, CameraRequest, GatewayId, OrgId, SiteId, StatusReport, Timestamp};
+use crate::{
+    CameraFailure, CameraRequest, GatewayId, OrgId, SiteId, StatusReport, Timestamp, VideoRequest,
+};
 
 /// The gateway generates its own token, so repeating a registration changes nothing.
 #[derive(Clone, Serialize, Deserialize, ToSchema)]
@@ -70,6 +72,7 @@ pub enum GatewayMessage {
 #[serde(untagged)]
 pub enum GatewayRequest {
     Camera(CameraRequest),
+    Video(VideoRequest),
 }
 
 /// Ties a request to the type of its reply.

@@ -10,6 +10,7 @@ mod status;
 mod stream_url;
 mod timestamp;
 mod track;
+mod video;
 
 pub use camera::{
     CameraFailure, CameraKey, CameraLogin, MAX_CAMERA_NAME_LENGTH, MAX_CAMERAS_PER_GATEWAY,
@@ -29,3 +30,8 @@ pub use status::{CameraOrigin, CameraReport, DiskHealth, DiskStatus, StatusRepor
 pub use stream_url::{StreamUrl, StreamUrlError};
 pub use timestamp::Timestamp;
 pub use track::{Color, ObjectClass, ObjectKind, SnapshotMetadata, TrackPoint, TrackReport};
+pub use video::{
+    GetCoverageRequest, ListLiveSegmentsRequest, ListRecordedSegmentsRequest,
+    MAX_UPLOAD_BYTE_COUNT, PreparedUpload, RETENTION_PERIOD, Segment, SegmentId, StreamKind,
+    TimeSpan, UploadContent, UploadId, UploadPriority, UploadRequest, VideoRequest,
+};
