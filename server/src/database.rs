@@ -1,0 +1,109 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::SqlitePool;
+use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
+
+use crate::config::DatabaseConfig;
+use crate::jobs::{self, JobSignals};
+use crate::realtime::Realtime;
+use crate::transaction::Transaction;
+
+const READ_CONNECTION_COUNT: u32 = 8;
+/// How long to wait for a lock that another process, such as an admin command, holds.
+const BUSY_TIMEOUT: Duration = Duration::from_secs(30);
+
+/// One write connection and a pool of read-only ones. Writers queue for the connection, so no
+/// transaction fails because another one of this process holds SQLite's write lock.
+#[derive(Clone)]
+pub struct Database {
+    reader: SqlitePool,
+    pub(crate) writer: SqlitePool,
+    pub(crate) job_signals: JobSignals,
+    pub(crate) realtime: Realtime,
+}
+
+impl Database {
+    /// Creates the file if it is missing, and applies the pending migrations.
+    pub async fn open(config: &DatabaseConfig, realtime: Realtime) -> anyhow::Result<Self> {
+        let path = &config.database_path;
+        let options = SqliteConnectOptions::new()
+            .filename(path)
+            .busy_timeout(BUSY_TIMEOUT);
+        let write_options = options
+            .clone()
+            .create_if_missing(true)
+            .journal_mode(SqliteJournalMode::Wal)
+            .synchronous(SqliteSynchronous::Full);
+        let writer = connect_pool(write_options, 1)
+            .await
+            .with_context(|| format!("cannot open YARDLIGHT_DATABASE_PATH {}", path.display()))?;
+        jobs::migrate_job_tables(&writer).await?;
+        sqlx::migrate!()
+            .run(&writer)
+            .await
+            .context("cannot migrate the database")?;
+        let reader = connect_pool(options.read_only(true), READ_CONNECTION_COUNT).await?;
+        Ok(Self {
+            reader,
+            writer,
+            job_signals: JobSignals::default(),
+            realtime,
+        })
+    }
+
+    pub fn reader(&self) -> &SqlitePool {
+        &self.reader
+    }
+
+    /// Takes the only write connection. Do not wait on the network or call `begin` again before
+    /// the transaction ends.
+    pub async fn begin(&self) -> sqlx::Result<Transaction> {
+        let inner = self.writer.begin_with("BEGIN IMMEDIATE").await?;
+        Ok(Transaction::new(inner, self.clone()))
+    }
+
+    pub async fn close(&self) {
+        self.reader.close().await;
+        self.writer.close().await;
+    }
+}
+
+async fn connect_pool(options: SqliteConnectOptions, size: u32) -> sqlx::Result<SqlitePool> {
+    SqlitePoolOptions::new()
+        .max_connections(size)
+        .test_before_acquire(false)
+        .idle_timeout(None)
+        .max_lifetime(None)
+        .connect_with(options)
+        .await
+}
+
+/// Maps a type to a SQLite TEXT column through its JSON form.
+macro_rules! store_as_json {
+    ($name:ty) => {
+        impl sqlx::Type<sqlx::Sqlite> for $name {
+            fn type_info() -> sqlx::sqlite::SqliteTypeInfo {
+                <String as sqlx::Type<sqlx::Sqlite>>::type_info()
+            }
+        }
+
+        impl sqlx::Encode<'_, sqlx::Sqlite> for $name {
+            fn encode_by_ref(
+                &self,
+                arguments: &mut sqlx::sqlite::SqliteArgumentsBuffer,
+            ) -> Result<sqlx::encode::IsNull, sqlx::error::BoxDynError> {
+                sqlx::Encode::<sqlx::Sqlite>::encode(sqlx::types::Json(self), arguments)
+            }
+        }
+
+        impl<'row> sqlx::Decode<'row, sqlx::Sqlite> for $name {
+            fn decode(
+                value: sqlx::sqlite::SqliteValueRef<'row>,
+            ) -> Result<Self, sqlx::error::BoxDynError> {
+                Ok(<sqlx::types::Json<Self> as sqlx::Decode<sqlx::Sqlite>>::decode(value)?.0)
+            }
+        }
+    };
+}
+pub(crate) use store_as_json;

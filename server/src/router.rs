@@ -1,0 +1,52 @@
+use std::time::Instant;
+
+use axum::Router;
+use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
+use axum::middleware::{self, Next};
+use axum::response::{IntoResponse, Response};
+use tracing::Instrument;
+use utoipa_axum::router::OpenApiRouter;
+use uuid::Uuid;
+
+use crate::error::{ApiError, ErrorCode};
+use crate::state::AppState;
+
+/// Routes that take images or video set their own limit.
+pub const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
+
+/// The routes and the OpenAPI document both come from this list.
+pub fn collect_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::new()
+        .merge(crate::auth::create_router())
+        .merge(crate::realtime::create_router())
+}
+
+pub fn build_router(state: AppState) -> Router {
+    Router::from(collect_routes())
+        .fallback(async || ApiError::not_found("route"))
+        .method_not_allowed_fallback(async || {
+            ApiError::new(
+                ErrorCode::MethodNotAllowed,
+                "This route does not accept the method.",
+            )
+        })
+        .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
+        .layer(middleware::from_fn(log_request))
+        .with_state(state)
+}
+
+/// Logs the route's pattern and not the URL, which can hold a token.
+async fn log_request(route: Option<MatchedPath>, request: Request, next: Next) -> Response {
+    let request_id = Uuid::now_v7().to_string();
+    let route = route.as_ref().map(MatchedPath::as_str);
+    let span = tracing::info_span!("request", request_id, method = %request.method(), route);
+    let started_at = Instant::now();
+    let response = next.run(request).instrument(span.clone()).await;
+    tracing::info!(
+        parent: &span,
+        status = response.status().as_u16(),
+        duration_ms = started_at.elapsed().as_secs_f64() * 1000.0,
+        "responded"
+    );
+    ([("x-request-id", request_id)], response).into_response()
+}

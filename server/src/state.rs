@@ -1,0 +1,47 @@
+use std::sync::Arc;
+
+use tokio_util::sync::CancellationToken;
+use yardlight_protocol::Timestamp;
+
+use crate::auth::SignInLimits;
+use crate::clients::mail::Mailer;
+use crate::clients::storage::Storage;
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::database::Database;
+use crate::realtime::Realtime;
+
+pub type AppState = Arc<ServerState>;
+
+/// What handlers and jobs share.
+pub struct ServerState {
+    pub clock: Arc<dyn Clock>,
+    pub config: Config,
+    pub database: Database,
+    pub mailer: Mailer,
+    pub realtime: Realtime,
+    /// Canceled when the server starts to shut down.
+    pub shutdown: CancellationToken,
+    pub sign_in_limits: SignInLimits,
+    pub storage: Storage,
+}
+
+impl ServerState {
+    pub async fn new(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<AppState> {
+        let realtime = Realtime::default();
+        Ok(Arc::new(Self {
+            clock,
+            database: Database::open(&config.database, realtime.clone()).await?,
+            mailer: Mailer::new(&config.mail)?,
+            realtime,
+            shutdown: CancellationToken::new(),
+            sign_in_limits: SignInLimits::default(),
+            storage: Storage::new(&config.storage),
+            config,
+        }))
+    }
+
+    pub fn now(&self) -> Timestamp {
+        self.clock.now()
+    }
+}

@@ -1,0 +1,26 @@
+//! Input rules that several request types share. Their messages appear beside form fields.
+
+use std::ops::RangeInclusive;
+
+use serde::{Deserialize, Deserializer};
+
+/// Removes surrounding white space: `#[serde(deserialize_with = "trim_text")]`.
+pub fn trim_text<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
+    Ok(String::deserialize(deserializer)?.trim().to_owned())
+}
+
+/// Limits the number of characters: `#[garde(custom(check_length(1..=60)))]`.
+pub fn check_length(limits: RangeInclusive<usize>) -> impl Fn(&str, &()) -> garde::Result {
+    move |text, ()| match text.chars().count() {
+        count if limits.contains(&count) => Ok(()),
+        0 => Err(garde::Error::new("Fill in this field.")),
+        count if count < *limits.start() => Err(garde::Error::new(format!(
+            "Use at least {} characters.",
+            limits.start()
+        ))),
+        _ => Err(garde::Error::new(format!(
+            "Use at most {} characters.",
+            limits.end()
+        ))),
+    }
+}

@@ -1,0 +1,27 @@
+//! Everything that the server runs in the background.
+
+use std::time::Duration;
+
+use crate::jobs::{JobWorker, PeriodicTask};
+
+pub fn create_job_workers() -> Vec<JobWorker> {
+    vec![
+        JobWorker::new::<crate::auth::ExpireSignInCode>(),
+        JobWorker::new::<crate::auth::SendSignInCode>(),
+    ]
+}
+
+pub fn create_periodic_tasks() -> Vec<PeriodicTask> {
+    vec![
+        PeriodicTask::new(
+            "delete_finished_jobs",
+            Duration::from_secs(10),
+            crate::jobs::delete_finished_jobs,
+        ),
+        PeriodicTask::new(
+            "delete_stale_sign_in_codes",
+            Duration::from_hours(1),
+            crate::auth::delete_stale_sign_in_codes,
+        ),
+    ]
+}

@@ -1,0 +1,7 @@
+//! The server's tests: one binary, with a module per feature.
+
+mod auth;
+mod errors;
+mod jobs;
+mod realtime;
+pub mod support;

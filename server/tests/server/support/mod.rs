@@ -1,0 +1,12 @@
+pub mod app;
+pub mod client;
+pub mod clock;
+pub mod mail;
+pub mod org;
+pub mod socket;
+pub mod wait;
+
+pub use app::TestApp;
+pub use client::{TestClient, TestResponse};
+pub use org::{TestOrg, TestUser};
+pub use wait::{wait_for, wait_until};
