@@ -1,0 +1,101 @@
+use std::fs;
+use std::time::Duration;
+
+use yardlight_protocol::DiskHealth;
+
+use super::test_recorder::{
+    CameraStream, DAY, H264, TestRecorder, at_second, span_seconds, write_fragments,
+};
+
+#[tokio::test]
+async fn power_cut_loses_only_the_fragment_being_written() {
+    let mut test = TestRecorder::open().await;
+    let stream = CameraStream::encode(30, &format!("{H264} -g 600")).await;
+    write_fragments(
+        &mut test.create_writer(&stream),
+        &stream.fragments,
+        at_second(0),
+    )
+    .await;
+    let path = test.get_file_path(1);
+    let file = fs::File::options().write(true).open(&path).unwrap();
+    file.set_len(file.metadata().unwrap().len() - 10).unwrap();
+    fs::write(path.with_extension("index"), [0; 7]).unwrap();
+
+    test.restart().await;
+
+    assert_eq!(
+        test.read_clip_frames(span_seconds(0, 30)).await,
+        Vec::from_iter(0..295)
+    );
+}
+
+#[tokio::test]
+async fn recordings_expire_after_90_days() {
+    let mut test = TestRecorder::with_recording(2, H264).await;
+    test.record(&CameraStream::encode(2, H264).await, at_second(60))
+        .await;
+    test.restart().await;
+
+    test.clock
+        .synchronize(at_second(30) + DAY * 90, Duration::ZERO);
+    test.recorder.enforce_retention().await.unwrap();
+
+    assert_eq!(
+        [1, 2].map(|id| test.get_file_path(id).exists()),
+        [false, true]
+    );
+    let status = test.recorder.get_status(test.camera_id).await.unwrap();
+    assert_eq!(status.oldest_recording_at, Some(at_second(60)));
+}
+
+#[tokio::test]
+async fn quota_deletes_the_oldest_recording_first() {
+    let mut test = TestRecorder::open().await;
+    let stream = CameraStream::encode(2, H264).await;
+    for start_second in [0, 60, 120] {
+        test.record(&stream, at_second(start_second)).await;
+    }
+    test.settings.quota_bytes = Some(test.recorder.get_disk_status().used_bytes - 1);
+    test.restart().await;
+
+    test.recorder.enforce_retention().await.unwrap();
+
+    assert_eq!(
+        test.get_coverage(at_second(0)).await,
+        [span_seconds(60, 62), span_seconds(120, 122)]
+    );
+}
+
+#[tokio::test]
+async fn full_disk_is_reported_and_leaves_the_reserve_to_the_database() {
+    let mut test = TestRecorder::open().await;
+    test.settings.reserved_bytes = u64::MAX;
+    test.restart().await;
+
+    test.record(&CameraStream::encode(2, H264).await, at_second(0))
+        .await;
+
+    let status = test.recorder.get_disk_status();
+    assert_eq!((status.health, status.used_bytes), (DiskHealth::Full, 0));
+}
+
+#[tokio::test]
+async fn missing_recording_directory_is_reported_until_it_returns() {
+    let test = TestRecorder::open().await;
+    let stream = CameraStream::encode(10, H264).await;
+    let mut writer = test.create_writer(&stream);
+    write_fragments(&mut writer, &stream.fragments, at_second(0)).await;
+
+    fs::remove_dir_all(&test.settings.recording_directory).unwrap();
+    write_fragments(&mut writer, &stream.fragments, at_second(10)).await;
+    assert_eq!(test.recorder.get_disk_status().health, DiskHealth::Failing);
+
+    fs::create_dir(&test.settings.recording_directory).unwrap();
+    write_fragments(&mut writer, &stream.fragments, at_second(30)).await;
+    assert_eq!(test.recorder.get_disk_status().health, DiskHealth::Healthy);
+    assert_eq!(
+        test.get_coverage(at_second(0)).await,
+        [span_seconds(30, 40)]
+    );
+}
