@@ -1,0 +1,52 @@
+import type { ExpoConfig } from 'expo/config';
+
+function readApiUrl(): URL {
+  const value = process.env.YARDLIGHT_API_URL ?? '';
+  if (!URL.canParse(value) || !value.startsWith('https://')) {
+    throw new Error(`YARDLIGHT_API_URL must be the server's https:// address, but is "${value}"`);
+  }
+  return new URL(value);
+}
+
+const apiUrl = readApiUrl();
+const applicationId = process.env.YARDLIGHT_APPLICATION_ID ?? 'com.yardlight.app';
+
+const config: ExpoConfig = {
+  name: 'Yardlight',
+  slug: 'yardlight',
+  scheme: 'yardlight',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: applicationId,
+    associatedDomains: [`webcredentials:${apiUrl.hostname}`],
+    config: { usesNonExemptEncryption: false },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
+  android: {
+    package: applicationId,
+    googleServicesFile: process.env.YARDLIGHT_GOOGLE_SERVICES_FILE,
+    // The offline cache must not reach another phone through a backup.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    ['expo-notifications', { defaultChannel: 'alerts' }],
+    ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-video',
+  ],
+  extra: { apiUrl: apiUrl.href.replace(/\/$/, '') },
+};
+
+export default config;

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface DetailHeaderProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+}
+
+/** The header of a pushed screen, with the back button. */
+export function DetailHeader({ title, subtitle, trailing }: DetailHeaderProps) {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-1 px-2 py-2">
+      <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />
+      <View className="flex-1 pr-2">
+        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}

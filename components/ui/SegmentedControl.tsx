@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+import { Pressable } from './Pressable';
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value> {
+  /** Read by screen readers; not drawn. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  isDisabled?: boolean;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  isDisabled = false,
+  className,
+}: SegmentedControlProps<Value>) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={mergeClasses('flex-row rounded-xl bg-muted', className)}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            className="min-h-11 flex-1 p-[3px]"
+          >
+            <View
+              className={mergeClasses(
+                'grow items-center justify-center rounded-[9px] border p-1',
+                isSelected ? 'border-border bg-background' : 'border-muted bg-muted',
+              )}
+            >
+              <Text
+                color={isSelected ? 'default' : 'neutral'}
+                className={mergeClasses(
+                  'text-center',
+                  isSelected ? 'font-semibold' : 'font-medium',
+                )}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { ActivityIndicator } from 'react-native';
+
+import { useThemeColors } from '@/hooks/useThemeColors';
+import { CONTENT_COLOR_NAMES, type ContentColor } from '@/lib/theme/tones';
+
+interface SpinnerProps {
+  label?: string;
+  color?: ContentColor;
+  size?: 'small' | 'large';
+}
+
+export function Spinner({ label = 'Loading', color = 'muted', size = 'small' }: SpinnerProps) {
+  const colors = useThemeColors();
+  return (
+    <ActivityIndicator aria-label={label} size={size} color={colors[CONTENT_COLOR_NAMES[color]]} />
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+interface TabHeaderProps {
+  title: string;
+  /** The line under the title. */
+  children?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The header of a top-level screen. Use it with Screen's `hasGradient`. */
+export function TabHeader({ title, children, trailing }: TabHeaderProps) {
+  return (
+    <View className="px-4 pb-3 pt-2">
+      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <View className="max-w-full flex-row items-center gap-2">{trailing}</View>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,8 @@
+import type { components } from './schema';
+
+/** The API's named types, generated from server/openapi.json. */
+export type Schemas = components['schemas'];
+
+export type User = Schemas['User'];
+export type ServerMessage = Schemas['ServerMessage'];
+export type ClientMessage = Schemas['ClientMessage'];

@@ -1,0 +1,37 @@
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe(listener: (isConnected: boolean) => void): () => void;
+}
+
+export interface ImageCache {
+  /** Returns the URI of the image stored under `cacheKey`, or else `url`, which is then stored. */
+  resolveUri(cacheKey: string, url: string | null): Promise<string | null>;
+  clear(): Promise<void>;
+}
+
+/** The part of the WebSocket interface that the app uses. */
+export interface Socket {
+  onopen: ((event: Event) => void) | null;
+  onmessage: ((event: MessageEvent) => void) | null;
+  onclose: ((event: CloseEvent) => void) | null;
+  send(data: string): void;
+  close(): void;
+}
+
+/** Everything that depends on the device or the deployment. The entry point passes it to App. */
+export interface Services {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  createWebSocket(url: string, sessionToken: string): Socket;
+  /** Names this phone in the user's list of signed-in devices. */
+  deviceName: string;
+  imageCache: ImageCache;
+  network: NetworkMonitor;
+  secureStore: SecureStore;
+}
