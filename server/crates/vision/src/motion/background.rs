@@ -1,0 +1,69 @@
+use std::time::Duration;
+
+use super::compute_sample_weight;
+use crate::statistics::{compute_standard_deviation, select_quantile};
+
+const BACKGROUND_TIME_CONSTANT: Duration = Duration::from_secs(2);
+const NOISE_TIME_CONSTANT: Duration = Duration::from_secs(10);
+
+/// The smallest difference that counts as motion follows the frame's contrast, within these limits.
+const FLOOR_PER_STANDARD_DEVIATION: f32 = 0.2;
+const MIN_DIFFERENCE_FLOOR: f32 = 3.0;
+const MAX_DIFFERENCE_FLOOR: f32 = 10.0;
+/// A pixel moves when its difference exceeds the floor plus this multiple of its noise.
+const MOTION_NOISE_FACTOR: f32 = 3.0;
+/// Caps a noise sample in the same way, so that a passing object barely raises the noise.
+const SAMPLE_CAP_NOISE_FACTOR: f32 = 2.0;
+/// Keeps the noise of a static pixel from decaying to subnormal floats, which are very slow.
+const MIN_NOISE_SAMPLE: f32 = 0.001;
+
+/// Whole-frame statistics use every 97th pixel; a prime avoids sampling the same columns.
+const SAMPLING_STEP: usize = 97;
+
+/// A running average of the scene, and of each pixel's usual deviation from it.
+pub struct BackgroundModel {
+    means: Vec<f32>,
+    noise_levels: Vec<f32>,
+}
+
+impl BackgroundModel {
+    pub fn new(pixels: &[f32]) -> Self {
+        Self {
+            means: pixels.to_vec(),
+            noise_levels: vec![0.0; pixels.len()],
+        }
+    }
+
+    /// Writes to `mask` which of `pixels` move, then blends them into the model.
+    pub fn update(&mut self, pixels: &[f32], elapsed: Duration, mask: &mut [bool]) {
+        let exposure_ratio = self.measure_exposure_ratio(pixels);
+        let floor = compute_difference_floor(pixels);
+        let mean_weight = compute_sample_weight(elapsed, BACKGROUND_TIME_CONSTANT);
+        let noise_weight = compute_sample_weight(elapsed, NOISE_TIME_CONSTANT);
+
+        let model = self.means.iter_mut().zip(&mut self.noise_levels);
+        for (((mean, noise), pixel), is_moving) in model.zip(pixels).zip(mask) {
+            let expected = *mean * exposure_ratio;
+            let difference = (pixel - expected).abs();
+            *is_moving = difference > floor + MOTION_NOISE_FACTOR * *noise;
+            let noise_sample = difference.min(floor + SAMPLE_CAP_NOISE_FACTOR * *noise);
+            *noise += (noise_sample + MIN_NOISE_SAMPLE - *noise) * noise_weight;
+            *mean = expected + (pixel - expected) * mean_weight;
+        }
+    }
+
+    /// The median brightness ratio of frame to background, which cancels auto-exposure.
+    fn measure_exposure_ratio(&self, pixels: &[f32]) -> f32 {
+        let mut ratios: Vec<f32> = (0..pixels.len())
+            .step_by(SAMPLING_STEP)
+            .map(|index| pixels[index].max(1.0) / self.means[index].max(1.0))
+            .collect();
+        select_quantile(&mut ratios, 0.5)
+    }
+}
+
+fn compute_difference_floor(pixels: &[f32]) -> f32 {
+    let samples: Vec<f32> = pixels.iter().step_by(SAMPLING_STEP).copied().collect();
+    (compute_standard_deviation(&samples) * FLOOR_PER_STANDARD_DEVIATION)
+        .clamp(MIN_DIFFERENCE_FLOOR, MAX_DIFFERENCE_FLOOR)
+}

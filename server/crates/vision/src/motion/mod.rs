@@ -1,0 +1,76 @@
+//! Finds the parts of a frame that move. This is the only stage that runs on an idle camera.
+
+mod background;
+mod downscale;
+mod regions;
+
+use std::time::Duration;
+
+use yardlight_protocol::BoundingBox;
+
+use self::background::BackgroundModel;
+use self::downscale::{DOWNSCALE_FACTOR, Downscaler};
+pub use self::regions::MotionRegion;
+use self::regions::RegionFinder;
+use crate::frame::{Frame, FrameSize};
+use crate::images::Window;
+
+pub struct MotionDetector {
+    downscaler: Downscaler,
+    background: BackgroundModel,
+    region_finder: RegionFinder,
+    /// Whether each pixel of the latest downscaled frame moves.
+    mask: Vec<bool>,
+    mask_size: FrameSize,
+    regions: Vec<MotionRegion>,
+}
+
+impl MotionDetector {
+    pub fn new(first_frame: &Frame) -> Self {
+        let mask_size = FrameSize {
+            width: first_frame.size().width / DOWNSCALE_FACTOR,
+            height: first_frame.size().height / DOWNSCALE_FACTOR,
+        };
+        let mut downscaler = Downscaler::new(mask_size);
+        Self {
+            background: BackgroundModel::new(downscaler.downscale_frame(first_frame)),
+            downscaler,
+            region_finder: RegionFinder::new(mask_size),
+            mask: vec![false; mask_size.pixel_count()],
+            mask_size,
+            regions: Vec::new(),
+        }
+    }
+
+    /// `frame` has the size of the first frame, and follows the previous one after `elapsed`.
+    pub fn update(&mut self, frame: &Frame, elapsed: Duration) {
+        let pixels = self.downscaler.downscale_frame(frame);
+        self.background.update(pixels, elapsed, &mut self.mask);
+        self.regions = self.region_finder.find_regions(&self.mask, elapsed);
+    }
+
+    /// The moving regions of the latest frame: new ones first, then by size.
+    pub fn regions(&self) -> &[MotionRegion] {
+        &self.regions
+    }
+
+    /// The fraction of the pixels in `bounding_box` that move in the latest frame.
+    pub fn measure_moving_fraction(&self, bounding_box: &BoundingBox) -> f32 {
+        let scale = 1.0 / DOWNSCALE_FACTOR as f32;
+        let window = Window::fit(&bounding_box.scale(scale, scale), self.mask_size);
+        let moving_count = self
+            .mask
+            .chunks_exact(self.mask_size.width as usize)
+            .skip(window.top as usize)
+            .take(window.size.height as usize)
+            .flat_map(|row| &row[window.left as usize..][..window.size.width as usize])
+            .filter(|&&is_moving| is_moving)
+            .count();
+        moving_count as f32 / window.size.pixel_count() as f32
+    }
+}
+
+/// The weight of a new sample in an exponential moving average.
+fn compute_sample_weight(elapsed: Duration, time_constant: Duration) -> f32 {
+    1.0 - (-elapsed.div_duration_f32(time_constant)).exp()
+}

@@ -1,0 +1,143 @@
+//! The server's second look at a track: the detector runs again on close crops from several frames.
+
+use image::{RgbImage, imageops};
+use yardlight_protocol::{BoundingBox, ObjectKind};
+
+use crate::detector::Detector;
+use crate::error::VisionError;
+use crate::frame::FrameSize;
+use crate::images::{Window, brighten_image, crop_image, scale_image};
+use crate::snapshots::decode_snapshot;
+use crate::statistics::compute_mean;
+
+/// One way of presenting a crop to the detector.
+struct View {
+    /// The view's side, as a multiple of the subject's longer side.
+    context: f32,
+    input_side: f32,
+    is_mirrored: bool,
+}
+
+/// Both views differ from the gateway's, so that a chance error is not repeated.
+const VIEWS: [View; 2] = [
+    View {
+        context: 1.7,
+        input_side: 192.0,
+        is_mirrored: false,
+    },
+    View {
+        context: 2.0,
+        input_side: 160.0,
+        is_mirrored: true,
+    },
+];
+
+/// A lower score counts as 0.
+const MIN_VIEW_SCORE: f32 = 0.15;
+const MIN_SUBJECT_IOU: f32 = 0.4;
+
+struct Thresholds {
+    verified: f32,
+    unverified: f32,
+}
+
+const PERSON_THRESHOLDS: Thresholds = Thresholds {
+    verified: 0.5,
+    unverified: 0.4,
+};
+/// Lower than for people, because a vehicle's track is confirmed only after real displacement.
+const VEHICLE_THRESHOLDS: Thresholds = Thresholds {
+    verified: 0.4,
+    unverified: 0.3,
+};
+
+/// One uploaded crop of a track.
+#[derive(Clone, Copy, Debug)]
+pub struct Crop<'a> {
+    pub jpeg: &'a [u8],
+    /// The tracked object, in fractions of the JPEG.
+    pub bounding_box: BoundingBox,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord)]
+pub enum Verdict {
+    Rejected,
+    Unverified,
+    Verified,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub struct Verification {
+    /// The mean detector score over all crops and views, from 0 to 1.
+    pub score: f32,
+    pub verdict: Verdict,
+}
+
+/// Checks that the crops of one report show an object of `kind`. An animal is always rejected.
+pub fn verify_crops(
+    detector: &mut Detector,
+    kind: ObjectKind,
+    crops: &[Crop<'_>],
+) -> Result<Verification, VisionError> {
+    if crops.is_empty() {
+        return Err(VisionError::NoCrops);
+    }
+    let mut scores = Vec::new();
+    for crop in crops {
+        let (image, subject) = decode_snapshot(crop.jpeg, crop.bounding_box)?;
+        for view in &VIEWS {
+            scores.push(score_view(detector, kind, &image, &subject, view)?);
+        }
+    }
+    let score = compute_mean(&scores);
+    let verdict = decide_verdict(kind, score);
+    Ok(Verification { score, verdict })
+}
+
+fn decide_verdict(kind: ObjectKind, score: f32) -> Verdict {
+    let thresholds = match kind {
+        ObjectKind::Person => PERSON_THRESHOLDS,
+        ObjectKind::Vehicle => VEHICLE_THRESHOLDS,
+        ObjectKind::Animal => return Verdict::Rejected,
+    };
+    if score >= thresholds.verified {
+        Verdict::Verified
+    } else if score >= thresholds.unverified {
+        Verdict::Unverified
+    } else {
+        Verdict::Rejected
+    }
+}
+
+fn score_view(
+    detector: &mut Detector,
+    kind: ObjectKind,
+    image: &RgbImage,
+    subject: &BoundingBox,
+    view: &View,
+) -> Result<f32, VisionError> {
+    let side = (subject.longer_side() * view.context).ceil();
+    let window = Window::fit_square(subject.center(), side, FrameSize::of_image(image));
+    let mut input = scale_image(&crop_image(image, window), view.input_side / side);
+    brighten_image(&mut input);
+    let mut expected_box = window.to_fractions(subject);
+    if view.is_mirrored {
+        imageops::flip_horizontal_in_place(&mut input);
+        expected_box.x = 1.0 - expected_box.right();
+    }
+
+    let detections = detector.detect(&input, MIN_VIEW_SCORE)?;
+    let find_best_score = |kind: ObjectKind| {
+        let best_detection = detections.iter().find(|detection| {
+            detection.class.kind() == kind
+                && detection
+                    .bounding_box
+                    .intersection_over_union(&expected_box)
+                    > MIN_SUBJECT_IOU
+        });
+        best_detection.map_or(0.0, |detection| detection.score)
+    };
+    let score = find_best_score(kind);
+    let is_animal = kind == ObjectKind::Person && find_best_score(ObjectKind::Animal) > score;
+    Ok(if is_animal { 0.0 } else { score })
+}

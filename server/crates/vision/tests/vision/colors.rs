@@ -1,0 +1,32 @@
+use yardlight_protocol::{Color, ObjectKind};
+use yardlight_vision::Frame;
+
+use crate::support::{find_alerts, read_clip};
+
+fn find_colors(frames: Vec<Frame>, kind: ObjectKind) -> Vec<Option<Color>> {
+    find_alerts(frames, kind)
+        .iter()
+        .map(|track| track.last_report().color)
+        .collect()
+}
+
+#[test]
+fn white_car_is_white() {
+    let frames = read_clip("front-gate-white-car", 4.0..15.0);
+    assert_eq!(
+        find_colors(frames, ObjectKind::Vehicle),
+        [Some(Color::White)]
+    );
+}
+
+#[test]
+fn red_car_among_parked_cars_is_red() {
+    let frames = read_clip("north-lot-red-car", 4.0..16.0);
+    assert_eq!(find_colors(frames, ObjectKind::Vehicle), [Some(Color::Red)]);
+}
+
+#[test]
+fn person_has_the_color_of_the_jacket() {
+    let frames = read_clip("loading-dock-person", 5.0..13.0);
+    assert_eq!(find_colors(frames, ObjectKind::Person), [Some(Color::Red)]);
+}

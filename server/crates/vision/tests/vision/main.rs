@@ -1,0 +1,7 @@
+mod colors;
+mod detector;
+mod reporting;
+mod snapshots;
+mod support;
+mod tracking;
+mod verification;

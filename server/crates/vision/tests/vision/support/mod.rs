@@ -1,0 +1,54 @@
+//! Reads the demo footage through ffmpeg and runs the pipeline over it.
+
+mod pipeline;
+
+use std::path::{Path, PathBuf};
+use std::process::Command;
+
+pub use pipeline::{AnalyzedTrack, analyze_frames, get_frame_time, load_detector, read_frames};
+use yardlight_protocol::ObjectKind;
+use yardlight_vision::{ANALYSIS_FPS, Frame, FrameSize};
+
+/// The analysis size of every demo clip.
+pub const FRAME_SIZE: FrameSize = FrameSize {
+    width: 640,
+    height: 360,
+};
+
+/// The frames of a demo clip between two times in seconds.
+pub fn read_clip(name: &str, seconds: std::ops::Range<f32>) -> Vec<Frame> {
+    let mut command = Command::new("ffmpeg");
+    command
+        .args([
+            "-ss",
+            &seconds.start.to_string(),
+            "-to",
+            &seconds.end.to_string(),
+        ])
+        .args(["-threads", "1", "-i"])
+        .arg(get_clip_path(name))
+        .args(["-vf", &format!("fps={ANALYSIS_FPS},scale={FRAME_SIZE}")]);
+    read_frames(command, FRAME_SIZE).collect()
+}
+
+pub fn read_frame(name: &str, seconds: f32) -> Frame {
+    read_clip(name, seconds..seconds + 0.4).remove(0)
+}
+
+fn get_clip_path(name: &str) -> PathBuf {
+    Path::new(env!("CARGO_MANIFEST_DIR")).join(format!("../../../dev/footage/{name}.mp4"))
+}
+
+/// The confirmed tracks of `frames`, in the order of their first reports.
+pub fn find_tracks(frames: Vec<Frame>) -> Vec<AnalyzedTrack> {
+    analyze_frames(&mut load_detector(), frames)
+}
+
+/// The tracks of `kind` that the server would deliver as an alert.
+pub fn find_alerts(frames: Vec<Frame>, kind: ObjectKind) -> Vec<AnalyzedTrack> {
+    let mut tracks = find_tracks(frames);
+    tracks.retain(|track| {
+        track.alerted_at.is_some() && track.last_report().object_class.kind() == kind
+    });
+    tracks
+}

@@ -1,0 +1,125 @@
+//! Plays the parts of gateway and server around the vision crate. The benchmark uses it too.
+
+use std::io::{ErrorKind, Read};
+use std::path::Path;
+use std::process::{Command, Stdio};
+
+use yardlight_protocol::{Timestamp, TrackPoint, TrackReport};
+use yardlight_vision::{
+    ANALYSIS_FPS, CameraAnalyzer, Crop, Detector, Frame, FrameSize, TrackUpdate, Verdict,
+    verify_crops,
+};
+
+pub fn load_detector() -> Detector {
+    let model_path = Path::new(env!("YARDLIGHT_MODEL_PATH"));
+    let onnx_runtime_path = Path::new(env!("YARDLIGHT_ONNX_RUNTIME_PATH"));
+    Detector::load(model_path, onnx_runtime_path).expect("`npm ci` writes the model")
+}
+
+/// Starts an ffmpeg `command` that lacks only its output, and yields its frames.
+pub fn read_frames(mut command: Command, size: FrameSize) -> impl Iterator<Item = Frame> {
+    let mut process = command
+        .args([
+            "-nostdin",
+            "-v",
+            "error",
+            "-filter_threads",
+            "1",
+            "-threads",
+            "1",
+        ])
+        .args(["-pix_fmt", "yuv420p", "-f", "rawvideo", "pipe:1"])
+        .stdout(Stdio::piped())
+        .spawn()
+        .expect("ffmpeg is on the PATH");
+    let mut stdout = process.stdout.take().unwrap();
+    std::iter::from_fn(move || {
+        let mut data = vec![0; size.byte_count()];
+        if let Err(error) = stdout.read_exact(&mut data) {
+            assert_eq!(error.kind(), ErrorKind::UnexpectedEof);
+            assert!(process.wait().unwrap().success(), "{command:?} failed");
+            return None;
+        }
+        Some(Frame::from_yuv420p(size, data).unwrap())
+    })
+}
+
+/// Video time starts at the Unix epoch.
+pub fn get_frame_time(frame_index: usize) -> Timestamp {
+    Timestamp::from_millis(frame_index as i64 * 1000 / i64::from(ANALYSIS_FPS))
+}
+
+pub struct AnalyzedTrack {
+    pub updates: Vec<TrackUpdate>,
+    /// The best verdict of any report.
+    pub verdict: Verdict,
+    /// The time of the first report that was not rejected.
+    pub alerted_at: Option<Timestamp>,
+}
+
+impl AnalyzedTrack {
+    pub fn last_report(&self) -> &TrackReport {
+        &self.updates.last().unwrap().report
+    }
+
+    pub fn points(&self) -> impl Iterator<Item = &TrackPoint> {
+        self.updates.iter().flat_map(|update| &update.report.points)
+    }
+
+    fn add_update(&mut self, detector: &mut Detector, update: TrackUpdate, at: Timestamp) {
+        let report = &update.report;
+        if self.verdict != Verdict::Verified && !report.crops.is_empty() {
+            let crops: Vec<Crop> = (update.crop_jpegs.iter().zip(&report.crops))
+                .map(|(jpeg, metadata)| Crop {
+                    jpeg,
+                    bounding_box: metadata.bounding_box,
+                })
+                .collect();
+            let verification = verify_crops(detector, report.object_class.kind(), &crops).unwrap();
+            self.verdict = self.verdict.max(verification.verdict);
+        }
+        if self.verdict != Verdict::Rejected {
+            self.alerted_at.get_or_insert(at);
+        }
+        self.updates.push(update);
+    }
+}
+
+/// Tracks the objects in `frames`, and verifies each track until it is verified.
+pub fn analyze_frames(
+    detector: &mut Detector,
+    frames: impl IntoIterator<Item = Frame>,
+) -> Vec<AnalyzedTrack> {
+    let mut analyzer = CameraAnalyzer::default();
+    let mut timed_updates = Vec::new();
+    let mut at = get_frame_time(0);
+    for (frame_index, frame) in frames.into_iter().enumerate() {
+        at = get_frame_time(frame_index);
+        let updates = analyzer.process_frame(detector, &frame, at).unwrap();
+        timed_updates.extend(updates.into_iter().map(|update| (update, at)));
+    }
+    timed_updates.extend(
+        analyzer
+            .close_tracks()
+            .into_iter()
+            .map(|update| (update, at)),
+    );
+
+    let mut tracks: Vec<AnalyzedTrack> = Vec::new();
+    for (update, at) in timed_updates {
+        let track_id = update.report.track_id;
+        let known_index = tracks
+            .iter()
+            .position(|track| track.last_report().track_id == track_id);
+        let index = known_index.unwrap_or_else(|| {
+            tracks.push(AnalyzedTrack {
+                updates: Vec::new(),
+                verdict: Verdict::Rejected,
+                alerted_at: None,
+            });
+            tracks.len() - 1
+        });
+        tracks[index].add_update(detector, update, at);
+    }
+    tracks
+}

@@ -1,0 +1,41 @@
+use yardlight_protocol::{BoundingBox, ObjectKind};
+use yardlight_vision::{Crop, Verdict, Verification, VisionError, encode_snapshot, verify_crops};
+
+use crate::support::{load_detector, read_frame};
+
+const PERSON_SHAPED_BOX: BoundingBox = BoundingBox {
+    x: 0.45,
+    y: 0.4,
+    width: 0.08,
+    height: 0.35,
+};
+
+fn verify_person(jpeg: &[u8], bounding_box: BoundingBox) -> Result<Verification, VisionError> {
+    verify_crops(
+        &mut load_detector(),
+        ObjectKind::Person,
+        &[Crop { jpeg, bounding_box }],
+    )
+}
+
+#[test]
+fn snapshot_of_the_empty_lot_is_rejected_as_a_person() {
+    let jpeg = encode_snapshot(&read_frame("north-lot-empty", 0.0));
+    assert_eq!(
+        verify_person(&jpeg, PERSON_SHAPED_BOX).unwrap().verdict,
+        Verdict::Rejected
+    );
+}
+
+#[test]
+fn unreadable_crop_is_an_error_and_not_a_rejection() {
+    let result = verify_person(b"not a JPEG", PERSON_SHAPED_BOX);
+    assert!(matches!(result, Err(VisionError::InvalidJpeg(_))));
+}
+
+#[test]
+fn box_outside_the_crop_is_an_error() {
+    let jpeg = encode_snapshot(&read_frame("north-lot-empty", 0.0));
+    let result = verify_person(&jpeg, PERSON_SHAPED_BOX.translate(2.0, 0.0));
+    assert!(matches!(result, Err(VisionError::InvalidBoundingBox(_))));
+}
