@@ -1,5 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
+const ICON_BACKGROUND_COLOR = '#0f172a';
+const NOTIFICATION_COLOR = '#f59e0b';
+
 function readApiUrl(): URL {
   const value = process.env.YARDLIGHT_API_URL ?? '';
   if (!URL.canParse(value) || !value.startsWith('https://')) {
@@ -18,6 +21,7 @@ const config: ExpoConfig = {
   version: '0.1.0',
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: {
     bundleIdentifier: applicationId,
     associatedDomains: [`webcredentials:${apiUrl.hostname}`],
@@ -29,6 +33,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: ICON_BACKGROUND_COLOR,
+    },
     googleServicesFile: process.env.YARDLIGHT_GOOGLE_SERVICES_FILE,
     // The offline cache must not reach another phone through a backup.
     allowBackup: false,
@@ -41,9 +50,24 @@ const config: ExpoConfig = {
   plugins: [
     'expo-font',
     'expo-image',
-    ['expo-notifications', { defaultChannel: 'alerts' }],
+    [
+      'expo-notifications',
+      {
+        defaultChannel: 'alerts',
+        icon: './assets/notification-icon.png',
+        color: NOTIFICATION_COLOR,
+      },
+    ],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: ICON_BACKGROUND_COLOR,
+      },
+    ],
     'expo-video',
   ],
   extra: { apiUrl: apiUrl.href.replace(/\/$/, '') },

@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 interface TabHeaderProps {
   title: string;
-  /** The line under the title. */
+  /** The subtitle, and any banners under it. */
   children?: ReactNode;
   trailing?: ReactNode;
 }
@@ -20,7 +20,7 @@ export function TabHeader({ title, children, trailing }: TabHeaderProps) {
         </Text>
         <View className="max-w-full flex-row items-center gap-2">{trailing}</View>
       </View>
-      {children}
+      <View className="-mt-1 gap-2">{children}</View>
     </View>
   );
 }
