@@ -1,6 +1,7 @@
 //! The Yardlight server. `docs/architecture.md` follows an alert through these modules.
 
 pub mod activity;
+pub mod arming;
 pub mod auth;
 pub mod cli;
 pub mod clients;

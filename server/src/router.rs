@@ -17,8 +17,10 @@ pub const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
 /// The routes and the OpenAPI document both come from this list.
 pub fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(crate::arming::create_router())
         .merge(crate::auth::create_router())
         .merge(crate::realtime::create_router())
+        .merge(crate::sites::create_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -1,3 +1,4 @@
+use garde::Validate;
 use jiff::ZonedDateTime;
 use jiff::civil::Weekday;
 use serde::{Deserialize, Serialize};
@@ -7,22 +8,31 @@ use super::WallTime;
 use crate::database::store_as_json;
 
 /// `[open, close)` in site time. A `close` before `open` is on the next day.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, Validate)]
 pub struct OpeningHours {
+    #[garde(skip)]
     pub open: WallTime,
+    #[garde(custom(WallTime::check_range_from(self.open)))]
     pub close: WallTime,
 }
 
 /// A day that is missing or null is closed.
-#[derive(Clone, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Debug, Default, PartialEq, Eq, Serialize, Deserialize, ToSchema, Validate)]
 #[serde(deny_unknown_fields)]
 pub struct BusinessHours {
+    #[garde(dive)]
     pub sun: Option<OpeningHours>,
+    #[garde(dive)]
     pub mon: Option<OpeningHours>,
+    #[garde(dive)]
     pub tue: Option<OpeningHours>,
+    #[garde(dive)]
     pub wed: Option<OpeningHours>,
+    #[garde(dive)]
     pub thu: Option<OpeningHours>,
+    #[garde(dive)]
     pub fri: Option<OpeningHours>,
+    #[garde(dive)]
     pub sat: Option<OpeningHours>,
 }
 

@@ -1,7 +1,8 @@
 use std::fmt;
 use std::str::FromStr;
+use std::time::Duration;
 
-use jiff::civil::Time;
+use jiff::civil::{Date, DateTime, Time};
 use serde_with::{DeserializeFromStr, SerializeDisplay};
 use utoipa::ToSchema;
 use yardlight_protocol::store_as_text;
@@ -34,6 +35,28 @@ impl WallTime {
 
     pub fn as_minute_of_day(self) -> i16 {
         self.0
+    }
+
+    /// The wall-clock time since midnight.
+    pub fn as_duration(self) -> Duration {
+        Duration::from_mins(self.0.unsigned_abs().into())
+    }
+
+    /// 24:00 gives the start of the day after `date`.
+    pub fn to_datetime(self, date: Date) -> DateTime {
+        DateTime::from(date).saturating_add(self.as_duration())
+    }
+
+    /// Rejects the end of a range that has no length: `#[garde(custom(check_range_from(start)))]`.
+    pub fn check_range_from(start: Self) -> impl Fn(&Self, &()) -> garde::Result {
+        move |end, ()| {
+            if start == *end || (start, *end) == (Self::END_OF_DAY, Self::START_OF_DAY) {
+                return Err(garde::Error::new(
+                    "The start and the end cannot be the same time.",
+                ));
+            }
+            Ok(())
+        }
     }
 }
 

@@ -1,11 +1,12 @@
 use std::ops::Deref;
 use std::time::Duration;
 
-use serde_json::json;
+use serde_json::{Value, json};
 use uuid::Uuid;
 use yardlight_protocol::{OrgId, SiteId};
 use yardlight_server::auth::{SessionId, create_session};
 use yardlight_server::orgs::{self, EmailAddress, NewOrg, PlanStatus, Role, UserId};
+use yardlight_server::sites;
 
 use super::{TestApp, TestClient};
 
@@ -89,25 +90,25 @@ impl TestApp {
     }
 
     async fn create_site(&self, org_id: OrgId) -> SiteId {
-        let site_id = SiteId::generate();
-        let day = json!({ "open": "08:00", "close": "18:00" });
-        let hours =
-            json!({ "mon": day, "tue": day, "wed": day, "thu": day, "fri": day, "sat": day });
+        let input = serde_json::from_value(build_site_input()).unwrap();
         let mut transaction = self.state.database.begin().await.unwrap();
-        sqlx::query(
-            "INSERT INTO sites (id, org_id, name, address, time_zone, business_hours, created_at)
-             VALUES (?, ?, 'North Yard', '4100 Foundry Rd, Chicago, IL', 'America/Chicago', ?, ?)",
-        )
-        .bind(site_id)
-        .bind(org_id)
-        .bind(hours.to_string())
-        .bind(self.now())
-        .execute(&mut *transaction)
-        .await
-        .unwrap();
+        let site = sites::create_site(&mut transaction, org_id, &input, self.now())
+            .await
+            .unwrap();
         transaction.commit().await.unwrap();
-        site_id
+        site.id
     }
+}
+
+/// The request body that describes a `TestOrg`'s site.
+pub fn build_site_input() -> Value {
+    let day = json!({ "open": "08:00", "close": "18:00" });
+    json!({
+        "name": "North Yard",
+        "address": "4100 Foundry Rd, Chicago, IL",
+        "timeZone": "America/Chicago",
+        "businessHours": { "mon": day, "tue": day, "wed": day, "thu": day, "fri": day, "sat": day },
+    })
 }
 
 fn generate_email(prefix: &str) -> EmailAddress {
