@@ -3,6 +3,7 @@
 pub mod activity;
 pub mod arming;
 pub mod auth;
+pub mod cameras;
 pub mod cli;
 pub mod clients;
 pub mod clock;
@@ -10,6 +11,7 @@ pub mod config;
 pub mod database;
 pub mod error;
 pub mod extract;
+pub mod gateways;
 pub mod jobs;
 pub mod openapi;
 pub mod orgs;

@@ -18,6 +18,8 @@ const SECURITY_SCHEMES: [&str; 3] = ["session", "gateway", "operator"];
         ApiError,
         crate::realtime::ClientMessage,
         crate::realtime::ServerMessage,
+        yardlight_protocol::ControlMessage,
+        yardlight_protocol::GatewayMessage,
     ))
 )]
 struct ApiDocument;

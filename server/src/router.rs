@@ -19,6 +19,8 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
         .merge(crate::arming::create_router())
         .merge(crate::auth::create_router())
+        .merge(crate::cameras::create_router())
+        .merge(crate::gateways::create_router())
         .merge(crate::realtime::create_router())
         .merge(crate::sites::create_router())
 }

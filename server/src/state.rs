@@ -9,6 +9,7 @@ use crate::clients::storage::Storage;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
+use crate::gateways::{GatewayHub, GatewayLimits};
 use crate::realtime::Realtime;
 
 pub type AppState = Arc<ServerState>;
@@ -18,6 +19,8 @@ pub struct ServerState {
     pub clock: Arc<dyn Clock>,
     pub config: Config,
     pub database: Database,
+    pub gateway_limits: GatewayLimits,
+    pub gateways: GatewayHub,
     pub mailer: Mailer,
     pub realtime: Realtime,
     /// Canceled when the server starts to shut down.
@@ -32,6 +35,8 @@ impl ServerState {
         Ok(Arc::new(Self {
             clock,
             database: Database::open(&config.database, realtime.clone()).await?,
+            gateway_limits: GatewayLimits::default(),
+            gateways: GatewayHub::default(),
             mailer: Mailer::new(&config.mail)?,
             realtime,
             shutdown: CancellationToken::new(),

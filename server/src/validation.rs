@@ -24,3 +24,20 @@ pub fn check_length(limits: RangeInclusive<usize>) -> impl Fn(&str, &()) -> gard
         ))),
     }
 }
+
+/// Limits a latitude or longitude, and requires it when the other one is given:
+/// `#[garde(custom(check_coordinate(90.0, self.lng)))]`.
+pub fn check_coordinate(
+    max_degrees: f64,
+    other_coordinate: Option<f64>,
+) -> impl Fn(&Option<f64>, &()) -> garde::Result {
+    move |coordinate, ()| match coordinate {
+        Some(degrees) if degrees.abs() > max_degrees => Err(garde::Error::new(format!(
+            "Use a number from -{max_degrees} to {max_degrees}."
+        ))),
+        None if other_coordinate.is_some() => {
+            Err(garde::Error::new("Enter both latitude and longitude."))
+        }
+        _ => Ok(()),
+    }
+}

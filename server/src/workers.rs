@@ -14,6 +14,11 @@ pub fn create_job_workers() -> Vec<JobWorker> {
 pub fn create_periodic_tasks() -> Vec<PeriodicTask> {
     vec![
         PeriodicTask::new(
+            "delete_abandoned_gateways",
+            Duration::from_hours(1),
+            crate::gateways::delete_abandoned_gateways,
+        ),
+        PeriodicTask::new(
             "delete_finished_jobs",
             Duration::from_secs(10),
             crate::jobs::delete_finished_jobs,
@@ -22,6 +27,11 @@ pub fn create_periodic_tasks() -> Vec<PeriodicTask> {
             "delete_stale_sign_in_codes",
             Duration::from_hours(1),
             crate::auth::delete_stale_sign_in_codes,
+        ),
+        PeriodicTask::new(
+            "mark_disconnected_cameras_offline",
+            Duration::from_mins(1),
+            crate::cameras::mark_disconnected_cameras_offline,
         ),
     ]
 }

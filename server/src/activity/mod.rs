@@ -33,6 +33,7 @@ pub enum ActivityAction {
     EventNoted,
     EventReopened,
     GatewayPaired,
+    GatewayRemoved,
     MonitoringChanged,
     ScheduleChanged,
     SignedIn,

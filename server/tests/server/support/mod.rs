@@ -1,6 +1,7 @@
 pub mod app;
 pub mod client;
 pub mod clock;
+pub mod gateway;
 pub mod mail;
 pub mod org;
 pub mod socket;
@@ -8,5 +9,6 @@ pub mod wait;
 
 pub use app::TestApp;
 pub use client::{TestClient, TestResponse};
+pub use gateway::TestGateway;
 pub use org::{TestOrg, TestUser};
 pub use wait::{wait_for, wait_until};
