@@ -20,6 +20,7 @@ pub mod realtime;
 pub mod router;
 pub mod server;
 pub mod sites;
+pub mod staff;
 pub mod state;
 pub mod token;
 pub mod transaction;

@@ -23,6 +23,7 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::gateways::create_router())
         .merge(crate::realtime::create_router())
         .merge(crate::sites::create_router())
+        .merge(crate::staff::create_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -10,6 +10,7 @@ use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
 use crate::gateways::{GatewayHub, GatewayLimits};
+use crate::rate_limit::RateLimit;
 use crate::realtime::Realtime;
 
 pub type AppState = Arc<ServerState>;
@@ -21,6 +22,7 @@ pub struct ServerState {
     pub database: Database,
     pub gateway_limits: GatewayLimits,
     pub gateways: GatewayHub,
+    pub invitation_limit: RateLimit,
     pub mailer: Mailer,
     pub realtime: Realtime,
     /// Canceled when the server starts to shut down.
@@ -37,6 +39,7 @@ impl ServerState {
             database: Database::open(&config.database, realtime.clone()).await?,
             gateway_limits: GatewayLimits::default(),
             gateways: GatewayHub::default(),
+            invitation_limit: crate::staff::create_invitation_limit(),
             mailer: Mailer::new(&config.mail)?,
             realtime,
             shutdown: CancellationToken::new(),

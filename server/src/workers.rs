@@ -8,6 +8,7 @@ pub fn create_job_workers() -> Vec<JobWorker> {
     vec![
         JobWorker::new::<crate::auth::ExpireSignInCode>(),
         JobWorker::new::<crate::auth::SendSignInCode>(),
+        JobWorker::new::<crate::staff::SendInvitation>(),
     ]
 }
 

@@ -4,4 +4,5 @@ mod auth;
 mod errors;
 mod jobs;
 mod realtime;
+mod staff;
 pub mod support;
