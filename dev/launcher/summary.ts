@@ -1,0 +1,27 @@
+import path from 'node:path';
+
+import { TEST_LOGINS } from '../seed/test-logins';
+import { PROJECT_DIRECTORY } from '../stack/paths';
+import type { Stack } from '../stack/stack';
+
+const LABEL_WIDTH = 24;
+
+function formatRow(label: string, value: string) {
+  return `  ${label.padEnd(LABEL_WIDTH)}${value}`;
+}
+
+export function formatSummary(stack: Stack, appUrl: string, pairingCode: string | undefined) {
+  return [
+    '',
+    'Yardlight is running. Ctrl-C stops it.',
+    formatRow('App', appUrl),
+    formatRow('API', stack.apiUrl),
+    formatRow('Dev console', `${stack.consoleUrl} (sign-in codes, pushes, operator)`),
+    formatRow('Logs', path.relative(PROJECT_DIRECTORY, path.join(stack.directory, 'logs'))),
+    formatRow('Pairing code', pairingCode ?? 'none, because every gateway is paired'),
+    '',
+    'Test logins',
+    ...Object.values(TEST_LOGINS).map(({ email, description }) => formatRow(email, description)),
+    '',
+  ].join('\n');
+}
