@@ -16,10 +16,21 @@ CREATE TABLE cameras (
     imported_definition TEXT
 ) STRICT;
 
-CREATE TABLE track_queue (
+CREATE TABLE queued_reports (
     id INTEGER PRIMARY KEY,
     track_id TEXT NOT NULL,
     camera_id TEXT NOT NULL,
+    -- `TrackReport` in JSON, with uncorrected times.
     report TEXT NOT NULL,
+    -- Null if the process that wrote the row never measured its offset.
+    clock_offset INTEGER,
     frame_jpeg BLOB
 ) STRICT;
+
+CREATE TABLE queued_crops (
+    id INTEGER PRIMARY KEY,
+    report_id INTEGER NOT NULL REFERENCES queued_reports (id) ON DELETE CASCADE,
+    jpeg BLOB NOT NULL
+) STRICT;
+
+CREATE INDEX queued_crops_by_report ON queued_crops (report_id);

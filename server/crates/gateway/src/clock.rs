@@ -11,7 +11,8 @@ use yardlight_protocol::Timestamp;
 const DRIFT_TOLERANCE: Duration = Duration::from_millis(50);
 
 /// Server time minus `Clock::local_now`.
-#[derive(Clone, Copy, Debug, Default, PartialEq, Eq)]
+#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, sqlx::Type)]
+#[sqlx(transparent)]
 pub struct ClockOffset(i64);
 
 impl ClockOffset {

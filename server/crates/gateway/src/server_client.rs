@@ -2,6 +2,7 @@ use std::sync::{Arc, RwLock};
 use std::time::Duration;
 
 use reqwest::{Method, RequestBuilder};
+use tokio::sync::watch;
 use url::Url;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(10);
@@ -12,6 +13,7 @@ pub struct ServerClient {
     http: reqwest::Client,
     server_url: Url,
     token: Arc<RwLock<String>>,
+    is_ready: watch::Sender<bool>,
 }
 
 impl ServerClient {
@@ -25,6 +27,7 @@ impl ServerClient {
             http,
             server_url,
             token: Arc::new(RwLock::new(token)),
+            is_ready: watch::Sender::new(false),
         })
     }
 
@@ -49,5 +52,17 @@ impl ServerClient {
 
     pub fn set_token(&self, token: String) {
         *self.token.write().expect("token lock is poisoned") = token;
+    }
+
+    /// Ready means that the gateway is connected and paired, that the server knows its cameras,
+    /// and that the clock offset is measured.
+    pub fn set_ready(&self, is_ready: bool) {
+        self.is_ready.send_replace(is_ready);
+    }
+
+    pub async fn wait_until_ready(&self) {
+        let mut receiver = self.is_ready.subscribe();
+        let result = receiver.wait_for(|is_ready| *is_ready).await;
+        result.expect("`self` holds the sender");
     }
 }

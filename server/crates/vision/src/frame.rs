@@ -10,7 +10,7 @@ use crate::jpeg::MAX_JPEG_SIDE;
 
 /// The frame rate for which the pipeline is tuned. A lower rate works, with later alerts.
 pub const ANALYSIS_FPS: u32 = 5;
-const ANALYSIS_LONG_SIDE: u32 = 640;
+pub const ANALYSIS_LONG_SIDE: u32 = 640;
 pub const MIN_FRAME_SIDE: u32 = 16;
 
 /// Video luma runs from 16 (black) to 235 (white).

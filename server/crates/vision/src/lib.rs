@@ -30,7 +30,7 @@ pub use analyzer::{AnalysisPriority, CameraAnalyzer};
 pub use covered_lens::CoveredLensDetector;
 pub use detector::{Detector, disable_telemetry};
 pub use error::VisionError;
-pub use frame::{ANALYSIS_FPS, Frame, FrameSize};
+pub use frame::{ANALYSIS_FPS, ANALYSIS_LONG_SIDE, Frame, FrameSize};
 pub use jpeg::{MAX_JPEG_SIDE, read_jpeg_size};
 pub use model::Detection;
 pub use reporting::{CROPS_PER_REPORT, TrackUpdate};

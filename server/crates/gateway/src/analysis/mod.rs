@@ -1,0 +1,9 @@
+//! Turns frames into track updates, live or from a file.
+
+mod live;
+mod pool;
+mod video_file;
+
+pub use live::{DetectorPool, LiveAnalysis, TimedFrame, get_scheduling_delay};
+pub use pool::{DeadlinePool, Lease};
+pub use video_file::{VideoFileReader, analyze_video_file};

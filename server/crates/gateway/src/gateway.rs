@@ -1,0 +1,145 @@
+use std::fs::File;
+use std::path::Path;
+use std::time::Duration;
+
+use anyhow::{Context, bail};
+use sqlx::SqlitePool;
+use tokio::task::JoinSet;
+use tokio_util::sync::CancellationToken;
+use yardlight_protocol::Timestamp;
+use yardlight_vision::Detector;
+
+use crate::analysis::DetectorPool;
+use crate::cameras::{CameraManager, CameraServices, CameraSetup, run_relocation};
+use crate::clock::Clock;
+use crate::config::Config;
+use crate::control::ControlClient;
+use crate::database::open_database;
+use crate::identity::{load_identity, save_clock_checkpoint};
+use crate::onvif::Discovery;
+use crate::recording::{Recorder, RecorderSettings};
+use crate::server_client::ServerClient;
+use crate::stream::check_ffmpeg;
+use crate::tracks::{TrackQueue, TrackUploader};
+use crate::uplink::Uplink;
+
+const CLOCK_CHECKPOINT_INTERVAL: Duration = Duration::from_secs(60);
+
+/// Runs until `shutdown` is canceled. Then it ends ffmpeg, closes open tracks and saves the queue.
+pub async fn run_gateway(config: Config, shutdown: CancellationToken) -> anyhow::Result<()> {
+    check_ffmpeg(&config.ffmpeg_path).await?;
+    let detectors = load_detectors(&config)?;
+    let database = open_database(&config.data_directory).await?;
+    let _directory_lock = lock_directory(&config.data_directory)?;
+    let identity = load_identity(&database).await?;
+
+    let clock = Clock::starting_at(estimate_start_time(
+        Timestamp::now(),
+        identity.clock_checkpoint,
+    ));
+    let server = ServerClient::new(config.server_url.clone(), identity.token.clone())?;
+    let recorder = Recorder::open(
+        RecorderSettings::from(&config),
+        database.clone(),
+        clock.clone(),
+    )
+    .await?;
+    let tracks = TrackQueue::open(database.clone(), clock.clone()).await?;
+    let uplink = Uplink::default();
+    let discovery = Discovery::new(config.discovery);
+    let services = CameraServices {
+        ffmpeg_path: config.ffmpeg_path.clone(),
+        clock: clock.clone(),
+        recorder: recorder.clone(),
+        detectors,
+        tracks: tracks.clone(),
+        server: server.clone(),
+    };
+    let cameras = CameraManager::start(
+        database.clone(),
+        services,
+        &config.cameras,
+        identity.pairing(),
+    )
+    .await?;
+    let uploader = TrackUploader {
+        queue: tracks.clone(),
+        server: server.clone(),
+        uplink: uplink.clone(),
+        clock: clock.clone(),
+    };
+    let control = ControlClient {
+        database: database.clone(),
+        server,
+        clock: clock.clone(),
+        setup: CameraSetup {
+            cameras: cameras.clone(),
+            discovery: discovery.clone(),
+            ffmpeg_path: config.ffmpeg_path,
+        },
+        recorder: recorder.clone(),
+        uplink,
+    };
+
+    let cameras_stopped = CancellationToken::new();
+    let persistence = tokio::spawn(tracks.run_persistence(cameras_stopped.clone()));
+    let mut endless_tasks = JoinSet::new();
+    endless_tasks.spawn(control.run());
+    endless_tasks.spawn(uploader.run());
+    endless_tasks.spawn(recorder.run_retention());
+    endless_tasks.spawn(run_relocation(cameras.clone(), discovery));
+    endless_tasks.spawn(save_clock_checkpoints(database, clock));
+    let ended_task = shutdown
+        .run_until_cancelled(endless_tasks.join_next())
+        .await
+        .flatten();
+
+    tracing::info!("shutting down");
+    endless_tasks.shutdown().await;
+    cameras.stop_cameras().await;
+    cameras_stopped.cancel();
+    persistence.await?;
+    // Exiting lets the service manager restart a gateway that has lost one of its parts.
+    if let Some(result) = ended_task {
+        bail!("a background task ended: {result:?}");
+    }
+    Ok(())
+}
+
+/// A system time before the last checkpoint is stale, as on a board without a clock battery.
+/// Starting after the checkpoint keeps new video from overlapping what is already recorded.
+pub fn estimate_start_time(system_time: Timestamp, checkpoint: Option<Timestamp>) -> Timestamp {
+    match checkpoint {
+        Some(checkpoint) if system_time < checkpoint => checkpoint + CLOCK_CHECKPOINT_INTERVAL,
+        _ => system_time,
+    }
+}
+
+async fn save_clock_checkpoints(database: SqlitePool, clock: Clock) {
+    loop {
+        tokio::time::sleep(CLOCK_CHECKPOINT_INTERVAL).await;
+        if let Err(error) = save_clock_checkpoint(&database, clock.now()).await {
+            tracing::warn!(%error, "cannot save the clock checkpoint");
+        }
+    }
+}
+
+fn load_detectors(config: &Config) -> anyhow::Result<DetectorPool> {
+    let detectors = (0..config.detector_thread_count.get())
+        .map(|_| Detector::load(&config.model_path, &config.onnx_runtime_path))
+        .collect::<Result<_, _>>()
+        .context("cannot load the detector from `model_path` and `onnx_runtime_path`")?;
+    Ok(DetectorPool::new(detectors))
+}
+
+/// The lock lasts until the returned file is closed.
+fn lock_directory(directory: &Path) -> anyhow::Result<File> {
+    let file = File::open(directory)?;
+    file.try_lock().with_context(|| {
+        format!(
+            "another gateway uses `data_directory` {}",
+            directory.display()
+        )
+    })?;
+    Ok(file)
+}

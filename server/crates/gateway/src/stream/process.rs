@@ -1,0 +1,137 @@
+use std::os::fd::OwnedFd;
+use std::path::Path;
+use std::process::Stdio;
+use std::time::Duration;
+
+use anyhow::{Context, ensure};
+use tokio::io::{AsyncBufReadExt, AsyncReadExt, BufReader, Split};
+use tokio::net::UnixStream;
+use tokio::process::{Child, ChildStderr, ChildStdout, Command};
+use yardlight_protocol::{CameraFailure, StreamUrl};
+
+use super::{FrameReader, StreamFailure, build_frame_output_arguments};
+use crate::recording;
+
+const PROBE_TIMEOUT: Duration = Duration::from_secs(12);
+const STANDARD_INPUT_DESCRIPTOR: u8 = 0;
+
+#[rustfmt::skip]
+const INPUT_ARGUMENTS: &[&str] = &[
+    "-nostdin",
+    "-v", "error",
+    "-rtsp_transport", "tcp",
+    "-timeout", "5000000",
+    "-allowed_media_types", "video",
+    "-codec_whitelist", "h264,hevc",
+    "-threads", "1",
+    // Probing ends at the first keyframe, which can be a minute away.
+    "-fpsprobesize", "0",
+    "-analyzeduration", "70M",
+    "-probesize", "80M",
+];
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub enum StreamOutputs {
+    Recording,
+    Frames,
+    RecordingAndFrames,
+}
+
+/// One connection to a camera. Dropping it kills ffmpeg. ffmpeg writes only to this process, so
+/// if this process is killed, ffmpeg's next write fails and it exits too.
+pub struct StreamProcess {
+    child: Child,
+    error_lines: Split<BufReader<ChildStderr>>,
+}
+
+impl StreamProcess {
+    /// Returns the process, its fragmented MP4 and its decoded frames. Both must be read without
+    /// pause. One that `outputs` leaves out stays empty.
+    pub fn spawn(
+        ffmpeg_path: &Path,
+        url: &StreamUrl,
+        outputs: StreamOutputs,
+    ) -> std::io::Result<(Self, ChildStdout, FrameReader<UnixStream>)> {
+        let mut command = Command::new(ffmpeg_path);
+        command
+            .args(INPUT_ARGUMENTS)
+            .arg("-i")
+            .arg(url.expose_secret());
+        if outputs != StreamOutputs::Frames {
+            command.args(recording::OUTPUT_ARGUMENTS).arg("pipe:1");
+        }
+        if outputs != StreamOutputs::Recording {
+            command.args(build_frame_output_arguments(STANDARD_INPUT_DESCRIPTOR));
+        }
+
+        // A child inherits only three descriptors, so a socket in place of the unused standard
+        // input carries the second output.
+        let (frame_socket, child_socket) = std::os::unix::net::UnixStream::pair()?;
+        frame_socket.set_nonblocking(true)?;
+        let mut child = command
+            .stdin(OwnedFd::from(child_socket))
+            .stdout(Stdio::piped())
+            .stderr(Stdio::piped())
+            .kill_on_drop(true)
+            .spawn()?;
+
+        let recording = child.stdout.take().expect("stdout is piped");
+        let stderr = child.stderr.take().expect("stderr is piped");
+        let frames = FrameReader::new(UnixStream::from_std(frame_socket)?);
+        let error_lines = BufReader::new(stderr).split(b'\n');
+        Ok((Self { child, error_lines }, recording, frames))
+    }
+
+    /// Resolves when ffmpeg names a cause or exits. Its exit status is 0 after a stall, so it is
+    /// not consulted.
+    pub async fn wait_for_failure(&mut self) -> StreamFailure {
+        let mut failure = StreamFailure::no_video("the stream ended");
+        while failure.cause == CameraFailure::NoVideo
+            && let Ok(Some(line)) = self.error_lines.next_segment().await
+        {
+            failure = StreamFailure::from_ffmpeg_error(&String::from_utf8_lossy(&line));
+        }
+        failure
+    }
+
+    /// Sends SIGKILL, because a stalled ffmpeg ignores SIGTERM.
+    pub async fn kill(mut self) {
+        if let Err(error) = self.child.kill().await {
+            tracing::warn!(%error, "cannot kill ffmpeg");
+        }
+    }
+}
+
+/// Connects once. A stream that is still open after `PROBE_TIMEOUT` passes, because its first
+/// keyframe can be a minute away.
+pub async fn probe_stream(ffmpeg_path: &Path, url: &StreamUrl) -> Result<(), StreamFailure> {
+    let (mut process, mut recording, _) =
+        StreamProcess::spawn(ffmpeg_path, url, StreamOutputs::Recording)
+            .map_err(StreamFailure::no_video)?;
+    let result = tokio::select! {
+        biased;
+        failure = process.wait_for_failure() => Err(failure),
+        Ok(_) = recording.read_u8() => Ok(()),
+        () = tokio::time::sleep(PROBE_TIMEOUT) => Ok(()),
+    };
+    process.kill().await;
+    result
+}
+
+pub async fn check_ffmpeg(ffmpeg_path: &Path) -> anyhow::Result<()> {
+    let output = Command::new(ffmpeg_path)
+        .arg("-version")
+        .output()
+        .await
+        .with_context(|| {
+            let path = ffmpeg_path.display();
+            format!("cannot run {path}: install ffmpeg 5.1 or later, or set `ffmpeg_path`")
+        })?;
+    ensure!(
+        output.status.success(),
+        "{} -version failed with {}",
+        ffmpeg_path.display(),
+        output.status
+    );
+    Ok(())
+}
