@@ -1,6 +1,7 @@
 //! The Yardlight server. `docs/architecture.md` follows an alert through these modules.
 
 pub mod activity;
+pub mod alert_rules;
 pub mod arming;
 pub mod auth;
 pub mod cameras;
@@ -9,7 +10,9 @@ pub mod clients;
 pub mod clock;
 pub mod config;
 pub mod database;
+pub mod delivery;
 pub mod error;
+pub mod events;
 pub mod extract;
 pub mod gateways;
 pub mod jobs;
@@ -23,6 +26,7 @@ pub mod sites;
 pub mod staff;
 pub mod state;
 pub mod token;
+pub mod tracks;
 pub mod transaction;
 pub mod validation;
 pub mod workers;

@@ -16,6 +16,7 @@ const SECURITY_SCHEMES: [&str; 3] = ["session", "gateway", "operator"];
     security(("session" = [])),
     components(schemas(
         ApiError,
+        crate::events::EventScope,
         crate::realtime::ClientMessage,
         crate::realtime::ServerMessage,
         yardlight_protocol::ControlMessage,

@@ -20,6 +20,7 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::arming::create_router())
         .merge(crate::auth::create_router())
         .merge(crate::cameras::create_router())
+        .merge(crate::events::create_router())
         .merge(crate::gateways::create_router())
         .merge(crate::realtime::create_router())
         .merge(crate::sites::create_router())

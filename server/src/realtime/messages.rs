@@ -3,6 +3,7 @@ use utoipa::ToSchema;
 use yardlight_protocol::SiteId;
 
 use crate::error::ApiError;
+use crate::events::Event;
 
 /// A JSON text frame from the app.
 #[derive(Deserialize, ToSchema)]
@@ -25,6 +26,21 @@ pub enum ServerMessage {
     /// Refuses a client message, or gives the reason for which the socket closes.
     #[serde(rename = "error")]
     Error { error: ApiError },
+
+    /// Many events changed at once; `since` returns them.
+    #[serde(rename = "event:bulk_update", rename_all = "camelCase")]
+    EventBulkUpdate { site_id: SiteId },
+
+    #[serde(rename = "event:new")]
+    EventNew { event: Box<Event> },
+
+    /// Any change to an event but that of its verdict.
+    #[serde(rename = "event:update")]
+    EventUpdate { event: Box<Event> },
+
+    /// The event's verdict became `verified`, `unverified` or `rejected`.
+    #[serde(rename = "event:verified")]
+    EventVerified { event: Box<Event> },
 
     /// The channel's later messages will arrive, so a refetch with `since` leaves no gap.
     #[serde(rename = "joined")]

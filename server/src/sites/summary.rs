@@ -5,6 +5,7 @@ use yardlight_protocol::{GatewayId, OrgId, SiteId, Timestamp};
 use super::{BusinessHours, Site, SiteTimeZone};
 use crate::arming::load_schedule;
 use crate::error::ApiResult;
+use crate::events::count_unread_events;
 use crate::state::AppState;
 
 /// A site with its current state, as the site list and the site header show it.
@@ -76,7 +77,7 @@ impl SiteSummary {
             armed_changes_at: schedule.find_next_change(now),
             camera_count,
             offline_camera_count: camera_count,
-            unread_alert_count: 0,
+            unread_alert_count: count_unread_events(&mut *connection, site.id).await?,
             snapshot_url: None,
             snapshot_at: None,
         })

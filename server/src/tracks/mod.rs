@@ -1,0 +1,5 @@
+//! The tracks that gateways report.
+
+mod behavior;
+
+pub use behavior::{Behavior, Behaviors};
