@@ -6,3 +6,4 @@ export type Schemas = components['schemas'];
 export type User = Schemas['User'];
 export type ServerMessage = Schemas['ServerMessage'];
 export type ClientMessage = Schemas['ClientMessage'];
+export type Site = Schemas['Site'];

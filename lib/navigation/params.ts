@@ -15,6 +15,8 @@ export type SiteTabParams = {
 
 /** Screens of one site take no `siteId`: they read the selected site with `useCurrentSite`. */
 export type RootStackParams = {
+  AddSite: undefined;
+  EditSite: undefined;
   SiteList: undefined;
   SiteTabs: NavigatorScreenParams<SiteTabParams> | undefined;
 };

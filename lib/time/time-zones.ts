@@ -35,26 +35,28 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-const TIME_ZONE_OPTIONS: TimeZoneOption[] = rawTimeZones.map((zone) => ({
-  name: zone.name,
-  aliases: [zone.name, ...zone.group],
-  label: `${zone.alternativeName} (${getCityName(zone.name)})`,
-  places: `${zone.countryName} · ${zone.mainCities.slice(0, 3).join(', ')}`,
-  keywords: [
-    zone.name,
-    zone.alternativeName,
-    zone.abbreviation,
-    zone.countryName,
-    ...zone.mainCities,
-    ...zone.group,
-  ].join(' '),
-}));
+const LISTED_NAMES = new Set(rawTimeZones.map(({ name }) => name));
+
+const TIME_ZONE_OPTIONS: TimeZoneOption[] = rawTimeZones.map((zone) => {
+  // A group can contain the name of another country's option.
+  const aliases = [zone.name, ...zone.group.filter((name) => !LISTED_NAMES.has(name))];
+  return {
+    name: zone.name,
+    aliases,
+    label: `${zone.alternativeName} (${getCityName(zone.name)})`,
+    places: `${zone.countryName} · ${zone.mainCities.slice(0, 3).join(', ')}`,
+    keywords: [
+      ...aliases,
+      zone.alternativeName,
+      zone.abbreviation,
+      zone.countryName,
+      ...zone.mainCities,
+    ].join(' '),
+  };
+});
 
 function findOption(timeZone: string): TimeZoneOption | undefined {
-  return (
-    TIME_ZONE_OPTIONS.find(({ name }) => name === timeZone) ??
-    TIME_ZONE_OPTIONS.find(({ aliases }) => aliases.includes(timeZone))
-  );
+  return TIME_ZONE_OPTIONS.find(({ aliases }) => aliases.includes(timeZone));
 }
 
 /** Returns a readable name, such as "Central Time (Chicago)". */

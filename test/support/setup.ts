@@ -18,3 +18,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  // @react-navigation/stack triggers this warning when it is imported.
+  if (!String(message).startsWith('InteractionManager has been deprecated'))
+    logWarning(message, ...details);
+};

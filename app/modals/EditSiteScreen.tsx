@@ -1,0 +1,40 @@
+import { GatewayStatusRow } from '@/components/features/sites/GatewayStatusRow';
+import { PairingCodeField } from '@/components/features/sites/PairingCodeField';
+import { SiteFields } from '@/components/features/sites/SiteFields';
+import { SiteFormFooter } from '@/components/features/sites/SiteFormFooter';
+import { DetailHeader } from '@/components/ui/DetailHeader';
+import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
+import { usePermissions } from '@/hooks/auth/usePermissions';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useSiteForm } from '@/hooks/sites/useSiteForm';
+
+export function EditSiteScreen() {
+  const site = useCurrentSite();
+  const form = useSiteForm(site);
+  const { isOwner, isViewer } = usePermissions();
+  const pairingHint = site.gatewayId
+    ? 'Only to replace the gateway: enter the code that the new one shows. Your alerts and their clips are kept.'
+    : 'The gateway shows this code when it starts.';
+  return (
+    <Screen
+      header={<DetailHeader title="Site details" />}
+      footer={isOwner && <SiteFormFooter form={form} submitLabel="Save" />}
+      contentClassName="gap-4 pt-1"
+    >
+      {isViewer && <ReadOnlyNotice />}
+      <SiteFields
+        control={form.control}
+        isReadOnly={!isOwner}
+        businessHoursHint="A person seen outside these hours is an intrusion. Changing them doesn’t change the arming schedule."
+      />
+      <Section label="Gateway">
+        <GatewayStatusRow site={site} />
+      </Section>
+      {isOwner && <PairingCodeField control={form.control} hint={pairingHint} />}
+      <UnsavedChangesGuard hasChanges={form.hasChanges} isSaved={form.savedSite !== undefined} />
+    </Screen>
+  );
+}

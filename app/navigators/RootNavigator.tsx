@@ -1,0 +1,30 @@
+import { createStackNavigator } from '@react-navigation/stack';
+
+import { AddSiteScreen } from '@/app/modals/AddSiteScreen';
+import { EditSiteScreen } from '@/app/modals/EditSiteScreen';
+import { CurrentSiteProvider } from '@/app/providers/CurrentSiteProvider';
+import { SiteListScreen } from '@/app/tabs/SiteListScreen';
+import type { RootStackParams } from '@/lib/navigation/params';
+
+import { SiteTabs } from './SiteTabs';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator<RootStackParams>();
+
+/** The screens of a signed-in user. */
+export function RootNavigator() {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="SiteList" component={SiteListScreen} />
+      <Stack.Screen name="AddSite" component={AddSiteScreen} />
+
+      {/* The screens of the selected site. */}
+      <Stack.Group
+        screenLayout={({ children }) => <CurrentSiteProvider>{children}</CurrentSiteProvider>}
+      >
+        <Stack.Screen name="SiteTabs" component={SiteTabs} />
+        <Stack.Screen name="EditSite" component={EditSiteScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

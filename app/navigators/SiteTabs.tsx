@@ -1,0 +1,55 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Fragment } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SettingsScreen } from '@/app/tabs/SettingsScreen';
+import { Icon } from '@/components/ui/Icon';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useThemeColors } from '@/hooks/useThemeColors';
+import { playHaptic } from '@/lib/haptics';
+import type { SiteTabParams } from '@/lib/navigation/params';
+import { FONT_FAMILIES } from '@/lib/theme/font-families';
+import type { IconName } from '@/lib/theme/icons';
+
+const TAB_BAR_HEIGHT = 56;
+
+const TAB_ICONS: Record<keyof SiteTabParams, IconName> = {
+  Alerts: 'bell',
+  Cameras: 'camera',
+  Search: 'search',
+  Insights: 'insights',
+  Settings: 'settings',
+};
+
+const Tabs = createBottomTabNavigator<SiteTabParams>();
+
+export function SiteTabs() {
+  const site = useCurrentSite();
+  const colors = useThemeColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenListeners={{ tabPress: () => playHaptic('selection') }}
+      // The key resets each tab's state when another site is selected.
+      screenLayout={({ children }) => <Fragment key={site.id}>{children}</Fragment>}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarInactiveTintColor: colors['muted-foreground'],
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontFamily: FONT_FAMILIES.medium,
+          fontWeight: 'normal',
+          fontSize: 11,
+          lineHeight: 15,
+        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarIcon: ({ focused }) => (
+          <Icon name={TAB_ICONS[route.name]} size={27} color={focused ? 'default' : 'muted'} />
+        ),
+      })}
+    >
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { SignOutRow } from '@/components/features/auth/SignOutRow';
+import { SiteHeader } from '@/components/features/sites/SiteHeader';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  return (
+    <Screen hasGradient header={<SiteHeader title="Settings" />}>
+      <Section label="Protection">
+        <ListRow
+          icon="site"
+          title="Site details"
+          subtitle="Address, hours and gateway"
+          onPress={() => navigation.navigate('EditSite')}
+        />
+      </Section>
+
+      <Section label="You">
+        <SignOutRow />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TimeField } from '@/components/ui/TimeField';
+import {
+  ALL_DAY_HOURS,
+  BUSINESS_DAY_NAMES,
+  BUSINESS_DAYS,
+  DEFAULT_OPENING_HOURS,
+  isOpenAllDay,
+  isOvernight,
+  type BusinessDay,
+  type OpeningHours,
+} from '@/lib/sites/business-hours';
+
+const MODE_OPTIONS = [
+  { value: 'range', label: 'Open' },
+  { value: 'allDay', label: '24 hours' },
+  { value: 'closed', label: 'Closed' },
+] as const;
+
+function getMode(hours: OpeningHours | null): (typeof MODE_OPTIONS)[number]['value'] {
+  if (hours === null) return 'closed';
+  return isOpenAllDay(hours) ? 'allDay' : 'range';
+}
+
+interface OpeningHoursFormProps {
+  initialDay: BusinessDay;
+  initialHours: OpeningHours | null;
+  onSubmit: (days: BusinessDay[], hours: OpeningHours | null) => void;
+}
+
+/** Sets the same opening hours for one or more days. */
+export function OpeningHoursForm({ initialDay, initialHours, onSubmit }: OpeningHoursFormProps) {
+  const [days, setDays] = useState([initialDay]);
+  const [mode, setMode] = useState(getMode(initialHours));
+  const [range, setRange] = useState(
+    initialHours && mode === 'range' ? initialHours : DEFAULT_OPENING_HOURS,
+  );
+
+  const daysError = days.length === 0 ? 'Choose at least one day.' : undefined;
+  const rangeError =
+    mode === 'range' && range.open === range.close ? 'Choose a different time.' : undefined;
+
+  function toggleDay(day: BusinessDay) {
+    setDays(days.includes(day) ? days.filter((otherDay) => otherDay !== day) : [...days, day]);
+  }
+
+  return (
+    <>
+      <Field label="Days" error={daysError}>
+        <View className="flex-row flex-wrap gap-x-2">
+          {BUSINESS_DAYS.map((day) => (
+            <Chip
+              key={day}
+              role="checkbox"
+              label={BUSINESS_DAY_NAMES[day].slice(0, 3)}
+              accessibilityLabel={BUSINESS_DAY_NAMES[day]}
+              isSelected={days.includes(day)}
+              onPress={() => toggleDay(day)}
+            />
+          ))}
+        </View>
+      </Field>
+      <SegmentedControl
+        label="Open or closed"
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'range' && (
+        <View className="flex-row gap-3">
+          <TimeField
+            label="Opens"
+            className="flex-1"
+            value={range.open}
+            onChange={(open) => setRange({ ...range, open })}
+          />
+          <TimeField
+            label="Closes"
+            className="flex-1"
+            hint={isOvernight(range) ? 'The next day' : undefined}
+            error={rangeError}
+            value={range.close}
+            onChange={(close) => setRange({ ...range, close })}
+          />
+        </View>
+      )}
+      <Button
+        label="Set hours"
+        isDisabled={Boolean(daysError ?? rangeError)}
+        onPress={() => onSubmit(days, { range, allDay: ALL_DAY_HOURS, closed: null }[mode])}
+      />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useRealtimeClient, useRealtimeMessage } from '@/hooks/useRealtimeMessage';
+import { invalidatePaths } from '@/lib/api/query-client';
+import { formatSiteChannel } from '@/lib/realtime/channels';
+
+import { useSites } from './useSites';
+
+/** Joins the channel of every site, and keeps the site list current. */
+export function useSiteSubscriptions(): void {
+  const queryClient = useQueryClient();
+  const realtimeClient = useRealtimeClient();
+  const { data: sites } = useSites();
+
+  useEffect(() => {
+    realtimeClient.setChannels(sites?.map(({ id }) => formatSiteChannel(id)) ?? []);
+  }, [realtimeClient, sites]);
+
+  useRealtimeMessage('site:update', () => invalidatePaths(queryClient, '/sites'));
+}

@@ -1,0 +1,5 @@
+import { useApi } from '@/hooks/useApi';
+
+export function useSites() {
+  return useApi().useQuery('get', '/sites');
+}
