@@ -6,6 +6,8 @@ use std::path::PathBuf;
 use clap::{Args, Parser, ValueEnum};
 use url::Url;
 
+use crate::clients::apns::ApnsConfig;
+use crate::clients::fcm::FcmConfig;
 use crate::clients::mail::MailConfig;
 use crate::clients::storage::StorageConfig;
 
@@ -35,7 +37,13 @@ pub struct Config {
     pub log_filter: String,
 
     #[command(flatten)]
+    pub apns: ApnsConfig,
+
+    #[command(flatten)]
     pub database: DatabaseConfig,
+
+    #[command(flatten)]
+    pub fcm: FcmConfig,
 
     #[command(flatten)]
     pub mail: MailConfig,

@@ -18,6 +18,7 @@ pub mod gateways;
 pub mod jobs;
 pub mod openapi;
 pub mod orgs;
+pub mod push;
 pub mod rate_limit;
 pub mod realtime;
 pub mod router;

@@ -17,6 +17,8 @@ const SECURITY_SCHEMES: [&str; 3] = ["session", "gateway", "operator"];
     components(schemas(
         ApiError,
         crate::events::EventScope,
+        crate::push::NotificationTarget,
+        crate::push::Urgency,
         crate::realtime::ClientMessage,
         crate::realtime::ServerMessage,
         yardlight_protocol::ControlMessage,

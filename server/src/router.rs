@@ -22,6 +22,7 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::cameras::create_router())
         .merge(crate::events::create_router())
         .merge(crate::gateways::create_router())
+        .merge(crate::push::create_router())
         .merge(crate::realtime::create_router())
         .merge(crate::sites::create_router())
         .merge(crate::staff::create_router())

@@ -10,6 +10,7 @@ use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
 use crate::gateways::{GatewayHub, GatewayLimits};
+use crate::push::PushProviders;
 use crate::rate_limit::RateLimit;
 use crate::realtime::Realtime;
 
@@ -24,6 +25,7 @@ pub struct ServerState {
     pub gateways: GatewayHub,
     pub invitation_limit: RateLimit,
     pub mailer: Mailer,
+    pub push: PushProviders,
     pub realtime: Realtime,
     /// Canceled when the server starts to shut down.
     pub shutdown: CancellationToken,
@@ -41,6 +43,7 @@ impl ServerState {
             gateways: GatewayHub::default(),
             invitation_limit: crate::staff::create_invitation_limit(),
             mailer: Mailer::new(&config.mail)?,
+            push: PushProviders::new(&config)?,
             realtime,
             shutdown: CancellationToken::new(),
             sign_in_limits: SignInLimits::default(),

@@ -8,6 +8,8 @@ pub fn create_job_workers() -> Vec<JobWorker> {
     vec![
         JobWorker::new::<crate::auth::ExpireSignInCode>(),
         JobWorker::new::<crate::auth::SendSignInCode>(),
+        JobWorker::new::<crate::push::SendApnsPush>(),
+        JobWorker::new::<crate::push::SendFcmPush>(),
         JobWorker::new::<crate::staff::SendInvitation>(),
     ]
 }

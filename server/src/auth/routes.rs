@@ -14,6 +14,7 @@ use super::{CurrentUser, SendSignInCode, create_session};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::{ClientAddress, Json, SignedIn};
 use crate::orgs::{EmailAddress, Role, UserId, find_user_by_email};
+use crate::push::find_newest_push_token;
 use crate::rate_limit::RateLimit;
 use crate::state::AppState;
 use crate::validation::check_length;
@@ -48,17 +49,20 @@ struct User {
     role: Role,
     org_id: OrgId,
     org_name: String,
+    /// The token of the user's most recently registered device.
+    push_token: Option<String>,
 }
 
-impl From<CurrentUser> for User {
-    fn from(user: CurrentUser) -> Self {
-        Self {
+impl User {
+    async fn load(state: &AppState, user: CurrentUser) -> ApiResult<Self> {
+        Ok(Self {
             id: user.id,
             email: user.email,
             role: user.role,
             org_id: user.org_id,
             org_name: user.org_name,
-        }
+            push_token: find_newest_push_token(state.database.reader(), user.id).await?,
+        })
     }
 }
 
@@ -154,7 +158,7 @@ async fn verify_code(
     transaction.commit().await?;
     Ok(Json(NewSession {
         token,
-        user: user.into(),
+        user: User::load(&state, user).await?,
     }))
 }
 
@@ -175,6 +179,9 @@ async fn sign_out(
 
 /// Get the signed-in user
 #[utoipa::path(get, path = "/me", tag = "auth", responses((status = OK, body = User)))]
-async fn get_current_user(SignedIn(user): SignedIn) -> Json<User> {
-    Json(user.into())
+async fn get_current_user(
+    State(state): State<AppState>,
+    SignedIn(user): SignedIn,
+) -> ApiResult<Json<User>> {
+    User::load(&state, user).await.map(Json)
 }

@@ -1,4 +1,8 @@
 //! Clients of the external services that the server is configured with.
 
+pub mod apns;
+pub mod fcm;
+pub mod http;
 pub mod mail;
 pub mod storage;
+mod token_cache;

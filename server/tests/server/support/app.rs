@@ -13,6 +13,7 @@ use yardlight_server::state::AppState;
 
 use super::clock::TestClock;
 use super::mail::SmtpSink;
+use super::push::ApnsSink;
 use super::{TestClient, wait_until};
 
 /// The real server on a loopback port, with its own database, S3 server, SMTP sink and clock.
@@ -20,6 +21,7 @@ pub struct TestApp {
     pub state: AppState,
     /// A client without a token.
     pub anonymous: TestClient,
+    pub apns: ApnsSink,
     pub smtp: SmtpSink,
     pub clock: Arc<TestClock>,
     server: Server,
@@ -57,6 +59,8 @@ impl TestApp {
                 yardlight_dev_s3::SECRET_ACCESS_KEY
             ),
         ]);
+        let apns = ApnsSink::start().await;
+        config.apns = apns.create_config(directory.path());
         configure(&mut config);
 
         // Only the first test of the process installs the subscriber.
@@ -72,6 +76,7 @@ impl TestApp {
         Self {
             state: server.state.clone(),
             anonymous: TestClient::new(format!("http://{address}")),
+            apns,
             smtp,
             clock,
             server,

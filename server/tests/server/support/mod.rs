@@ -4,6 +4,7 @@ pub mod clock;
 pub mod gateway;
 pub mod mail;
 pub mod org;
+pub mod push;
 pub mod socket;
 pub mod wait;
 
