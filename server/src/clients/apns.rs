@@ -75,13 +75,24 @@ impl ApnsClient {
                 .build()?,
             url: config.apns_url.clone(),
             key: EncodingKey::from_ec_pem(&key_pem).with_context(key_context)?,
-            key_id: config.apns_key_id.clone().context("YARDLIGHT_APNS_KEY_ID is not set")?,
-            team_id: config.apns_team_id.clone().context("YARDLIGHT_APNS_TEAM_ID is not set")?,
-            topic: config.apns_topic.clone().context("YARDLIGHT_APNS_TOPIC is not set")?,
+            key_id: config
+                .apns_key_id
+                .clone()
+                .context("YARDLIGHT_APNS_KEY_ID is not set")?,
+            team_id: config
+                .apns_team_id
+                .clone()
+                .context("YARDLIGHT_APNS_TEAM_ID is not set")?,
+            topic: config
+                .apns_topic
+                .clone()
+                .context("YARDLIGHT_APNS_TOPIC is not set")?,
             provider_token: TokenCache::default(),
         };
         // Only signing shows whether the key is on the right curve.
-        client.sign_provider_token(Timestamp::MIN).with_context(key_context)?;
+        client
+            .sign_provider_token(Timestamp::MIN)
+            .with_context(key_context)?;
         Ok(Some(client))
     }
 
@@ -102,7 +113,10 @@ impl ApnsClient {
             .header("apns-topic", &self.topic)
             .header("apns-push-type", "alert")
             .header("apns-priority", 10)
-            .header("apns-expiration", jiff::Timestamp::from(message.expires_at).as_second())
+            .header(
+                "apns-expiration",
+                jiff::Timestamp::from(message.expires_at).as_second(),
+            )
             .header("apns-collapse-id", &message.replacement_key)
             .json(&build_payload(message))
             .send()
@@ -114,7 +128,10 @@ impl ApnsClient {
     }
 
     fn sign_provider_token(&self, now: Timestamp) -> anyhow::Result<String> {
-        let header = Header { kid: Some(self.key_id.clone()), ..Header::new(Algorithm::ES256) };
+        let header = Header {
+            kid: Some(self.key_id.clone()),
+            ..Header::new(Algorithm::ES256)
+        };
         let claims = json!({ "iss": self.team_id, "iat": jiff::Timestamp::from(now).as_second() });
         Ok(jsonwebtoken::encode(&header, &claims, &self.key)?)
     }
@@ -129,10 +146,15 @@ impl ApnsClient {
         // A refused provider token is no fault of the push, which can go out once that is fixed.
         let is_temporary = status.is_server_error()
             || status == StatusCode::TOO_MANY_REQUESTS
-            || matches!(body.reason.as_str(), "ExpiredProviderToken" | "InvalidProviderToken" | "IdleTimeout");
+            || matches!(
+                body.reason.as_str(),
+                "ExpiredProviderToken" | "InvalidProviderToken" | "IdleTimeout"
+            );
         let cause = anyhow!("APNs answered {status}: {}", body.reason);
         match status {
-            StatusCode::GONE => PushError::Unregistered { since: body.timestamp.map(Timestamp::from_millis) },
+            StatusCode::GONE => PushError::Unregistered {
+                since: body.timestamp.map(Timestamp::from_millis),
+            },
             _ if is_temporary => PushError::Unavailable { retry_after, cause },
             _ => PushError::Rejected(cause),
         }

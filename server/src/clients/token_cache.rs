@@ -24,16 +24,25 @@ impl TokenCache {
         create_token: impl Future<Output = anyhow::Result<(String, Duration)>>,
     ) -> anyhow::Result<String> {
         let mut entry = self.0.lock().await;
-        if let Some(cached) = entry.as_ref().filter(|cached| cached.validity.contains(&now)) {
+        if let Some(cached) = entry
+            .as_ref()
+            .filter(|cached| cached.validity.contains(&now))
+        {
             return Ok(cached.token.clone());
         }
         let (token, lifetime) = create_token.await?;
-        *entry = Some(CachedToken { token: token.clone(), validity: now - CLOCK_TOLERANCE..now + lifetime });
+        *entry = Some(CachedToken {
+            token: token.clone(),
+            validity: now - CLOCK_TOLERANCE..now + lifetime,
+        });
         Ok(token)
     }
 
     /// Forgets `refused_token`, unless another request has already replaced it.
     pub async fn discard(&self, refused_token: &str) {
-        self.0.lock().await.take_if(|cached| cached.token == refused_token);
+        self.0
+            .lock()
+            .await
+            .take_if(|cached| cached.token == refused_token);
     }
 }

@@ -24,7 +24,10 @@ pub struct PushDevice {
 }
 
 /// Takes the token from any other session, so that a phone gets only its present user's pushes.
-pub async fn register_device(connection: &mut SqliteConnection, device: &PushDevice) -> sqlx::Result<()> {
+pub async fn register_device(
+    connection: &mut SqliteConnection,
+    device: &PushDevice,
+) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM push_devices WHERE token = ? AND session_id <> ?",
         device.token,
@@ -58,7 +61,10 @@ pub async fn find_device(
     .await
 }
 
-pub async fn delete_device(executor: impl SqliteExecutor<'_>, session_id: SessionId) -> sqlx::Result<()> {
+pub async fn delete_device(
+    executor: impl SqliteExecutor<'_>,
+    session_id: SessionId,
+) -> sqlx::Result<()> {
     sqlx::query!("DELETE FROM push_devices WHERE session_id = ?", session_id)
         .execute(executor)
         .await?;

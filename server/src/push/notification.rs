@@ -18,13 +18,23 @@ const MAX_BODY_LENGTH: usize = 400;
 #[serde(tag = "kind", rename_all = "snake_case")]
 pub enum NotificationTarget {
     #[serde(rename_all = "camelCase")]
-    Alerts { site_id: SiteId },
+    Alerts {
+        site_id: SiteId,
+    },
     #[serde(rename_all = "camelCase")]
-    Cameras { site_id: SiteId },
+    Cameras {
+        site_id: SiteId,
+    },
     #[serde(rename_all = "camelCase")]
-    Dispatch { site_id: SiteId, dispatch_id: Uuid },
+    Dispatch {
+        site_id: SiteId,
+        dispatch_id: Uuid,
+    },
     #[serde(rename_all = "camelCase")]
-    Event { site_id: SiteId, event_id: Uuid },
+    Event {
+        site_id: SiteId,
+        event_id: Uuid,
+    },
     Plan,
     /// A test alert, which only opens the app.
     Test,
@@ -43,7 +53,9 @@ impl NotificationTarget {
 
     fn get_default_urgency(self) -> Urgency {
         match self {
-            Self::Alerts { .. } | Self::Dispatch { .. } | Self::Event { .. } | Self::Test => Urgency::TimeSensitive,
+            Self::Alerts { .. } | Self::Dispatch { .. } | Self::Event { .. } | Self::Test => {
+                Urgency::TimeSensitive
+            }
             Self::Cameras { .. } | Self::Plan => Urgency::Normal,
         }
     }

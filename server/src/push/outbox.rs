@@ -59,12 +59,17 @@ pub async fn enqueue_message(
         .execute(&mut **transaction)
         .await?
         .last_insert_rowid();
-        let oldest_entry = find_oldest_entry(transaction, recipient.session_id, &message.replacement_key).await?;
+        let oldest_entry =
+            find_oldest_entry(transaction, recipient.session_id, &message.replacement_key).await?;
         if let Some(entry) = oldest_entry.filter(|entry| entry.id == entry_id) {
             entry.enqueue_job(transaction, recipient.platform).await?;
         }
     }
-    Ok(recipients.iter().map(|recipient| recipient.user_id).unique().count())
+    Ok(recipients
+        .iter()
+        .map(|recipient| recipient.user_id)
+        .unique()
+        .count())
 }
 
 /// An inactive org gets only the notification that says so.
@@ -83,7 +88,10 @@ async fn find_oldest_entry(
         session_id,
         replacement_key
     )
-    .map(|row| OutboxEntry { id: row.id, urgency: row.message.urgency })
+    .map(|row| OutboxEntry {
+        id: row.id,
+        urgency: row.message.urgency,
+    })
     .fetch_optional(&mut **transaction)
     .await
 }
@@ -95,7 +103,11 @@ struct OutboxEntry {
 }
 
 impl OutboxEntry {
-    async fn enqueue_job(self, transaction: &mut Transaction, platform: PushPlatform) -> anyhow::Result<()> {
+    async fn enqueue_job(
+        self,
+        transaction: &mut Transaction,
+        platform: PushPlatform,
+    ) -> anyhow::Result<()> {
         match platform {
             PushPlatform::Android => transaction.enqueue_job(&SendFcmPush(self)).await,
             PushPlatform::Ios => transaction.enqueue_job(&SendApnsPush(self)).await,
@@ -116,7 +128,9 @@ impl OutboxEntry {
         .fetch_optional(reader)
         .await?;
         let Some(row) = row else { return Ok(()) };
-        let Some(device) = find_device(reader, row.session_id).await? else { return Ok(()) };
+        let Some(device) = find_device(reader, row.session_id).await? else {
+            return Ok(());
+        };
 
         if state.now() >= row.message.expires_at {
             tracing::warn!(session_id = %device.session_id, "a push expired in the outbox");
@@ -125,28 +139,50 @@ impl OutboxEntry {
         }
 
         let mut transaction = state.database.begin().await?;
-        sqlx::query!("DELETE FROM push_outbox WHERE id = ?", self.id).execute(&mut *transaction).await?;
-        let next_entry = find_oldest_entry(&mut transaction, device.session_id, &row.message.replacement_key).await?;
+        sqlx::query!("DELETE FROM push_outbox WHERE id = ?", self.id)
+            .execute(&mut *transaction)
+            .await?;
+        let next_entry = find_oldest_entry(
+            &mut transaction,
+            device.session_id,
+            &row.message.replacement_key,
+        )
+        .await?;
         if let Some(next_entry) = next_entry {
-            next_entry.enqueue_job(&mut transaction, device.platform).await?;
+            next_entry
+                .enqueue_job(&mut transaction, device.platform)
+                .await?;
         }
         Ok(transaction.commit().await?)
     }
 }
 
 /// Fails only if another attempt can succeed.
-async fn attempt_delivery(state: &AppState, device: &PushDevice, message: &PushMessage) -> JobResult {
+async fn attempt_delivery(
+    state: &AppState,
+    device: &PushDevice,
+    message: &PushMessage,
+) -> JobResult {
     match send_to_device(state, device, message).await {
         Ok(()) | Err(PushError::Unregistered { .. }) => Ok(()),
         Err(PushError::Rejected(cause)) => {
             tracing::error!(session_id = %device.session_id, "a push was rejected: {cause:#}");
             Ok(())
         }
-        Err(PushError::Unavailable { retry_after: Some(delay), cause }) => {
+        Err(PushError::Unavailable {
+            retry_after: Some(delay),
+            cause,
+        }) => {
             let time_to_live = message.expires_at.duration_since(state.now());
-            Err(JobError::RetryAfter(delay.min(time_to_live).max(MIN_RETRY_AFTER), cause))
+            Err(JobError::RetryAfter(
+                delay.min(time_to_live).max(MIN_RETRY_AFTER),
+                cause,
+            ))
         }
-        Err(PushError::Unavailable { retry_after: None, cause }) => Err(JobError::Retry(cause)),
+        Err(PushError::Unavailable {
+            retry_after: None,
+            cause,
+        }) => Err(JobError::Retry(cause)),
     }
 }
 

@@ -17,12 +17,18 @@ pub enum PushError {
     Unregistered { since: Option<Timestamp> },
     /// Sending the same push again would fail again.
     Rejected(anyhow::Error),
-    Unavailable { retry_after: Option<Duration>, cause: anyhow::Error },
+    Unavailable {
+        retry_after: Option<Duration>,
+        cause: anyhow::Error,
+    },
 }
 
 impl From<anyhow::Error> for PushError {
     fn from(cause: anyhow::Error) -> Self {
-        Self::Unavailable { retry_after: None, cause }
+        Self::Unavailable {
+            retry_after: None,
+            cause,
+        }
     }
 }
 
@@ -46,7 +52,11 @@ impl PushProviders {
             fcm: FcmClient::new(&config.fcm)?,
             test_alerts_per_user: RateLimit::new(5, Duration::from_secs(10)),
         };
-        tracing::info!(apns = providers.apns.is_some(), fcm = providers.fcm.is_some(), "configured push providers");
+        tracing::info!(
+            apns = providers.apns.is_some(),
+            fcm = providers.fcm.is_some(),
+            "configured push providers"
+        );
         Ok(providers)
     }
 
@@ -68,7 +78,9 @@ pub async fn send_to_device(
     let result = match (device.platform, &state.push.apns, &state.push.fcm) {
         (PushPlatform::Ios, Some(apns), _) => apns.send_push(&device.token, message, now).await,
         (PushPlatform::Android, _, Some(fcm)) => fcm.send_push(&device.token, message, now).await,
-        (platform, ..) => Err(PushError::Rejected(anyhow!("no push provider is configured for {platform:?}"))),
+        (platform, ..) => Err(PushError::Rejected(anyhow!(
+            "no push provider is configured for {platform:?}"
+        ))),
     };
     if let Err(PushError::Unregistered { since }) = result {
         let unregistered_at = since.unwrap_or(device.registered_at);

@@ -34,9 +34,9 @@ struct PushDeviceInput {
 /// An APNs token becomes part of a URL.
 fn check_token_characters(platform: PushPlatform) -> impl Fn(&str, &()) -> garde::Result {
     move |token, ()| match platform {
-        PushPlatform::Ios if hex::decode(token).is_err() => {
-            Err(garde::Error::new("An iOS token has only pairs of hexadecimal digits."))
-        }
+        PushPlatform::Ios if hex::decode(token).is_err() => Err(garde::Error::new(
+            "An iOS token has only pairs of hexadecimal digits.",
+        )),
         _ => Ok(()),
     }
 }
@@ -112,7 +112,8 @@ async fn send_test_alert(
 async fn test_device(state: &AppState, device: &PushDevice) -> TestAlertOutcome {
     let notification = Notification {
         title: "Test alert".to_owned(),
-        body: "Yardlight can reach this phone. Real alerts look and sound like this one.".to_owned(),
+        body: "Yardlight can reach this phone. Real alerts look and sound like this one."
+            .to_owned(),
         target: NotificationTarget::Test,
         replacement_key: "test".to_owned(),
         created_at: state.now(),

@@ -37,7 +37,11 @@ pub struct ApnsFailure {
 
 impl ApnsFailure {
     pub fn new(status: u16, reason: &str) -> Self {
-        Self { status, body: json!({ "reason": reason }), retry_after_seconds: None }
+        Self {
+            status,
+            body: json!({ "reason": reason }),
+            retry_after_seconds: None,
+        }
     }
 }
 
@@ -60,8 +64,13 @@ type Devices = Arc<Mutex<HashMap<String, DeviceState>>>;
 impl ApnsSink {
     pub async fn start() -> Self {
         let devices = Devices::default();
-        let router = Router::new().route("/3/device/{token}", post(receive_push)).with_state(devices.clone());
-        Self { address: serve_on_loopback(router).await, devices }
+        let router = Router::new()
+            .route("/3/device/{token}", post(receive_push))
+            .with_state(devices.clone());
+        Self {
+            address: serve_on_loopback(router).await,
+            devices,
+        }
     }
 
     /// Writes a new signing key into `directory`, and returns the server's APNs settings.
@@ -91,11 +100,25 @@ async fn receive_push(
     let device = devices.entry(token).or_default();
     device.request_count += 1;
     if let Some(failure) = device.failure.clone() {
-        let retry_after = failure.retry_after_seconds.map(|seconds| [("retry-after", seconds)]);
-        return (StatusCode::from_u16(failure.status).unwrap(), retry_after, Json(failure.body)).into_response();
+        let retry_after = failure
+            .retry_after_seconds
+            .map(|seconds| [("retry-after", seconds)]);
+        return (
+            StatusCode::from_u16(failure.status).unwrap(),
+            retry_after,
+            Json(failure.body),
+        )
+            .into_response();
     }
     let get_header = |name: &str| headers[name].to_str().unwrap().to_owned();
-    let get_text = |pointer| payload.pointer(pointer).unwrap().as_str().unwrap().to_owned();
+    let get_text = |pointer| {
+        payload
+            .pointer(pointer)
+            .unwrap()
+            .as_str()
+            .unwrap()
+            .to_owned()
+    };
     device.pushes.push(ReceivedPush {
         title: get_text("/aps/alert/title"),
         body: get_text("/aps/alert/body"),
@@ -158,6 +181,12 @@ impl TestPhone {
     }
 
     fn access_state<T>(&self, access: impl FnOnce(&mut DeviceState) -> T) -> T {
-        access(self.devices.lock().unwrap().entry(self.token.clone()).or_default())
+        access(
+            self.devices
+                .lock()
+                .unwrap()
+                .entry(self.token.clone())
+                .or_default(),
+        )
     }
 }
