@@ -65,5 +65,10 @@ module.exports = defineConfig([
     files: ['{app,components,hooks,lib}/**'],
     rules: { 'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }] },
   },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, which must be a pattern.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);
