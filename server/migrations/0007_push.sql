@@ -14,3 +14,9 @@ CREATE TABLE push_outbox (
     message TEXT NOT NULL
 ) STRICT;
 CREATE INDEX push_outbox_by_device ON push_outbox (session_id, replacement_key);
+
+-- The equipment problems of which a site's users have been notified, as a JSON array.
+CREATE TABLE site_health (
+    site_id TEXT NOT NULL PRIMARY KEY REFERENCES sites (id),
+    reported_problems TEXT NOT NULL
+) STRICT;

@@ -15,6 +15,7 @@ pub mod error;
 pub mod events;
 pub mod extract;
 pub mod gateways;
+pub mod health;
 pub mod jobs;
 pub mod openapi;
 pub mod orgs;

@@ -10,6 +10,7 @@ use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
 use crate::gateways::{GatewayHub, GatewayLimits};
+use crate::health::HealthMonitor;
 use crate::push::PushProviders;
 use crate::rate_limit::RateLimit;
 use crate::realtime::Realtime;
@@ -24,6 +25,7 @@ pub struct ServerState {
     pub gateway_limits: GatewayLimits,
     pub gateways: GatewayHub,
     pub invitation_limit: RateLimit,
+    pub health: HealthMonitor,
     pub mailer: Mailer,
     pub push: PushProviders,
     pub realtime: Realtime,
@@ -42,6 +44,7 @@ impl ServerState {
             gateway_limits: GatewayLimits::default(),
             gateways: GatewayHub::default(),
             invitation_limit: crate::staff::create_invitation_limit(),
+            health: HealthMonitor::default(),
             mailer: Mailer::new(&config.mail)?,
             push: PushProviders::new(&config)?,
             realtime,

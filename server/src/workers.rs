@@ -17,6 +17,11 @@ pub fn create_job_workers() -> Vec<JobWorker> {
 pub fn create_periodic_tasks() -> Vec<PeriodicTask> {
     vec![
         PeriodicTask::new(
+            "check_site_health",
+            Duration::from_secs(5),
+            crate::health::check_site_health,
+        ),
+        PeriodicTask::new(
             "delete_abandoned_gateways",
             Duration::from_hours(1),
             crate::gateways::delete_abandoned_gateways,

@@ -8,8 +8,9 @@ use super::summary::SiteSummary;
 use super::{Site, SiteInput, queries};
 use crate::activity::{Activity, ActivityAction};
 use crate::auth::CurrentUser;
-use crate::error::{ApiError, ApiResult};
+use crate::error::ApiResult;
 use crate::extract::{Json, Member, Owner, SiteMember, SiteOwner};
+use crate::gateways::pair_gateway;
 use crate::realtime::ServerMessage;
 use crate::state::AppState;
 use crate::transaction::Transaction;
@@ -92,17 +93,17 @@ async fn update_site(
 }
 
 async fn pair_and_commit(
-    _state: &AppState,
+    state: &AppState,
     mut transaction: Transaction,
-    _user: &CurrentUser,
+    user: &CurrentUser,
     site: &Site,
     pairing_code: Option<&str>,
 ) -> ApiResult<()> {
-    if pairing_code.is_some() {
-        return Err(ApiError::invalid_field(
-            "pairingCode",
-            "No gateway shows this code.",
-        ));
+    if let Some(code) = pairing_code {
+        pair_gateway(state, &mut transaction, site.org_id, site.id, code).await?;
+        create_activity(user, ActivityAction::GatewayPaired, site)
+            .insert(&mut transaction, state.now())
+            .await?;
     }
     transaction.publish_to_org(site.org_id, ServerMessage::SiteUpdate { site_id: site.id });
     Ok(transaction.commit().await?)

@@ -4,6 +4,7 @@ use yardlight_protocol::{GatewayId, OrgId, SiteId, Timestamp};
 
 use super::{BusinessHours, Site, SiteTimeZone};
 use crate::arming::load_schedule;
+use crate::cameras::{Camera, list_site_cameras, sign_snapshot_url};
 use crate::error::ApiResult;
 use crate::events::count_unread_events;
 use crate::state::AppState;
@@ -34,8 +35,8 @@ pub struct SiteSummary {
     /// Null if the state never changes.
     #[schema(required)]
     armed_changes_at: Option<Timestamp>,
-    camera_count: i64,
-    offline_camera_count: i64,
+    camera_count: usize,
+    offline_camera_count: usize,
     unread_alert_count: i64,
     /// A signed URL of a recent snapshot from one of the site's cameras.
     #[schema(required)]
@@ -55,12 +56,12 @@ impl SiteSummary {
         )
         .fetch_optional(&mut *connection)
         .await?;
-        let camera_count = sqlx::query_scalar!(
-            "SELECT count(*) FROM cameras WHERE site_id = ? AND removed_at IS NULL",
-            site.id
-        )
-        .fetch_one(&mut *connection)
-        .await?;
+        let cameras = list_site_cameras(&mut *connection, site.id).await?;
+        let cover_camera = choose_cover_camera(&cameras);
+        let snapshot_url = match cover_camera {
+            Some(camera) => Some(sign_snapshot_url(&state.storage, camera.id).await?),
+            None => None,
+        };
         Ok(Self {
             id: site.id,
             org_id: site.org_id,
@@ -75,11 +76,19 @@ impl SiteSummary {
             gateway_last_seen_at: gateway.map(|gateway| gateway.last_seen_at),
             armed: schedule.is_armed(now),
             armed_changes_at: schedule.find_next_change(now),
-            camera_count,
-            offline_camera_count: camera_count,
+            camera_count: cameras.len(),
+            offline_camera_count: cameras.iter().filter(|camera| !camera.is_online).count(),
             unread_alert_count: count_unread_events(&mut *connection, site.id).await?,
-            snapshot_url: None,
-            snapshot_at: None,
+            snapshot_url,
+            snapshot_at: cover_camera.and_then(|camera| camera.snapshot_at),
         })
     }
+}
+
+/// The first camera with a snapshot, preferably one that works.
+fn choose_cover_camera(cameras: &[Camera]) -> Option<&Camera> {
+    cameras
+        .iter()
+        .filter(|camera| camera.snapshot_at.is_some())
+        .min_by_key(|camera| (camera.is_lens_covered, !camera.is_online))
 }
