@@ -26,8 +26,6 @@ export function useConnectionRecovery(): void {
 
   // A WebSocket does not expose the status code of a refused handshake.
   useRealtimeMessage('disconnected', () => probeServer({ cancelRefetch: false }));
-  useRealtimeMessage('reconnected', () =>
-    queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.hasChangeCursor }),
-  );
+  useRealtimeMessage('reconnected', () => queryClient.invalidateQueries());
   useRealtimeMessage('org:update', () => invalidatePaths(queryClient, '/me'));
 }

@@ -1,7 +1,9 @@
 import { createStackNavigator } from '@react-navigation/stack';
 
 import { AddSiteScreen } from '@/app/modals/AddSiteScreen';
+import { AlertDetailScreen } from '@/app/modals/AlertDetailScreen';
 import { EditSiteScreen } from '@/app/modals/EditSiteScreen';
+import { EventListScreen } from '@/app/modals/EventListScreen';
 import { CurrentSiteProvider } from '@/app/providers/CurrentSiteProvider';
 import { SiteListScreen } from '@/app/tabs/SiteListScreen';
 import type { RootStackParams } from '@/lib/navigation/params';
@@ -23,7 +25,9 @@ export function RootNavigator() {
         screenLayout={({ children }) => <CurrentSiteProvider>{children}</CurrentSiteProvider>}
       >
         <Stack.Screen name="SiteTabs" component={SiteTabs} />
+        <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
         <Stack.Screen name="EditSite" component={EditSiteScreen} />
+        <Stack.Screen name="EventList" component={EventListScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Fragment } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AlertsScreen } from '@/app/tabs/AlertsScreen';
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
 import { Icon } from '@/components/ui/Icon';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
@@ -49,6 +50,7 @@ export function SiteTabs() {
         ),
       })}
     >
+      <Tabs.Screen name="Alerts" component={AlertsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

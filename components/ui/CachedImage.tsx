@@ -2,19 +2,13 @@ import { Image, type ImageContentFit } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useCachedImageSource } from '@/hooks/useCachedImageSource';
+import { useCachedImageSource, type CachedImageOptions } from '@/hooks/useCachedImageSource';
 import type { IconName } from '@/lib/theme/icons';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { Icon } from './Icon';
 
-interface CachedImageProps {
-  /** A signed URL. It is empty in data that was restored from the offline cache. */
-  url: string | null | undefined;
-  /** Identifies the image's content across signed URLs. It must change when the content does. */
-  cacheKey: string;
-  /** In a recycled list row, the item's id: a change clears the previous item's image at once. */
-  recyclingKey?: string;
+interface CachedImageProps extends CachedImageOptions {
   /** Read by screen readers. Omit it where the surrounding control has a label. */
   label?: string;
   placeholderIcon?: IconName;
@@ -27,17 +21,15 @@ interface CachedImageProps {
 
 /** An image that stays available offline and after its signed URL has expired. */
 export function CachedImage({
-  url,
-  cacheKey,
-  recyclingKey,
   label,
   placeholderIcon = 'image',
   contentFit = 'cover',
   onLoad,
   className,
   children,
+  ...imageOptions
 }: CachedImageProps) {
-  const source = useCachedImageSource(cacheKey, url, recyclingKey);
+  const { source, handleLoadError } = useCachedImageSource(imageOptions);
   return (
     <View className={mergeClasses('overflow-hidden bg-muted', className)}>
       <View className="absolute inset-0 items-center justify-center">
@@ -45,11 +37,12 @@ export function CachedImage({
       </View>
       <Image
         source={source}
-        recyclingKey={recyclingKey}
+        recyclingKey={imageOptions.recyclingKey}
         accessible={label !== undefined}
         accessibilityLabel={label ?? ''}
         cachePolicy="memory-disk"
         contentFit={contentFit}
+        onError={handleLoadError}
         onLoad={(event) => onLoad?.(event.source)}
         style={StyleSheet.absoluteFill}
       />

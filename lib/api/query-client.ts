@@ -11,8 +11,8 @@ declare module '@tanstack/react-query' {
     queryMeta: {
       /** False keeps the query out of the offline cache. */
       isPersisted?: boolean;
-      /** True for a list that catches up with `since`, and so is not refetched on reconnect. */
-      hasChangeCursor?: boolean;
+      /** Reduces the query's data to what the offline cache keeps. */
+      prepareForStorage?(data: unknown): unknown;
     };
     mutationMeta: {
       /** True if the caller shows the error. Otherwise a failed mutation shows a toast. */

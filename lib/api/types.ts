@@ -7,3 +7,5 @@ export type User = Schemas['User'];
 export type ServerMessage = Schemas['ServerMessage'];
 export type ClientMessage = Schemas['ClientMessage'];
 export type Site = Schemas['Site'];
+/** Not named Event, which is a global type. */
+export type SiteEvent = Schemas['Event'];

@@ -1,4 +1,3 @@
-import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
 import { DAY_MS } from '@/lib/time/durations';
@@ -8,28 +7,25 @@ export const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 /** AsyncStorage on Android cannot read a value over 2 MB, and a character takes up to 3 bytes. */
 export const MAX_CACHE_CHARACTER_COUNT = 650_000;
 
-const MAX_PAGE_COUNT = 2;
-
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
 
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
+/** Queries without parameters (the user, the org, the sites) come first: every screen needs them. */
+function compareByPriority(first: PersistedQuery, second: PersistedQuery): number {
+  const hasParameters = ({ queryKey }: PersistedQuery) => Number(queryKey.length > 2);
+  return (
+    hasParameters(first) - hasParameters(second) ||
+    second.state.dataUpdatedAt - first.state.dataUpdatedAt
+  );
 }
 
-/** Keeps the first pages of a paged list, drops the last error, and marks the data for a refetch. */
+/** Drops the query's last error, and marks its data for a refetch after the restore. */
 function prepareQuery(query: PersistedQuery): PersistedQuery {
-  const { data } = query.state;
-  const boundedData = isInfiniteData(data)
-    ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
-      }
-    : data;
+  const data = query.meta?.prepareForStorage?.(query.state.data) ?? query.state.data;
   return {
     ...query,
     state: {
       ...query.state,
-      data: boundedData,
+      data,
       status: 'success',
       error: null,
       fetchFailureReason: null,
@@ -43,11 +39,11 @@ function removeSignedUrl(key: string, value: unknown): unknown {
   return typeof value === 'string' && /url$/i.test(key) ? '' : value;
 }
 
-/** Serializes the most recently updated queries that fit in MAX_CACHE_CHARACTER_COUNT. */
+/** Serializes the queries, by priority, that fit in MAX_CACHE_CHARACTER_COUNT. */
 export function serializeQueryCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
     .filter(({ state }) => client.timestamp - state.dataUpdatedAt <= MAX_CACHE_AGE_MS)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .sort(compareByPriority)
     .map(prepareQuery);
 
   const queries: PersistedQuery[] = [];

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { EventFilter } from '@/lib/alerts/event-filter';
+
 export type PublicStackParams = {
   SignIn: undefined;
   SignInCode: { email: string };
@@ -16,7 +18,9 @@ export type SiteTabParams = {
 /** Screens of one site take no `siteId`: they read the selected site with `useCurrentSite`. */
 export type RootStackParams = {
   AddSite: undefined;
+  AlertDetail: { eventId: string };
   EditSite: undefined;
+  EventList: { title: string; subtitle?: string; filter: EventFilter };
   SiteList: undefined;
   SiteTabs: NavigatorScreenParams<SiteTabParams> | undefined;
 };

@@ -1,4 +1,4 @@
-import type { Site, User } from '@/lib/api/types';
+import type { Site, SiteEvent, User } from '@/lib/api/types';
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
@@ -31,6 +31,35 @@ export function buildSite(overrides: Partial<Site> = {}): Site {
     unreadAlertCount: 0,
     snapshotUrl: null,
     snapshotAt: null,
+    ...overrides,
+  };
+}
+
+/** An unread, verified intrusion at 2:14 AM CDT. */
+export function buildEvent(overrides: Partial<SiteEvent> = {}): SiteEvent {
+  return {
+    id: 'event-1',
+    siteId: 'site-1',
+    cameraId: 'camera-1',
+    cameraName: 'Loading Dock',
+    type: 'intrusion',
+    startedAt: '2027-03-16T07:14:07Z',
+    endedAt: '2027-03-16T07:14:31Z',
+    clipKey: 'clips/event-1.mp4',
+    clipExpired: false,
+    thumbKey: 'thumbnails/event-1.jpg',
+    thumbnailUrl: 'https://storage.test/thumbnails/event-1.jpg?X-Amz-Signature=secret',
+    snapshotAt: '2027-03-16T07:14:07Z',
+    aiVerdict: 'verified',
+    aiNote: 'A person in red entered the zone after hours.',
+    labels: ['person', 'red', 'intrusion'],
+    userState: 'new',
+    userStateChange: null,
+    delivery: { reason: 'sent', at: '2027-03-16T07:14:08Z', recipientCount: 3 },
+    isInZone: true,
+    isListed: true,
+    isUnread: true,
+    changeSequence: 1,
     ...overrides,
   };
 }

@@ -1,0 +1,43 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import { View } from 'react-native';
+
+import { AlertDetailSkeleton } from '@/components/features/alerts/AlertDetailSkeleton';
+import { EventActions } from '@/components/features/alerts/EventActions';
+import { EventSummary } from '@/components/features/alerts/EventSummary';
+import { EventThumbnail } from '@/components/features/alerts/EventThumbnail';
+import { EventTimeline } from '@/components/features/alerts/EventTimeline';
+import { DetailHeader } from '@/components/ui/DetailHeader';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useEvent } from '@/hooks/alerts/useEvent';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import type { RootStackParams } from '@/lib/navigation/params';
+
+export function AlertDetailScreen({ route }: StackScreenProps<RootStackParams, 'AlertDetail'>) {
+  const site = useCurrentSite();
+  const eventQuery = useEvent(route.params.eventId);
+  const loadedEvent = eventQuery.data;
+  return (
+    <Screen
+      header={<DetailHeader title={loadedEvent?.cameraName ?? 'Alert'} />}
+      footer={loadedEvent && <EventActions event={loadedEvent} />}
+      contentClassName="px-0"
+    >
+      <QueryState
+        query={eventQuery}
+        skeleton={<AlertDetailSkeleton />}
+        errorTitle="This alert didn’t load"
+      >
+        {(event) => (
+          <>
+            <EventThumbnail event={event} className="aspect-video w-full rounded-none" />
+            <View className="gap-3 px-4">
+              <EventSummary event={event} site={site} />
+              <EventTimeline event={event} timeZone={site.timeZone} />
+            </View>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ALL_ACTIVITY_FILTER, type AlertFilter } from '@/lib/alerts/alert-filters';
+
+interface AlertsEmptyStateProps {
+  selectedFilter: AlertFilter;
+  onSelectFilter: (filter: AlertFilter) => void;
+}
+
+export function AlertsEmptyState({ selectedFilter, onSelectFilter }: AlertsEmptyStateProps) {
+  const navigation = useNavigation();
+  const nextStep =
+    selectedFilter === ALL_ACTIVITY_FILTER
+      ? {
+          label: 'View cameras',
+          onPress: () => navigation.navigate('SiteTabs', { screen: 'Cameras' }),
+        }
+      : { label: 'See all activity', onPress: () => onSelectFilter(ALL_ACTIVITY_FILTER) };
+  return (
+    <EmptyState
+      icon="bell"
+      tone="success"
+      title={selectedFilter.emptyTitle}
+      message={selectedFilter.emptyMessage}
+      action={{ ...nextStep, variant: 'outline' }}
+      className="pt-16"
+    />
+  );
+}

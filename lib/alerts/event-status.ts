@@ -1,0 +1,31 @@
+import type { Schemas, SiteEvent } from '@/lib/api/types';
+import type { Tone } from '@/lib/theme/colors';
+import type { IconName } from '@/lib/theme/icons';
+
+interface StatusAppearance {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+export const AI_VERDICTS: Record<Schemas['AiVerdict'], StatusAppearance> = {
+  pending: { label: 'Checking', icon: 'pending', tone: 'info' },
+  verified: { label: 'Verified', icon: 'verified', tone: 'success' },
+  unverified: { label: 'Unverified', icon: 'question', tone: 'warning' },
+  rejected: { label: 'Filtered out', icon: 'filter', tone: 'neutral' },
+};
+
+export const USER_STATES: Record<Exclude<Schemas['UserState'], 'new'>, StatusAppearance> = {
+  dismissed: { label: 'Dismissed', icon: 'check', tone: 'neutral' },
+  confirmed: { label: 'Marked real', icon: 'flag', tone: 'danger' },
+};
+
+/** A person's decision takes precedence over the AI's verdict. */
+export function getEventStatus({ userState, aiVerdict }: SiteEvent): StatusAppearance {
+  return userState === 'new' ? AI_VERDICTS[aiVerdict] : USER_STATES[userState];
+}
+
+/** Null while the event is open. */
+export function getEventDurationMs({ startedAt, endedAt }: SiteEvent): number | null {
+  return endedAt === null ? null : Math.max(Date.parse(endedAt) - Date.parse(startedAt), 1000);
+}
