@@ -3,8 +3,10 @@ import type { ExpoConfig } from 'expo/config';
 const ICON_BACKGROUND_COLOR = '#0f172a';
 const NOTIFICATION_COLOR = '#f59e0b';
 
-function readApiUrl(): URL {
-  const value = process.env.YARDLIGHT_API_URL ?? '';
+/** The variable may be unset, because NativeWind also loads this file when it bundles dev/. */
+function readApiUrl(): URL | undefined {
+  const value = process.env.YARDLIGHT_API_URL;
+  if (value === undefined) return undefined;
   if (!URL.canParse(value) || !value.startsWith('https://')) {
     throw new Error(`YARDLIGHT_API_URL must be the server's https:// address, but is "${value}"`);
   }
@@ -24,7 +26,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: applicationId,
-    associatedDomains: [`webcredentials:${apiUrl.hostname}`],
+    associatedDomains: apiUrl && [`webcredentials:${apiUrl.hostname}`],
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: {
@@ -70,7 +72,7 @@ const config: ExpoConfig = {
     ],
     'expo-video',
   ],
-  extra: { apiUrl: apiUrl.href.replace(/\/$/, '') },
+  extra: { apiUrl: apiUrl?.href.replace(/\/$/, '') },
 };
 
 export default config;

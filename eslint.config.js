@@ -5,7 +5,7 @@ const typescriptEslint = require('typescript-eslint');
 const PRODUCTION_PATHS = ['./index.ts', './app', './components', './hooks', './lib'];
 
 const IMPORT_ZONES = [
-  { target: [...PRODUCTION_PATHS, './scripts'], from: ['./dev', './test'] },
+  { target: PRODUCTION_PATHS, from: ['./dev', './test'] },
   { target: './components', from: './app' },
   { target: './components/ui', from: './components/features' },
   { target: './hooks', from: ['./app', './components'] },

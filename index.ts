@@ -3,4 +3,7 @@ import Constants from 'expo-constants';
 import { registerApp } from '@/app/register-app';
 import { createDeviceServices } from '@/lib/services/device-services';
 
-registerApp(createDeviceServices(Constants.expoConfig?.extra?.apiUrl));
+const apiUrl: string | undefined = Constants.expoConfig?.extra?.apiUrl;
+if (!apiUrl) throw new Error('YARDLIGHT_API_URL was not set when the app was built');
+
+registerApp(createDeviceServices(apiUrl));

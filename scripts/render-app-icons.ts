@@ -3,6 +3,7 @@ import { chromium } from '@playwright/test';
 
 import { THEMES } from '@/lib/theme/colors';
 import { LOGO_BACKGROUND_COLORS, LOGO_PATHS } from '@/lib/theme/logo';
+import { getChromiumLaunchOptions } from '@/test/e2e/support/chromium';
 
 interface IconDefinition {
   fileName: string;
@@ -42,17 +43,15 @@ function createSvg({ pixelSize, scale, color, hasBackground }: IconDefinition): 
 }
 
 async function renderIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   const page = await browser.newPage();
   for (const definition of ICON_DEFINITIONS) {
     await page.setContent(createSvg(definition));
     // The App Store refuses an icon with an alpha channel.
-    await page
-      .locator('svg')
-      .screenshot({
-        path: `assets/${definition.fileName}`,
-        omitBackground: !definition.hasBackground,
-      });
+    await page.locator('svg').screenshot({
+      path: `assets/${definition.fileName}`,
+      omitBackground: !definition.hasBackground,
+    });
   }
   await browser.close();
 }
