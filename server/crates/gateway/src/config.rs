@@ -6,7 +6,8 @@ use std::num::NonZeroUsize;
 use std::path::{Path, PathBuf};
 
 use anyhow::{Context, anyhow, ensure};
-use serde::Deserialize;
+use serde::de::Error;
+use serde::{Deserialize, Deserializer};
 use url::Url;
 use yardlight_protocol::{CameraKey, MAX_CAMERA_NAME_LENGTH, MAX_CAMERAS_PER_GATEWAY, StreamUrl};
 
@@ -52,7 +53,15 @@ pub struct CameraConfig {
     pub main_url: StreamUrl,
     pub sub_url: Option<StreamUrl>,
     pub username: Option<String>,
+    #[serde(default, deserialize_with = "deserialize_password")]
     pub password: Option<String>,
+}
+
+/// The usual error for a wrong type quotes the value, such as an unquoted numeric password.
+fn deserialize_password<'de, D: Deserializer<'de>>(
+    deserializer: D,
+) -> Result<Option<String>, D::Error> {
+    Option::deserialize(deserializer).map_err(|_| D::Error::custom("expected a quoted string"))
 }
 
 fn get_default_ffmpeg_path() -> PathBuf {

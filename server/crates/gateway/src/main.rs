@@ -16,6 +16,9 @@ struct Arguments {
     /// The TOML configuration file
     #[arg(long, value_name = "FILE", env = "YARDLIGHT_GATEWAY_CONFIG")]
     config: PathBuf,
+    /// Validate the file, print its settings without secrets, and exit
+    #[arg(long)]
+    check: bool,
     /// The level of the log on standard error, or a `tracing` filter
     #[arg(long, env = "YARDLIGHT_LOG_FILTER", default_value = "info")]
     log_filter: String,
@@ -40,6 +43,10 @@ async fn run_until_signal(arguments: Arguments) -> anyhow::Result<()> {
         .with_ansi(std::io::stderr().is_terminal())
         .init();
     let config = Config::load(&arguments.config)?;
+    if arguments.check {
+        println!("{config:#?}");
+        return Ok(());
+    }
 
     let shutdown = CancellationToken::new();
     for kind in [SignalKind::interrupt(), SignalKind::terminate()] {

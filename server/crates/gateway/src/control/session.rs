@@ -4,10 +4,11 @@ use std::time::Duration;
 use anyhow::{Context, ensure};
 use futures_util::{SinkExt, StreamExt};
 use tokio::sync::mpsc;
-use tokio::time::{Instant, MissedTickBehavior};
-use tokio_tungstenite::tungstenite::Message;
+use tokio::time::{Instant, MissedTickBehavior, timeout};
+use tokio_tungstenite::tungstenite::{Message, Utf8Bytes};
 use yardlight_protocol::{
-    CameraReport, ControlMessage, GatewayMessage, GatewayRequest, StatusReport, Timestamp,
+    CameraOrigin, CameraReport, ControlMessage, GatewayMessage, GatewayRequest, StatusReport,
+    Timestamp,
 };
 
 use super::connection::{ControlClient, Socket};
@@ -37,7 +38,7 @@ impl<'a> Session<'a> {
             unprinted_code: None,
             last_status: None,
             last_heartbeat_at: Instant::now(),
-            is_awaiting_time: false,
+            is_awaiting_time: true,
         }
     }
 
@@ -46,13 +47,18 @@ impl<'a> Session<'a> {
         let (reply_sender, mut replies) = mpsc::unbounded_channel();
         let mut status_poll = tokio::time::interval(STATUS_POLL_INTERVAL);
         status_poll.set_missed_tick_behavior(MissedTickBehavior::Delay);
+        // The first message tells whether the gateway is paired, and so what it may report.
+        let first_text = timeout(SERVER_TIMEOUT, receive_text(&mut self.socket)).await;
+        self.handle_message(
+            &first_text.context("the server sent nothing")??,
+            &reply_sender,
+        )
+        .await?;
         self.send_heartbeat().await?;
         loop {
             tokio::select! {
-                message = self.socket.next() => {
-                    if let Message::Text(text) = message.context("the server closed the socket")?? {
-                        self.handle_message(&text, &reply_sender).await?;
-                    }
+                text = receive_text(&mut self.socket) => {
+                    self.handle_message(&text?, &reply_sender).await?;
                 }
                 Some(reply) = replies.recv() => {
                     // The server learns of a changed camera before it learns of the success.
@@ -138,7 +144,10 @@ impl<'a> Session<'a> {
     }
 
     async fn send_status_if_changed(&mut self) -> anyhow::Result<()> {
-        let status = self.client.setup.cameras.build_status_report().await;
+        let mut status = self.client.setup.cameras.build_status_report().await;
+        if !self.is_paired {
+            remove_previous_site_data(&mut status);
+        }
         if self
             .last_status
             .as_ref()
@@ -153,8 +162,30 @@ impl<'a> Session<'a> {
 
     async fn send_message(&mut self, message: &GatewayMessage) -> anyhow::Result<()> {
         let message = Message::text(serde_json::to_string(message)?);
-        let send = tokio::time::timeout(SERVER_TIMEOUT, self.socket.send(message));
+        let send = timeout(SERVER_TIMEOUT, self.socket.send(message));
         Ok(send.await.context("the server stopped reading")??)
+    }
+}
+
+async fn receive_text(socket: &mut Socket) -> anyhow::Result<Utf8Bytes> {
+    loop {
+        if let Message::Text(text) = socket
+            .next()
+            .await
+            .context("the server closed the socket")??
+        {
+            return Ok(text);
+        }
+    }
+}
+
+/// Whoever pairs a revoked gateway next receives its status, and may be another org.
+fn remove_previous_site_data(status: &mut StatusReport) {
+    status
+        .cameras
+        .retain(|camera| camera.origin == CameraOrigin::ConfigFile);
+    for camera in &mut status.cameras {
+        camera.oldest_recording_at = None;
     }
 }
 

@@ -1,1 +1,14 @@
+//! The gateway's tests: one binary, with a module per feature.
+
+mod addresses;
+mod camera_connection;
+mod camera_setup;
+mod clock;
+mod config;
+mod lifecycle;
+mod load_shedding;
+mod onvif;
 mod recording;
+mod relocation;
+pub mod support;
+mod track_queue;
