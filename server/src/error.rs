@@ -23,6 +23,8 @@ pub enum ErrorCode {
     CameraUnreachable,
     CameraUnsupportedCodec,
     CameraWrongPassword,
+    ClipExpired,
+    ClipPending,
     Conflict,
     Forbidden,
     GatewayFailed,
@@ -32,8 +34,10 @@ pub enum ErrorCode {
     Internal,
     InvalidCode,
     InvalidPairingCode,
+    MediaUrlExpired,
     MethodNotAllowed,
     NotFound,
+    NotRecorded,
     PayloadTooLarge,
     PlanInactive,
     PushNotConfigured,
@@ -42,6 +46,7 @@ pub enum ErrorCode {
     StorageUnavailable,
     Unauthenticated,
     ValidationFailed,
+    VideoInterrupted,
 }
 
 impl ErrorCode {
@@ -55,6 +60,8 @@ impl ErrorCode {
             Self::CameraUnreachable => StatusCode::UNPROCESSABLE_ENTITY,
             Self::CameraUnsupportedCodec => StatusCode::UNPROCESSABLE_ENTITY,
             Self::CameraWrongPassword => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::ClipExpired => StatusCode::GONE,
+            Self::ClipPending => StatusCode::CONFLICT,
             Self::Conflict => StatusCode::CONFLICT,
             Self::Forbidden => StatusCode::FORBIDDEN,
             Self::GatewayFailed => StatusCode::FAILED_DEPENDENCY,
@@ -64,8 +71,10 @@ impl ErrorCode {
             Self::Internal => StatusCode::INTERNAL_SERVER_ERROR,
             Self::InvalidCode => StatusCode::UNPROCESSABLE_ENTITY,
             Self::InvalidPairingCode => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::MediaUrlExpired => StatusCode::FORBIDDEN,
             Self::MethodNotAllowed => StatusCode::METHOD_NOT_ALLOWED,
             Self::NotFound => StatusCode::NOT_FOUND,
+            Self::NotRecorded => StatusCode::NOT_FOUND,
             Self::PayloadTooLarge => StatusCode::PAYLOAD_TOO_LARGE,
             Self::PlanInactive => StatusCode::PAYMENT_REQUIRED,
             Self::PushNotConfigured => StatusCode::CONFLICT,
@@ -74,6 +83,7 @@ impl ErrorCode {
             Self::StorageUnavailable => StatusCode::SERVICE_UNAVAILABLE,
             Self::Unauthenticated => StatusCode::UNAUTHORIZED,
             Self::ValidationFailed => StatusCode::UNPROCESSABLE_ENTITY,
+            Self::VideoInterrupted => StatusCode::FAILED_DEPENDENCY,
         }
     }
 }

@@ -23,6 +23,8 @@ const SECURITY_SCHEMES: [&str; 3] = ["session", "gateway", "operator"];
         crate::realtime::ServerMessage,
         yardlight_protocol::ControlMessage,
         yardlight_protocol::GatewayMessage,
+        yardlight_protocol::PreparedUpload,
+        yardlight_protocol::Segment,
     ))
 )]
 struct ApiDocument;

@@ -20,12 +20,14 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::arming::create_router())
         .merge(crate::auth::create_router())
         .merge(crate::cameras::create_router())
+        .merge(crate::clips::create_router())
         .merge(crate::events::create_router())
         .merge(crate::gateways::create_router())
         .merge(crate::push::create_router())
         .merge(crate::realtime::create_router())
         .merge(crate::sites::create_router())
         .merge(crate::staff::create_router())
+        .merge(crate::video::create_router())
 }
 
 pub fn build_router(state: AppState) -> Router {

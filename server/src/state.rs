@@ -6,6 +6,7 @@ use yardlight_protocol::Timestamp;
 use crate::auth::SignInLimits;
 use crate::clients::mail::Mailer;
 use crate::clients::storage::Storage;
+use crate::clips::ClipScheduler;
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::database::Database;
@@ -14,11 +15,13 @@ use crate::health::HealthMonitor;
 use crate::push::PushProviders;
 use crate::rate_limit::RateLimit;
 use crate::realtime::Realtime;
+use crate::video::VideoState;
 
 pub type AppState = Arc<ServerState>;
 
 /// What handlers and jobs share.
 pub struct ServerState {
+    pub clip_scheduler: ClipScheduler,
     pub clock: Arc<dyn Clock>,
     pub config: Config,
     pub database: Database,
@@ -33,12 +36,14 @@ pub struct ServerState {
     pub shutdown: CancellationToken,
     pub sign_in_limits: SignInLimits,
     pub storage: Storage,
+    pub video: VideoState,
 }
 
 impl ServerState {
     pub async fn new(config: Config, clock: Arc<dyn Clock>) -> anyhow::Result<AppState> {
         let realtime = Realtime::default();
         Ok(Arc::new(Self {
+            clip_scheduler: ClipScheduler::default(),
             clock,
             database: Database::open(&config.database, realtime.clone()).await?,
             gateway_limits: GatewayLimits::default(),
@@ -51,6 +56,7 @@ impl ServerState {
             shutdown: CancellationToken::new(),
             sign_in_limits: SignInLimits::default(),
             storage: Storage::new(&config.storage),
+            video: VideoState::default(),
             config,
         }))
     }

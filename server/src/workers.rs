@@ -8,6 +8,7 @@ pub fn create_job_workers() -> Vec<JobWorker> {
     vec![
         JobWorker::new::<crate::auth::ExpireSignInCode>(),
         JobWorker::new::<crate::auth::SendSignInCode>(),
+        JobWorker::new::<crate::clips::DeleteObjects>(),
         JobWorker::new::<crate::push::SendApnsPush>(),
         JobWorker::new::<crate::push::SendFcmPush>(),
         JobWorker::new::<crate::staff::SendInvitation>(),
@@ -40,6 +41,16 @@ pub fn create_periodic_tasks() -> Vec<PeriodicTask> {
             "mark_disconnected_cameras_offline",
             Duration::from_mins(1),
             crate::cameras::mark_disconnected_cameras_offline,
+        ),
+        PeriodicTask::new(
+            "expire_events",
+            Duration::from_mins(10),
+            crate::clips::expire_events,
+        ),
+        PeriodicTask::new(
+            "start_clip_uploads",
+            Duration::from_millis(250),
+            crate::clips::start_clip_uploads,
         ),
     ]
 }

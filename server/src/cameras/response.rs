@@ -3,8 +3,10 @@ use utoipa::ToSchema;
 use yardlight_protocol::{CameraFailure, CameraId, CameraOrigin, SiteId, Timestamp};
 
 use super::{Camera, sign_snapshot_url};
+use crate::auth::CurrentUser;
 use crate::error::ApiResult;
 use crate::state::AppState;
+use crate::video::{Viewer, create_live_url};
 
 /// HLS plays about three keyframe intervals behind, so a longer one delays live video by 15 s.
 const MAX_ADVISED_KEYFRAME_INTERVAL_SECONDS: f64 = 5.0;
@@ -25,6 +27,8 @@ pub struct CameraResponse {
     name: String,
     /// Online only while frames arrive and the gateway is connected.
     status: CameraStatus,
+    /// An HLS playlist of the main stream. It expires 5 minutes after its last use.
+    live_url: String,
     /// The time of the latest frame. Null until the first one.
     #[schema(required)]
     last_seen_at: Option<Timestamp>,
@@ -54,7 +58,7 @@ pub struct CameraResponse {
 }
 
 impl CameraResponse {
-    pub async fn build(state: &AppState, camera: Camera) -> ApiResult<Self> {
+    pub async fn build(state: &AppState, user: &CurrentUser, camera: Camera) -> ApiResult<Self> {
         let keyframe_interval_seconds = camera
             .keyframe_interval_millis
             .map(|millis| f64::from(millis) / 1000.0);
@@ -71,6 +75,7 @@ impl CameraResponse {
             } else {
                 CameraStatus::Offline
             },
+            live_url: create_live_url(state, camera.id, Viewer::User(user.session_id))?,
             last_seen_at: camera.last_seen_at,
             failure: camera.failure,
             is_lens_covered: camera.is_lens_covered,

@@ -132,7 +132,7 @@ pub(super) async fn add_camera(
     .await?;
     Ok((
         StatusCode::CREATED,
-        Json(CameraResponse::build(&state, camera).await?),
+        Json(CameraResponse::build(&state, &user, camera).await?),
     ))
 }
 
@@ -175,5 +175,5 @@ pub(super) async fn reconnect_camera(
         ActivityAction::CameraChanged,
     )
     .await?;
-    CameraResponse::build(&state, camera).await.map(Json)
+    CameraResponse::build(&state, &user, camera).await.map(Json)
 }

@@ -1,0 +1,103 @@
+//! Decides which video an event's clip needs next, and when.
+
+use std::time::Duration;
+
+use serde::{Deserialize, Serialize};
+use yardlight_protocol::{StreamKind, TimeSpan, Timestamp, UploadPriority};
+
+use crate::database::store_as_json;
+
+/// The video before an event's start and after its end.
+const CLIP_PADDING: Duration = Duration::from_secs(5);
+/// The time in which a frame reaches the gateway's disk.
+const RECORDING_DELAY: Duration = Duration::from_secs(1);
+/// Keeps the first upload short when an event alerts long after it starts, as loitering does.
+const MAX_FIRST_CLIP_DURATION: Duration = Duration::from_secs(10);
+/// Leaves time for the verdict, so that an alert's first clip does not wait for a substream clip.
+const BACKGROUND_DELAY: Duration = Duration::from_secs(3);
+
+/// Each site uploads one clip at a time in each queue, so a long clip or a backlog never delays
+/// the first clip of a new alert.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, sqlx::Type)]
+#[sqlx(rename_all = "snake_case")]
+pub enum ClipQueue {
+    FirstAlertClip,
+    AlertClip,
+    Background,
+}
+
+impl ClipQueue {
+    pub fn to_upload_priority(self) -> UploadPriority {
+        match self {
+            // The owner who taps the push is waiting for it.
+            Self::FirstAlertClip => UploadPriority::Playback,
+            Self::AlertClip => UploadPriority::AlertClip,
+            Self::Background => UploadPriority::Background,
+        }
+    }
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub struct ClipEvent {
+    pub started_at: Timestamp,
+    pub ended_at: Option<Timestamp>,
+    /// Delivered to the org's users, or forwarded to the monitoring center.
+    pub is_alert: bool,
+}
+
+/// A request to the gateway, which answers with as much of `span` as it recorded.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize)]
+pub struct ClipRange {
+    pub stream: StreamKind,
+    pub span: TimeSpan,
+}
+
+store_as_json!(ClipRange);
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub struct ClipPlan {
+    pub range: ClipRange,
+    pub queue: ClipQueue,
+    pub due_at: Timestamp,
+}
+
+/// `previous` is the latest request that the gateway answered. Returns `None` when it covers the
+/// whole event. The clip of an open event doubles in length with each request, so that all of
+/// its uploads together are at most about three times the last.
+pub fn plan_clip(
+    event: ClipEvent,
+    previous: Option<ClipRange>,
+    now: Timestamp,
+) -> Option<ClipPlan> {
+    let (stream, mut queue) = match event.is_alert {
+        true => (StreamKind::Main, ClipQueue::AlertClip),
+        false => (StreamKind::Sub, ClipQueue::Background),
+    };
+    let from = event.started_at - CLIP_PADDING;
+    let previous_span = previous
+        .filter(|range| range.stream == stream)
+        .map(|range| range.span);
+    let (to, due_at) = match (event.ended_at, previous_span) {
+        (Some(ended_at), _) => {
+            let to = ended_at + CLIP_PADDING;
+            if previous_span == Some(TimeSpan { from, to }) {
+                return None;
+            }
+            (to, to + RECORDING_DELAY)
+        }
+        (None, Some(span)) => (now, span.to + span.duration().max(CLIP_PADDING)),
+        (None, None) if event.is_alert => {
+            queue = ClipQueue::FirstAlertClip;
+            (now.min(from + MAX_FIRST_CLIP_DURATION), now)
+        }
+        (None, None) => (now, event.started_at + BACKGROUND_DELAY),
+    };
+    Some(ClipPlan {
+        range: ClipRange {
+            stream,
+            span: TimeSpan { from, to },
+        },
+        queue,
+        due_at,
+    })
+}
