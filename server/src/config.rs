@@ -9,6 +9,7 @@ use url::Url;
 use crate::clients::apns::ApnsConfig;
 use crate::clients::fcm::FcmConfig;
 use crate::clients::mail::MailConfig;
+use crate::clients::monitoring_center::MonitoringCenterConfig;
 use crate::clients::storage::StorageConfig;
 
 #[derive(Clone, Parser)]
@@ -47,6 +48,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub mail: MailConfig,
+
+    #[command(flatten)]
+    pub monitoring_center: MonitoringCenterConfig,
 
     #[command(flatten)]
     pub storage: StorageConfig,

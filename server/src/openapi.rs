@@ -17,6 +17,7 @@ const SECURITY_SCHEMES: [&str; 3] = ["session", "gateway", "operator"];
     components(schemas(
         ApiError,
         crate::events::EventScope,
+        crate::monitoring::Webhook,
         crate::push::NotificationTarget,
         crate::push::Urgency,
         crate::realtime::ClientMessage,
@@ -32,6 +33,7 @@ struct ApiDocument;
 pub fn build_openapi() -> utoipa::openapi::OpenApi {
     let mut document = ApiDocument::openapi().merge_from(collect_routes().into_openapi());
     document.info.license = None;
+    document.webhooks = Some(crate::monitoring::describe_webhooks());
     let components = document.components.get_or_insert_default();
     for name in SECURITY_SCHEMES {
         let scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));

@@ -5,6 +5,7 @@ use yardlight_protocol::Timestamp;
 
 use crate::auth::SignInLimits;
 use crate::clients::mail::Mailer;
+use crate::clients::monitoring_center::MonitoringCenter;
 use crate::clients::storage::Storage;
 use crate::clips::ClipScheduler;
 use crate::clock::Clock;
@@ -30,6 +31,7 @@ pub struct ServerState {
     pub invitation_limit: RateLimit,
     pub health: HealthMonitor,
     pub mailer: Mailer,
+    pub monitoring_center: Option<MonitoringCenter>,
     pub push: PushProviders,
     pub realtime: Realtime,
     /// Canceled when the server starts to shut down.
@@ -51,6 +53,7 @@ impl ServerState {
             invitation_limit: crate::staff::create_invitation_limit(),
             health: HealthMonitor::default(),
             mailer: Mailer::new(&config.mail)?,
+            monitoring_center: MonitoringCenter::new(&config.monitoring_center)?,
             push: PushProviders::new(&config)?,
             realtime,
             shutdown: CancellationToken::new(),

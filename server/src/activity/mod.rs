@@ -39,6 +39,7 @@ pub enum ActivityAction {
     SignedIn,
     SiteAdded,
     SiteChanged,
+    SiteContactsChanged,
     StaffInvited,
     StaffRemoved,
     StaffRoleChanged,

@@ -2,6 +2,7 @@
 
 mod org;
 mod serve;
+mod set_plan;
 
 use clap::{Parser, Subcommand};
 

@@ -3,6 +3,7 @@ use jiff::ToSpan;
 use jiff::tz::TimeZone;
 use yardlight_protocol::Timestamp;
 
+use super::set_plan::{SetPlanArguments, set_plan};
 use crate::config::DatabaseConfig;
 use crate::database::Database;
 use crate::orgs::{self, EmailAddress, NewOrg, PlanStatus};
@@ -12,6 +13,8 @@ use crate::realtime::Realtime;
 pub enum OrgCommand {
     /// Create an organization and its first owner, and print the organization's id
     Create(CreateArguments),
+    /// Change an organization's plan, also while the server runs, and print the plan as JSON
+    SetPlan(SetPlanArguments),
 }
 
 #[derive(Args)]
@@ -38,6 +41,7 @@ impl OrgCommand {
     pub async fn run(self) -> anyhow::Result<()> {
         match self {
             Self::Create(arguments) => create_org(arguments).await,
+            Self::SetPlan(arguments) => set_plan(arguments).await,
         }
     }
 }

@@ -4,5 +4,6 @@ pub mod apns;
 pub mod fcm;
 pub mod http;
 pub mod mail;
+pub mod monitoring_center;
 pub mod storage;
 mod token_cache;

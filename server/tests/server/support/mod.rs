@@ -3,6 +3,7 @@ pub mod client;
 pub mod clock;
 pub mod gateway;
 pub mod mail;
+pub mod monitoring_center;
 pub mod org;
 pub mod push;
 pub mod socket;

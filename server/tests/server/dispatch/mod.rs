@@ -1,0 +1,9 @@
+//! Dispatch, professional monitoring, the operator API and the plan.
+
+mod contacts;
+mod delivery;
+mod fixture;
+mod monitoring;
+mod operator_dispatches;
+mod plan;
+mod requests;
