@@ -4,6 +4,8 @@ import path from 'node:path';
 import { startConsole } from '../console/console';
 import { createGatewaysPanel } from '../console/gateways-panel';
 import { createMailPanel } from '../console/mail-panel';
+import { createPushesPanel } from '../console/pushes-panel';
+import { startPushReceivers } from '../push/receivers';
 import { startApiProxy } from './api-proxy';
 import { type Gateway, type GatewayOptions, startGateway } from './gateway';
 import { findFreePort, LOOPBACK_ADDRESS } from './network';
@@ -49,11 +51,13 @@ export async function startStack(options: StackOptions) {
   const serverPort = await findFreePort();
   const apiProxy = await addService(startApiProxy(serverPort, apiPort, listenAddress));
   const apiUrl = `http://${publicHost}:${apiProxy.port}`;
+  const push = await addService(startPushReceivers(directory));
   const relay = await addService(startRtspRelay());
   const s3 = await addService(startS3(directory, listenAddress, profile));
   const smtp = await addService(startSmtpSink());
 
   const settings = {
+    ...push.serverSettings,
     ...S3_SETTINGS,
     YARDLIGHT_PUBLIC_URL: apiUrl,
     YARDLIGHT_S3_ENDPOINT: `http://${LOOPBACK_ADDRESS}:${s3.port}`,
@@ -65,13 +69,18 @@ export async function startStack(options: StackOptions) {
 
   const gateways: Gateway[] = [];
   const devConsole = await addService(
-    startConsole(consolePort, [createMailPanel(smtp), createGatewaysPanel(gateways)]),
+    startConsole(consolePort, [
+      createMailPanel(smtp),
+      createPushesPanel(push.inbox),
+      createGatewaysPanel(gateways),
+    ]),
   );
 
   return {
     apiUrl,
     consoleUrl: `http://${LOOPBACK_ADDRESS}:${devConsole.port}`,
     directory,
+    push,
     relay,
     s3,
     server,
