@@ -4,8 +4,10 @@ import { View } from 'react-native';
 import { AlertDetailSkeleton } from '@/components/features/alerts/AlertDetailSkeleton';
 import { EventActions } from '@/components/features/alerts/EventActions';
 import { EventSummary } from '@/components/features/alerts/EventSummary';
-import { EventThumbnail } from '@/components/features/alerts/EventThumbnail';
 import { EventTimeline } from '@/components/features/alerts/EventTimeline';
+import { SaveEventClipButton } from '@/components/features/export/SaveEventClipButton';
+import { EventClipPlayer } from '@/components/features/video/EventClipPlayer';
+import { EventVideoLinks } from '@/components/features/video/EventVideoLinks';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +21,12 @@ export function AlertDetailScreen({ route }: StackScreenProps<RootStackParams, '
   const loadedEvent = eventQuery.data;
   return (
     <Screen
-      header={<DetailHeader title={loadedEvent?.cameraName ?? 'Alert'} />}
+      header={
+        <DetailHeader
+          title={loadedEvent?.cameraName ?? 'Alert'}
+          trailing={loadedEvent && <SaveEventClipButton event={loadedEvent} />}
+        />
+      }
       footer={loadedEvent && <EventActions event={loadedEvent} />}
       contentClassName="px-0"
     >
@@ -30,10 +37,11 @@ export function AlertDetailScreen({ route }: StackScreenProps<RootStackParams, '
       >
         {(event) => (
           <>
-            <EventThumbnail event={event} className="aspect-video w-full rounded-none" />
+            <EventClipPlayer key={event.id} event={event} />
             <View className="gap-3 px-4">
               <EventSummary event={event} site={site} />
               <EventTimeline event={event} timeZone={site.timeZone} />
+              <EventVideoLinks event={event} />
             </View>
           </>
         )}

@@ -2,6 +2,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 
 import { AddSiteScreen } from '@/app/modals/AddSiteScreen';
 import { AlertDetailScreen } from '@/app/modals/AlertDetailScreen';
+import { CameraViewScreen } from '@/app/modals/CameraViewScreen';
+import { ClipPlaybackScreen } from '@/app/modals/ClipPlaybackScreen';
 import { EditSiteScreen } from '@/app/modals/EditSiteScreen';
 import { EventListScreen } from '@/app/modals/EventListScreen';
 import { CurrentSiteProvider } from '@/app/providers/CurrentSiteProvider';
@@ -26,6 +28,8 @@ export function RootNavigator() {
       >
         <Stack.Screen name="SiteTabs" component={SiteTabs} />
         <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+        <Stack.Screen name="CameraView" component={CameraViewScreen} />
+        <Stack.Screen name="ClipPlayback" component={ClipPlaybackScreen} />
         <Stack.Screen name="EditSite" component={EditSiteScreen} />
         <Stack.Screen name="EventList" component={EventListScreen} />
       </Stack.Group>

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertsScreen } from '@/app/tabs/AlertsScreen';
+import { CamerasScreen } from '@/app/tabs/CamerasScreen';
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
 import { Icon } from '@/components/ui/Icon';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
@@ -51,6 +52,7 @@ export function SiteTabs() {
       })}
     >
       <Tabs.Screen name="Alerts" component={AlertsScreen} />
+      <Tabs.Screen name="Cameras" component={CamerasScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -1,6 +1,7 @@
 import type { NetworkMonitor, SecureStore, Services } from '@/lib/services/services';
 
 import { browserImageCache } from './browser-image-cache';
+import { browserScreenOrientation, browserVideoSharing } from './browser-video';
 
 const plainTextStore: SecureStore = {
   getItem: async (key) => localStorage.getItem(key),
@@ -28,6 +29,8 @@ export function createBrowserServices(apiUrl: string): Services {
     deviceName: 'Browser preview',
     imageCache: browserImageCache,
     network,
+    screenOrientation: browserScreenOrientation,
     secureStore: plainTextStore,
+    videoSharing: browserVideoSharing,
   };
 }

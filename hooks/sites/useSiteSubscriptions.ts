@@ -7,7 +7,7 @@ import { formatSiteChannel } from '@/lib/realtime/channels';
 
 import { useSites } from './useSites';
 
-/** Joins the channel of every site, and keeps the site list current. */
+/** Joins the channel of every site, and keeps the lists of sites and cameras current. */
 export function useSiteSubscriptions(): void {
   const queryClient = useQueryClient();
   const realtimeClient = useRealtimeClient();
@@ -17,5 +17,7 @@ export function useSiteSubscriptions(): void {
     realtimeClient.setChannels(sites?.map(({ id }) => formatSiteChannel(id)) ?? []);
   }, [realtimeClient, sites]);
 
-  useRealtimeMessage('site:update', () => invalidatePaths(queryClient, '/sites'));
+  useRealtimeMessage('site:update', () =>
+    invalidatePaths(queryClient, '/sites', '/sites/{siteId}/cameras'),
+  );
 }

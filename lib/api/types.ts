@@ -9,3 +9,4 @@ export type ClientMessage = Schemas['ClientMessage'];
 export type Site = Schemas['Site'];
 /** Not named Event, which is a global type. */
 export type SiteEvent = Schemas['Event'];
+export type Camera = Schemas['Camera'];

@@ -19,6 +19,10 @@ export type SiteTabParams = {
 export type RootStackParams = {
   AddSite: undefined;
   AlertDetail: { eventId: string };
+  /** `at` opens the recording at that time instead of live video. */
+  CameraView: { cameraId: string; at?: string };
+  /** With `isFullScreenOnly`, leaving full screen goes back. */
+  ClipPlayback: { eventId: string; at?: string; isFullScreenOnly?: boolean };
   EditSite: undefined;
   EventList: { title: string; subtitle?: string; filter: EventFilter };
   SiteList: undefined;

@@ -3,6 +3,8 @@ import * as Device from 'expo-device';
 import { Image } from 'expo-image';
 import * as ExpoSecureStore from 'expo-secure-store';
 
+import { createDeviceScreenOrientation } from './device-screen-orientation';
+import { deviceVideoSharing } from './device-video-sharing';
 import type { ImageCache, NetworkMonitor, SecureStore, Services, Socket } from './services';
 
 /** React Native's WebSocket takes request headers in a third argument, which the DOM type lacks. */
@@ -57,6 +59,8 @@ export function createDeviceServices(apiUrl: string): Services {
     deviceName: Device.modelName ?? 'Phone',
     imageCache,
     network: createNetworkMonitor(),
+    screenOrientation: createDeviceScreenOrientation(),
     secureStore,
+    videoSharing: deviceVideoSharing,
   };
 }

@@ -1,3 +1,6 @@
+import type { ScreenOrientation } from './screen-orientation';
+import type { VideoSharing } from './video-sharing';
+
 export interface SecureStore {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -33,5 +36,7 @@ export interface Services {
   deviceName: string;
   imageCache: ImageCache;
   network: NetworkMonitor;
+  screenOrientation: ScreenOrientation;
   secureStore: SecureStore;
+  videoSharing: VideoSharing;
 }

@@ -1,8 +1,9 @@
 // Every conversion between an instant and a site's wall time is in this module.
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 
 import { addCalendarDays, CALENDAR_DATE_PATTERN, formatCalendarDate } from './calendar-dates';
+import { DAY_MS, MINUTE_MS } from './durations';
 import { parseTimeOfDay } from './time-of-day';
 
 /** An RFC 3339 string, milliseconds since the epoch, or a Date. */
@@ -81,4 +82,20 @@ export function parseSiteDateTime(date: string, time: string, timeZone: string):
     totalMinutes % 60,
     timeZone,
   ).getTime();
+}
+
+/** Returns the wall time minus UTC at `time`, in epoch milliseconds. */
+export function getUtcOffsetMs(time: number, timeZone: string): number {
+  return tzOffset(timeZone, new Date(time)) * MINUTE_MS;
+}
+
+/** Lists the instants of a wall time: two if the clocks repeat it, and none if they skip it. */
+export function listSiteInstants(date: string, time: string, timeZone: string): number[] {
+  const wallTime = Date.parse(`${date}T${time}:00Z`);
+  const offsets = new Set(
+    [-DAY_MS, DAY_MS].map((shift) => getUtcOffsetMs(wallTime + shift, timeZone)),
+  );
+  return [...offsets]
+    .filter((offset) => getUtcOffsetMs(wallTime - offset, timeZone) === offset)
+    .map((offset) => wallTime - offset);
 }

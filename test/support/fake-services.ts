@@ -2,6 +2,7 @@ import type { ImageCache, NetworkMonitor, SecureStore, Services } from '@/lib/se
 
 import { API_URL } from './api-server';
 import { FakeSocketServer } from './fake-socket-server';
+import { createFakeVideoSharing, FakeScreenOrientation } from './fake-video-services';
 
 function createFakeSecureStore(): SecureStore {
   const values = new Map<string, string>();
@@ -50,7 +51,9 @@ export function createFakeServices() {
     deviceName: 'Test phone',
     imageCache: createFakeImageCache(),
     network: new FakeNetworkMonitor(),
+    screenOrientation: new FakeScreenOrientation(),
     secureStore: createFakeSecureStore(),
+    videoSharing: createFakeVideoSharing(),
   } satisfies Services;
   return { ...services, socketServer };
 }

@@ -1,0 +1,94 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import { ScrollView, View } from 'react-native';
+
+import { CameraNotices } from '@/components/features/cameras/CameraNotices';
+import { CameraViewSkeleton } from '@/components/features/cameras/CameraViewSkeleton';
+import { SaveRangeButton } from '@/components/features/export/SaveRangeButton';
+import { ActivityStrip } from '@/components/features/timeline/ActivityStrip';
+import { TimelineFooter } from '@/components/features/timeline/TimelineFooter';
+import { TimelineHeader } from '@/components/features/timeline/TimelineHeader';
+import { TimelineScrubber } from '@/components/features/timeline/TimelineScrubber';
+import { TransportControls } from '@/components/features/timeline/TransportControls';
+import { CameraVideo } from '@/components/features/video/CameraVideo';
+import { DetailHeader } from '@/components/ui/DetailHeader';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { usePermissions } from '@/hooks/auth/usePermissions';
+import { useCameras } from '@/hooks/cameras/useCameras';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useCameraPlayback } from '@/hooks/video/useCameraPlayback';
+import { useEventNavigation } from '@/hooks/video/useEventNavigation';
+import { useFullScreen } from '@/hooks/video/useFullScreen';
+import { useTimelineViewport } from '@/hooks/video/useTimelineViewport';
+import type { Camera } from '@/lib/api/types';
+import type { RootStackParams } from '@/lib/navigation/params';
+
+export function CameraViewScreen({ route }: StackScreenProps<RootStackParams, 'CameraView'>) {
+  const { cameraId, at } = route.params;
+  const camerasQuery = useCameras(useCurrentSite().id);
+  const camera = camerasQuery.data?.find(({ id }) => id === cameraId);
+  if (camera)
+    return (
+      <CameraView
+        key={`${cameraId} ${at}`}
+        camera={camera}
+        initialTime={at ? Date.parse(at) : undefined}
+      />
+    );
+  return (
+    <Screen header={<DetailHeader title="Camera" />} contentClassName="px-0">
+      <QueryState
+        query={camerasQuery}
+        skeleton={<CameraViewSkeleton />}
+        errorTitle="This camera didn’t load"
+      >
+        {() => (
+          <EmptyState
+            icon="cameraOff"
+            title="This camera was removed"
+            message="Its alerts and clips are still under Alerts."
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function CameraView({ camera, initialTime }: { camera: Camera; initialTime: number | undefined }) {
+  const { isOwner } = usePermissions();
+  const fullScreen = useFullScreen();
+  const playback = useCameraPlayback(camera, initialTime);
+  const viewport = useTimelineViewport(playback);
+  const { openEvent, openAdjacentEvent } = useEventNavigation(camera, playback);
+
+  const header = <DetailHeader title={camera.name} />;
+  const footer = (
+    <View className="flex-row gap-2">
+      {isOwner && <SaveRangeButton camera={camera} getStartTime={playback.getTime} />}
+    </View>
+  );
+
+  return (
+    <Screen isScrollable={false} {...(!fullScreen.isFullScreen && { header, footer })}>
+      <CameraVideo
+        camera={camera}
+        playback={playback}
+        viewport={viewport}
+        fullScreen={fullScreen}
+      />
+      {!fullScreen.isFullScreen && (
+        <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 pt-3">
+          <TimelineHeader playback={playback} />
+          <View>
+            <TimelineScrubber cameraId={camera.id} playback={playback} viewport={viewport} />
+            <TimelineFooter camera={camera} viewport={viewport} />
+            <TransportControls playback={playback} onOpenAdjacentEvent={openAdjacentEvent} />
+          </View>
+          <CameraNotices camera={camera} />
+          <ActivityStrip cameraId={camera.id} playback={playback} onOpenEvent={openEvent} />
+        </ScrollView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import type { Camera } from '@/lib/api/types';
+import { MINUTE_MS } from '@/lib/time/durations';
+import { createClipRange } from '@/lib/video/clip-range';
+import type { TimeRange } from '@/lib/video/time-range';
+
+import { ClipRangeEditor } from './ClipRangeEditor';
+import { ExportSheet } from './ExportSheet';
+
+/** Saves a range of the camera's recording, which starts at the time from `getStartTime`. */
+export function SaveRangeButton({
+  camera,
+  getStartTime,
+}: {
+  camera: Camera;
+  getStartTime: () => number;
+}) {
+  const { isGatewayOnline } = useCurrentSite();
+  const [range, setRange] = useState<TimeRange | null>(null);
+  return (
+    <>
+      <Button
+        variant="outline"
+        icon="scissors"
+        label="Save clip"
+        className="shrink"
+        onPress={() => setRange(createClipRange(getStartTime(), MINUTE_MS, Date.now()))}
+      />
+      <ExportSheet
+        source={range && { cameraId: camera.id, range }}
+        cameraName={camera.name}
+        disabledReason={
+          isGatewayOnline ? undefined : 'Recordings can’t be saved while the site is offline.'
+        }
+        onClose={() => setRange(null)}
+      >
+        {range && <ClipRangeEditor cameraId={camera.id} range={range} onChange={setRange} />}
+      </ExportSheet>
+    </>
+  );
+}

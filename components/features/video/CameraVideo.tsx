@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { CameraSnapshot } from '@/components/features/cameras/CameraSnapshot';
+import { Badge } from '@/components/ui/Badge';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useConnectivity } from '@/hooks/useConnectivity';
+import type { CameraPlayback } from '@/hooks/video/useCameraPlayback';
+import type { FullScreen } from '@/hooks/video/useFullScreen';
+import { useIsScreenVisible } from '@/hooks/video/useIsScreenVisible';
+import { usePlayheadTime } from '@/hooks/video/usePlayheadTime';
+import type { TimelineViewport } from '@/hooks/video/useTimelineViewport';
+import type { Camera } from '@/lib/api/types';
+import { SECOND_MS } from '@/lib/time/durations';
+import {
+  formatSiteDay,
+  formatSiteTimeWithSeconds,
+  formatZoneAbbreviation,
+} from '@/lib/time/site-time';
+import type { PlayerStatus } from '@/lib/video/player';
+import { describeCameraOutage, describePlaybackError } from '@/lib/video/video-problems';
+
+import { LiveBadge } from './LiveBadge';
+import { LiveVideo } from './LiveVideo';
+import { PreviewFrame } from './PreviewFrame';
+import { RecordedVideo } from './RecordedVideo';
+import { StepControls } from './StepControls';
+import { VideoBadges, VideoControlBar } from './VideoControlBar';
+import { VideoFrame } from './VideoFrame';
+import { VideoMessage, VideoSpinner } from './VideoMessage';
+import { ZoomableView } from './ZoomableView';
+
+interface CameraVideoProps {
+  camera: Camera;
+  playback: CameraPlayback;
+  viewport: TimelineViewport;
+  fullScreen: FullScreen;
+}
+
+/** The video area of Camera view. */
+export function CameraVideo({ camera, playback, viewport, fullScreen }: CameraVideoProps) {
+  const site = useCurrentSite();
+  const { getOfflineReason } = useConnectivity();
+  const isScreenVisible = useIsScreenVisible();
+  const [status, setStatus] = useState<PlayerStatus>('loading');
+  const [error, setError] = useState<Error | null>(null);
+  const { isLive, isScrubbing } = playback;
+
+  const offlineReason = getOfflineReason(isLive ? 'Live video' : 'Recorded video');
+  const outage = describeCameraOutage({
+    site,
+    camera,
+    isLive: isLive && !isScrubbing,
+    offlineReason,
+  });
+  const problem =
+    outage ?? (error && status === 'loading' && !isScrubbing ? describePlaybackError(error) : null);
+  const canPlay = isScreenVisible && !outage;
+  const playerProps = { cameraId: camera.id, onStatusChange: setStatus, onErrorChange: setError };
+
+  return (
+    <VideoFrame isFullScreen={fullScreen.isFullScreen}>
+      <ZoomableView>
+        {isLive && status === 'loading' && (
+          <CameraSnapshot
+            camera={camera}
+            contentFit="contain"
+            className="absolute inset-0 bg-black"
+          />
+        )}
+        {canPlay && isLive && <LiveVideo {...playerProps} stream="main" />}
+        {canPlay && !isLive && (
+          <RecordedVideo key={playback.recordingKey} {...playerProps} playback={playback} />
+        )}
+        {canPlay && (isScrubbing || (!isLive && status === 'loading' && !problem)) && (
+          <PreviewFrame cameraId={camera.id} viewport={viewport} />
+        )}
+      </ZoomableView>
+      {problem && <VideoMessage {...problem} />}
+      {!problem && !isScrubbing && status !== 'ready' && <VideoSpinner />}
+      <VideoBadges isFullScreen={fullScreen.isFullScreen}>
+        {fullScreen.isFullScreen && (
+          <Badge variant="overlay" label={camera.name} className="shrink" />
+        )}
+        {isLive && !isScrubbing && status === 'ready' && <LiveBadge camera={camera} />}
+      </VideoBadges>
+      {(!problem || fullScreen.isFullScreen) && (
+        <VideoControlBar fullScreen={fullScreen}>
+          {fullScreen.isFullScreen && <FullScreenControls playback={playback} />}
+        </VideoControlBar>
+      )}
+    </VideoFrame>
+  );
+}
+
+function FullScreenControls({ playback }: { playback: CameraPlayback }) {
+  const { timeZone } = useCurrentSite();
+  const time = usePlayheadTime(playback, SECOND_MS);
+  return (
+    <>
+      <StepControls playback={playback} isOverVideo />
+      <View className="flex-1 px-2">
+        <Text variant="label" color="white" isTabular numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {formatSiteDay(time, timeZone)}, {formatSiteTimeWithSeconds(time, timeZone)}{' '}
+          {formatZoneAbbreviation(time, timeZone)}
+        </Text>
+      </View>
+      {!playback.isLive && (
+        <Pressable
+          aria-label="Go live"
+          onPress={playback.goLive}
+          className="h-11 justify-center px-3"
+        >
+          <Text variant="label" color="white">
+            Go live
+          </Text>
+        </Pressable>
+      )}
+    </>
+  );
+}

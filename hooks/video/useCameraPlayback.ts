@@ -1,0 +1,87 @@
+import { useEffect, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { Camera } from '@/lib/api/types';
+import { SECOND_MS } from '@/lib/time/durations';
+import { getLiveDelayMs, POSITION_INTERVAL_MS, type RecordingHandle } from '@/lib/video/player';
+import { RETENTION_MS } from '@/lib/video/time-range';
+
+import { useIsScreenVisible } from './useIsScreenVisible';
+
+/** A recording this close to the live picture would end at once, so live video replaces it. */
+const LIVE_MARGIN_MS = 4 * SECOND_MS;
+
+/** Whether a camera shows live or recorded video, and the time that it shows. */
+export function useCameraPlayback(camera: Camera, initialTime: number | undefined) {
+  const liveDelayMs = getLiveDelayMs(camera);
+  const isScreenVisible = useIsScreenVisible();
+  const [startTime] = useState(() =>
+    Math.max(initialTime ?? Date.now() - liveDelayMs, Date.now() - RETENTION_MS),
+  );
+  const [isLive, setIsLive] = useState(initialTime === undefined);
+  const [isPaused, setIsPaused] = useState(false);
+  const [isScrubbing, setIsScrubbing] = useState(false);
+  /** Changes when a seek needs another playlist. */
+  const [recordingKey, setRecordingKey] = useState(0);
+  const [recording, setRecording] = useState<RecordingHandle | null>(null);
+  const playhead = useSharedValue(startTime);
+  // A write to a shared value reaches the UI thread later, so this thread keeps its own copy.
+  const timeRef = useRef(startTime);
+
+  useEffect(() => {
+    if (!isLive || isScrubbing || !isScreenVisible) return;
+    function followLiveTime() {
+      timeRef.current = Date.now() - liveDelayMs;
+      playhead.set(timeRef.current);
+    }
+    followLiveTime();
+    const timer = setInterval(followLiveTime, POSITION_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isLive, isScrubbing, isScreenVisible, liveDelayMs, playhead]);
+
+  function setTime(time: number) {
+    timeRef.current = time;
+    playhead.set(time);
+  }
+
+  function goLive() {
+    setIsLive(true);
+    setIsPaused(false);
+    setIsScrubbing(false);
+  }
+
+  function seekTo(requestedTime: number) {
+    const time = Math.max(requestedTime, Date.now() - RETENTION_MS);
+    if (time > Date.now() - liveDelayMs - LIVE_MARGIN_MS) return goLive();
+    setTime(time);
+    setIsLive(false);
+    setIsScrubbing(false);
+    if (!recording?.trySeekTo(time)) setRecordingKey((key) => key + 1);
+  }
+
+  return {
+    /** The time shown, in epoch milliseconds. */
+    playhead,
+    startTime,
+    isLive,
+    isPaused,
+    isScrubbing,
+    recordingKey,
+    setRecording,
+    getTime: () => timeRef.current,
+    /** Takes the time that the recording has reached. */
+    reportTime(time: number) {
+      if (!isScrubbing) setTime(time);
+    },
+    goLive,
+    seekTo,
+    seekBy: (offsetMs: number) => seekTo(timeRef.current + offsetMs),
+    startScrubbing: () => setIsScrubbing(true),
+    togglePause() {
+      setIsLive(false);
+      setIsPaused(!isPaused);
+    },
+  };
+}
+
+export type CameraPlayback = ReturnType<typeof useCameraPlayback>;
