@@ -1,8 +1,11 @@
 //! The server's tests: one binary, with a module per feature.
 
 mod auth;
+mod camera_setup;
+mod cameras;
 mod dispatch;
 mod errors;
+mod gateways;
 mod jobs;
 mod realtime;
 mod staff;

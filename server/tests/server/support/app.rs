@@ -120,6 +120,13 @@ impl TestApp {
         transaction.commit().await.unwrap();
     }
 
+    /// The database and its write-ahead log as text, in which to search for secrets.
+    pub fn read_database_files(&self) -> String {
+        let path = self.state.config.database.database_path.display();
+        let files = ["", "-wal"].map(|suffix| std::fs::read(format!("{path}{suffix}")).unwrap());
+        String::from_utf8_lossy(&files.concat()).into_owned()
+    }
+
     /// Waits until no job is running or due, so that a test can assert that nothing was sent.
     pub async fn wait_for_idle_jobs(&self) {
         wait_until("the job queues to be idle", async || {

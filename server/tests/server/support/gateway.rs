@@ -53,6 +53,14 @@ pub fn build_camera_report(name: &str, now: Timestamp) -> CameraReport {
 }
 
 impl TestApp {
+    /// Starts a server with one org, whose site has a gateway with online cameras.
+    pub async fn start_with_gateway(camera_names: &[&str]) -> (Self, TestOrg, TestGateway) {
+        let app = Self::start().await;
+        let org = app.create_org().await;
+        let gateway = app.pair_gateway(&org, camera_names).await;
+        (app, org, gateway)
+    }
+
     /// Registers and connects a gateway that is not yet paired.
     pub async fn connect_gateway(&self, camera_names: &[&str]) -> TestGateway {
         let token = generate_token();
