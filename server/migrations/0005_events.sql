@@ -20,6 +20,8 @@ CREATE TABLE events (
     ended_at INTEGER,
     -- The server's time at the last report that extended the event.
     last_reported_at INTEGER NOT NULL,
+    -- When the subject of a loitering event entered the zone.
+    dwell_started_at INTEGER,
     is_in_zone INTEGER NOT NULL,
     is_type_enabled INTEGER NOT NULL,
     ai_verdict TEXT NOT NULL CHECK (ai_verdict IN ('pending', 'rejected', 'unverified', 'verified')),
@@ -75,6 +77,7 @@ CREATE TABLE tracks (
     -- Whether any detection was outside business hours.
     is_after_hours INTEGER NOT NULL,
     verdict TEXT NOT NULL CHECK (verdict IN ('pending', 'rejected', 'unverified', 'verified')),
+    verification_outcome TEXT,
     -- The highest detector score, and the time of that detection.
     score REAL NOT NULL,
     best_seen_at INTEGER NOT NULL,

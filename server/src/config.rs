@@ -11,6 +11,7 @@ use crate::clients::fcm::FcmConfig;
 use crate::clients::mail::MailConfig;
 use crate::clients::monitoring_center::MonitoringCenterConfig;
 use crate::clients::storage::StorageConfig;
+use crate::verification::DetectorConfig;
 
 #[derive(Clone, Parser)]
 pub struct Config {
@@ -42,6 +43,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub database: DatabaseConfig,
+
+    #[command(flatten)]
+    pub detector: DetectorConfig,
 
     #[command(flatten)]
     pub fcm: FcmConfig,

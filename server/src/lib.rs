@@ -37,5 +37,6 @@ pub mod token;
 pub mod tracks;
 pub mod transaction;
 pub mod validation;
+pub mod verification;
 pub mod video;
 pub mod workers;

@@ -17,6 +17,7 @@ pub const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
 /// The routes and the OpenAPI document both come from this list.
 pub fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(crate::alert_rules::create_router())
         .merge(crate::arming::create_router())
         .merge(crate::auth::create_router())
         .merge(crate::cameras::create_router())
@@ -32,6 +33,7 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::site_contacts::create_router())
         .merge(crate::sites::create_router())
         .merge(crate::staff::create_router())
+        .merge(crate::tracks::create_router())
         .merge(crate::video::create_router())
 }
 

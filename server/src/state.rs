@@ -16,6 +16,7 @@ use crate::health::HealthMonitor;
 use crate::push::PushProviders;
 use crate::rate_limit::RateLimit;
 use crate::realtime::Realtime;
+use crate::verification::DetectorPool;
 use crate::video::VideoState;
 
 pub type AppState = Arc<ServerState>;
@@ -26,6 +27,7 @@ pub struct ServerState {
     pub clock: Arc<dyn Clock>,
     pub config: Config,
     pub database: Database,
+    pub detectors: DetectorPool,
     pub gateway_limits: GatewayLimits,
     pub gateways: GatewayHub,
     pub invitation_limit: RateLimit,
@@ -34,6 +36,7 @@ pub struct ServerState {
     pub monitoring_center: Option<MonitoringCenter>,
     pub push: PushProviders,
     pub realtime: Realtime,
+    pub rule_preview_limit: RateLimit,
     /// Canceled when the server starts to shut down.
     pub shutdown: CancellationToken,
     pub sign_in_limits: SignInLimits,
@@ -48,6 +51,7 @@ impl ServerState {
             clip_scheduler: ClipScheduler::default(),
             clock,
             database: Database::open(&config.database, realtime.clone()).await?,
+            detectors: DetectorPool::new(&config.detector),
             gateway_limits: GatewayLimits::default(),
             gateways: GatewayHub::default(),
             invitation_limit: crate::staff::create_invitation_limit(),
@@ -56,6 +60,7 @@ impl ServerState {
             monitoring_center: MonitoringCenter::new(&config.monitoring_center)?,
             push: PushProviders::new(&config)?,
             realtime,
+            rule_preview_limit: crate::alert_rules::create_preview_limit(),
             shutdown: CancellationToken::new(),
             sign_in_limits: SignInLimits::default(),
             storage: Storage::new(&config.storage),

@@ -9,14 +9,18 @@ pub fn create_job_workers() -> Vec<JobWorker> {
         JobWorker::new::<crate::auth::ExpireSignInCode>(),
         JobWorker::new::<crate::auth::SendSignInCode>(),
         JobWorker::new::<crate::clips::DeleteObjects>(),
+        JobWorker::new::<crate::delivery::SendDelayedSummary>(),
         JobWorker::new::<crate::dispatches::CheckDispatchDeadline>(),
         JobWorker::new::<crate::dispatches::DeliverDispatchWebhook>(),
+        JobWorker::new::<crate::events::StoreSnapshot>(),
         JobWorker::new::<crate::monitoring::AnnounceMonitoringChange>(),
         JobWorker::new::<crate::monitoring::DeliverWebhook>(),
         JobWorker::new::<crate::plan::AnnouncePlanChange>(),
         JobWorker::new::<crate::push::SendApnsPush>(),
         JobWorker::new::<crate::push::SendFcmPush>(),
         JobWorker::new::<crate::staff::SendInvitation>(),
+        JobWorker::new::<crate::verification::TimeOutVerification>(),
+        JobWorker::new::<crate::verification::VerifyTrack>(),
     ]
 }
 
@@ -38,9 +42,24 @@ pub fn create_periodic_tasks() -> Vec<PeriodicTask> {
             crate::jobs::delete_finished_jobs,
         ),
         PeriodicTask::new(
+            "delete_old_track_details",
+            Duration::from_mins(10),
+            crate::tracks::delete_old_track_details,
+        ),
+        PeriodicTask::new(
             "delete_stale_sign_in_codes",
             Duration::from_hours(1),
             crate::auth::delete_stale_sign_in_codes,
+        ),
+        PeriodicTask::new(
+            "delete_unused_frames",
+            Duration::from_secs(10),
+            crate::events::delete_unused_frames,
+        ),
+        PeriodicTask::new(
+            "end_silent_events",
+            Duration::from_secs(1),
+            crate::events::end_silent_events,
         ),
         PeriodicTask::new(
             "mark_disconnected_cameras_offline",

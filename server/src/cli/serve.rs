@@ -21,6 +21,7 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
         .await
         .with_context(|| format!("cannot listen on YARDLIGHT_LISTEN_ADDRESS {address}"))?;
     let server = Server::start(config, Arc::new(SystemClock), listener).await?;
+    server.state.detectors.preload_detector().await?;
     tracing::info!(%address, "listening");
 
     tokio::select! {

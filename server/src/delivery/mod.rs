@@ -1,5 +1,9 @@
 //! Decides whether an event becomes an alert, and sends its push notification.
 
+mod alert;
 mod decision;
+mod summary;
 
+pub use alert::deliver_event;
 pub use decision::{DeliveryConditions, DeliveryReason, decide_delivery};
+pub use summary::SendDelayedSummary;

@@ -27,6 +27,7 @@ mod tracker;
 mod verification;
 
 pub use analyzer::{AnalysisPriority, CameraAnalyzer};
+pub use confirmation::measure_displacement;
 pub use covered_lens::CoveredLensDetector;
 pub use detector::{Detector, disable_telemetry};
 pub use error::VisionError;

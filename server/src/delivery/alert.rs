@@ -1,0 +1,75 @@
+use yardlight_protocol::Timestamp;
+
+use super::DeliveryReason;
+use super::summary::request_summary;
+use crate::events::{AiVerdict, CameraContext, EventState, EventType};
+use crate::push::{Notification, NotificationTarget, notify_org};
+use crate::tracks::{Track, ZoneVisit};
+use crate::transaction::Transaction;
+
+/// Queues the push of an event whose delivery `track` has just caused, and makes it unread.
+pub async fn deliver_event(
+    transaction: &mut Transaction,
+    context: &CameraContext,
+    event: &EventState,
+    track: &Track,
+    now: Timestamp,
+) -> anyhow::Result<()> {
+    // A dismissal from before the event became an alert does not apply to the alert.
+    let note = sqlx::query_scalar!(
+        "UPDATE events
+         SET delivered_at = ?,
+             user_state = iif(user_state = 'dismissed', 'new', user_state),
+             user_state_changed_by = iif(user_state = 'dismissed', NULL, user_state_changed_by)
+         WHERE id = ?
+         RETURNING ai_note",
+        now,
+        event.id
+    )
+    .fetch_one(&mut **transaction)
+    .await?;
+    if event.delivery_reason == DeliveryReason::SentInSummary {
+        return request_summary(transaction, context.site.id, event.id).await;
+    }
+
+    let notification = compose_notification(context, event, track, &note, now);
+    let recipient_count = notify_org(transaction, context.site.org_id, notification).await?;
+    sqlx::query!(
+        "UPDATE events SET recipient_count = ? WHERE id = ?",
+        i64::try_from(recipient_count)?,
+        event.id
+    )
+    .execute(&mut **transaction)
+    .await?;
+    Ok(())
+}
+
+fn compose_notification(
+    context: &CameraContext,
+    event: &EventState,
+    track: &Track,
+    note: &str,
+    now: Timestamp,
+) -> Notification {
+    let site = &context.site;
+    let type_label = event.event_type.as_label();
+    let subject = match event.verdict {
+        AiVerdict::Verified => type_label.to_owned(),
+        _ => format!("Unverified {}", type_label.to_lowercase()),
+    };
+    let time = site.time_zone.format_time(event.started_at);
+    let visit = track.progress.visit.as_ref();
+    let replaced_event_id = visit
+        .filter(|_| event.event_type == EventType::Loitering)
+        .and_then(ZoneVisit::find_presence_alert);
+    Notification {
+        title: format!("{subject} at {}", context.camera_name),
+        body: format!("{}, {time}. {note}", site.name),
+        target: NotificationTarget::Event {
+            site_id: site.id,
+            event_id: event.id.0,
+        },
+        replacement_key: replaced_event_id.unwrap_or(event.id).to_string(),
+        created_at: now,
+    }
+}
