@@ -3,7 +3,7 @@ use std::time::Duration;
 
 use itertools::Itertools;
 use tokio::sync::Mutex;
-use yardlight_protocol::{SiteId, Timestamp};
+use yardlight_protocol::{DiskHealth, SiteId, Timestamp};
 
 use super::messages::MessageComposer;
 use super::problems::{EquipmentState, FaultyCamera, GatewayConnection, Problems};
@@ -24,13 +24,14 @@ struct ObservationPeriod {
     started_at: Timestamp,
     last_check_at: Timestamp,
     connection_times: HashMap<SiteId, Timestamp>,
+    disk_fault_times: HashMap<SiteId, Timestamp>,
 }
 
 impl ObservationPeriod {
     fn continue_or_start(previous: Option<Self>, now: Timestamp) -> Self {
         match previous {
             Some(period)
-                if (period.last_check_at..period.last_check_at + MAX_CHECK_GAP).contains(&now) =>
+                if (now - MAX_CHECK_GAP..now + MAX_CHECK_GAP).contains(&period.last_check_at) =>
             {
                 Self {
                     last_check_at: now,
@@ -41,8 +42,20 @@ impl ObservationPeriod {
                 started_at: now,
                 last_check_at: now,
                 connection_times: HashMap::new(),
+                disk_fault_times: HashMap::new(),
             },
         }
+    }
+
+    /// Returns the time since which the site's disk has been healthy.
+    fn observe_disk(&mut self, site_id: SiteId, disk_health: DiskHealth) -> Timestamp {
+        if disk_health != DiskHealth::Healthy {
+            self.disk_fault_times.insert(site_id, self.last_check_at);
+        }
+        *self
+            .disk_fault_times
+            .get(&site_id)
+            .unwrap_or(&self.started_at)
     }
 
     fn observe_connection(
@@ -88,6 +101,7 @@ pub async fn check_site_health(state: AppState) -> anyhow::Result<()> {
         let equipment = EquipmentState {
             connection: period.observe_connection(site_id, is_connected, gateway.last_seen_at),
             disk_health: gateway.disk_health,
+            disk_healthy_since: period.observe_disk(site_id, gateway.disk_health),
             faulty_cameras: faulty_cameras.remove(&site_id).unwrap_or_default(),
         };
         let reported = gateway.reported_problems.unwrap_or_default();

@@ -10,8 +10,10 @@ const GATEWAY_OFFLINE_DELAY: Duration = Duration::from_mins(2);
 const CAMERA_OFFLINE_DELAY: Duration = Duration::from_mins(1);
 /// Cameras that fail within this time of each other, as behind one switch, are reported together.
 const GROUPING_WINDOW: Duration = Duration::from_secs(15);
-/// A gateway that has just started needs this long to notice a covered lens or a bad disk again.
+/// A gateway that has just started needs this long to notice a covered lens again.
 const STARTUP_PERIOD: Duration = Duration::from_mins(1);
+/// A disk that is nearly full or about to fail alternates between its states.
+const DISK_RECOVERY_DELAY: Duration = Duration::from_mins(10);
 
 #[derive(Clone, Debug, Default, PartialEq, Eq, Serialize, Deserialize)]
 #[serde(default)]
@@ -41,6 +43,8 @@ pub struct FaultyCamera {
 pub struct EquipmentState {
     pub connection: GatewayConnection,
     pub disk_health: DiskHealth,
+    /// The last check at which the disk was not known to be healthy.
+    pub disk_healthy_since: Timestamp,
     pub faulty_cameras: Vec<FaultyCamera>,
 }
 
@@ -60,7 +64,7 @@ impl EquipmentState {
         };
         let mut problems = Problems {
             is_gateway_offline: false,
-            disk_health: self.disk_health,
+            disk_health: self.find_disk_health(reported, now),
             offline_camera_ids: self.find_offline_cameras(reported, connected_at, now),
             covered_camera_ids: self.find_covered_cameras(reported),
         };
@@ -68,11 +72,17 @@ impl EquipmentState {
             problems
                 .covered_camera_ids
                 .extend(&reported.covered_camera_ids);
-            if problems.disk_health == DiskHealth::Healthy {
-                problems.disk_health = reported.disk_health;
-            }
         }
         problems
+    }
+
+    fn find_disk_health(&self, reported: &Problems, now: Timestamp) -> DiskHealth {
+        let has_recovered = now.duration_since(self.disk_healthy_since) >= DISK_RECOVERY_DELAY;
+        if reported.disk_health == DiskHealth::Healthy || has_recovered {
+            self.disk_health
+        } else {
+            reported.disk_health
+        }
     }
 
     /// The delay restarts when the gateway connects, which gives cameras time to boot with it.

@@ -72,7 +72,7 @@ impl SiteSummary {
             time_zone: site.time_zone,
             business_hours: site.business_hours,
             gateway_id: gateway.as_ref().map(|gateway| gateway.id),
-            is_gateway_online: false,
+            is_gateway_online: state.gateways.is_connected(site.id),
             gateway_last_seen_at: gateway.map(|gateway| gateway.last_seen_at),
             armed: schedule.is_armed(now),
             armed_changes_at: schedule.find_next_change(now),

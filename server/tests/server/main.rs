@@ -1,12 +1,17 @@
 //! The server's tests: one binary, with a module per feature.
 
+mod arming;
+mod arming_properties;
 mod auth;
 mod camera_setup;
 mod cameras;
 mod dispatch;
 mod errors;
 mod gateways;
+mod health;
 mod jobs;
+mod push;
 mod realtime;
+mod sites;
 mod staff;
 pub mod support;

@@ -14,7 +14,7 @@ use serde_json::{Value, json};
 use yardlight_server::clients::apns::ApnsConfig;
 
 use super::app::serve_on_loopback;
-use super::{TestApp, TestUser, wait_for, wait_until};
+use super::{TestApp, TestUser, wait_for};
 
 #[derive(Clone, Debug)]
 pub struct ReceivedPush {
@@ -174,10 +174,6 @@ impl TestPhone {
     /// Counts failed requests too.
     pub fn count_requests(&self) -> usize {
         self.access_state(|state| state.request_count)
-    }
-
-    pub async fn wait_for_request(&self) {
-        wait_until("a request to APNs", async || self.count_requests() > 0).await;
     }
 
     fn access_state<T>(&self, access: impl FnOnce(&mut DeviceState) -> T) -> T {
