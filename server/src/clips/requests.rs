@@ -47,9 +47,11 @@ pub async fn load_request(
 ) -> sqlx::Result<ClipRequest> {
     let row = sqlx::query!(
         r#"SELECT events.site_id, events.camera_id, events.started_at, events.ended_at,
-                  events.clip_expired, events.delivered_at IS NOT NULL AS "is_alert!: bool",
+                  events.clip_expired,
+                  coalesce(delivered_at, forwarded_at) IS NOT NULL AS "is_alert!: bool",
                   clip_requests.answered_range, clips.version AS "version?"
            FROM events
+           LEFT JOIN forwarded_events ON forwarded_events.event_id = events.id
            LEFT JOIN clip_requests ON clip_requests.event_id = events.id
            LEFT JOIN clips ON clips.event_id = events.id
            WHERE events.id = ?"#,

@@ -5,15 +5,19 @@ use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use yardlight_protocol::{CameraId, SiteId};
 
-use super::access::{Operator, require_site_access};
-use crate::error::ApiResult;
+use super::access::{Operator, require_site_access, require_video_access};
+use super::input::OperatorVideoRequest;
+use crate::error::{ApiError, ApiResult};
 use crate::extract::{Json, Path};
 use crate::monitoring::MonitoredSite;
 use crate::sites::get_site;
 use crate::state::AppState;
+use crate::video::{self, Viewer};
 
 pub fn create_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new().routes(routes!(get_monitored_site))
+    OpenApiRouter::new()
+        .routes(routes!(get_monitored_site))
+        .routes(routes!(open_live_video))
 }
 
 #[derive(Serialize, ToSchema)]
@@ -55,5 +59,40 @@ async fn get_monitored_site(
     Ok(Json(MonitoredSiteDetails {
         site: MonitoredSite::load(&mut connection, &site).await?,
         cameras,
+    }))
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct OperatorLiveVideo {
+    /// An HLS playlist that needs no header. It stops working when the site's monitoring ends.
+    live_url: String,
+}
+
+/// Open a camera's live video, while its site is monitored or has an open dispatch
+#[utoipa::path(
+    post, path = "/operator/cameras/{cameraId}/live", tag = "operator", security(("operator" = [])),
+    params(("cameraId" = CameraId, Path)),
+    responses((status = OK, body = OperatorLiveVideo))
+)]
+async fn open_live_video(
+    State(state): State<AppState>,
+    _: Operator,
+    Path(camera_id): Path<CameraId>,
+    Json(request): Json<OperatorVideoRequest>,
+) -> ApiResult<Json<OperatorLiveVideo>> {
+    let site_id = sqlx::query_scalar!(
+        "SELECT site_id FROM cameras WHERE id = ? AND removed_at IS NULL",
+        camera_id
+    )
+    .fetch_optional(state.database.reader())
+    .await?
+    .ok_or_else(|| ApiError::not_found("camera"))?;
+    require_video_access(&state, site_id).await?;
+    let viewer = Viewer::Operator {
+        name: request.operator_name.0,
+    };
+    Ok(Json(OperatorLiveVideo {
+        live_url: video::create_live_url(&state, camera_id, viewer)?,
     }))
 }

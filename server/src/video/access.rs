@@ -8,6 +8,7 @@ use super::playbacks::{MediaGrant, Playback, Viewer, create_expired_url_error};
 use crate::auth::authenticate_session;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::get_path_id;
+use crate::operator;
 use crate::state::AppState;
 
 /// A valid `token` in the path, whose viewer may still watch its camera.
@@ -43,6 +44,7 @@ pub async fn authorize_grant(state: &AppState, grant: &MediaGrant) -> ApiResult<
         Viewer::User(session_id) => authenticate_session(state.database.reader(), *session_id)
             .await
             .map(drop),
+        Viewer::Operator { .. } => operator::require_video_access(state, camera.site_id).await,
     };
     viewer_check.map_err(|error| match error.code {
         ErrorCode::Unauthenticated => create_expired_url_error(),

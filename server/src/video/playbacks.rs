@@ -29,6 +29,7 @@ define_id!(PlaybackId);
 #[derive(Clone, Debug, PartialEq, Eq, Hash, Serialize, Deserialize)]
 pub enum Viewer {
     User(SessionId),
+    Operator { name: String },
 }
 
 /// The one kind of media that a token opens.

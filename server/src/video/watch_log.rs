@@ -10,6 +10,7 @@ use super::Viewer;
 use crate::activity::{Activity, ActivityAction};
 use crate::auth::authenticate_session;
 use crate::error::ApiResult;
+use crate::sites::get_site;
 use crate::state::AppState;
 
 /// Seeking and reconnecting start new playbacks, which within this time are one entry.
@@ -51,6 +52,9 @@ async fn insert_entry(
     let activity = match viewer {
         Viewer::User(session_id) => {
             Activity::from_user(&authenticate_session(reader, *session_id).await?, action)
+        }
+        Viewer::Operator { name } => {
+            Activity::from_operator(get_site(reader, site_id).await?.org_id, name, action)
         }
     };
     let camera_name = sqlx::query_scalar!("SELECT name FROM cameras WHERE id = ?", camera_id)
