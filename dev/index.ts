@@ -6,6 +6,7 @@ import { createDeviceServices } from '@/lib/services/device-services';
 import type { Services } from '@/lib/services/services';
 
 import { createBrowserServices } from './services/browser-services';
+import { createFakePlanService, isPlanStatus } from './services/fake-plan-service';
 
 const API_PORT = 4000;
 
@@ -19,4 +20,11 @@ function createServices(): Services {
   return createDeviceServices(`http://${hostname}:${API_PORT}`);
 }
 
-registerApp(createServices());
+const fakePlanStatus = process.env.EXPO_PUBLIC_FAKE_PLAN;
+
+registerApp({
+  ...createServices(),
+  ...(isPlanStatus(fakePlanStatus) && {
+    createPlanService: () => createFakePlanService(fakePlanStatus),
+  }),
+});

@@ -1,3 +1,5 @@
+import { RequestHelpButton } from '@/components/features/dispatch/RequestHelpButton';
+import { EventMonitoringSection } from '@/components/features/monitoring/EventMonitoringSection';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { View } from 'react-native';
 
@@ -27,7 +29,17 @@ export function AlertDetailScreen({ route }: StackScreenProps<RootStackParams, '
           trailing={loadedEvent && <SaveEventClipButton event={loadedEvent} />}
         />
       }
-      footer={loadedEvent && <EventActions event={loadedEvent} />}
+      footer={
+        loadedEvent && (
+          <>
+            <EventActions event={loadedEvent} />
+            <RequestHelpButton
+              camera={{ id: loadedEvent.cameraId, name: loadedEvent.cameraName }}
+              eventId={loadedEvent.id}
+            />
+          </>
+        )
+      }
       contentClassName="px-0"
     >
       <QueryState
@@ -41,6 +53,7 @@ export function AlertDetailScreen({ route }: StackScreenProps<RootStackParams, '
             <View className="gap-3 px-4">
               <EventSummary event={event} site={site} />
               <EventTimeline event={event} timeZone={site.timeZone} />
+              <EventMonitoringSection event={event} />
               <EventVideoLinks event={event} />
             </View>
           </>

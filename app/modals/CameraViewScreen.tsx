@@ -1,3 +1,4 @@
+import { RequestHelpButton } from '@/components/features/dispatch/RequestHelpButton';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { ScrollView, View } from 'react-native';
 
@@ -64,9 +65,10 @@ function CameraView({ camera, initialTime }: { camera: Camera; initialTime: numb
 
   const header = <DetailHeader title={camera.name} />;
   const footer = (
-    <View className="flex-row gap-2">
-      {isOwner && <SaveRangeButton camera={camera} getStartTime={playback.getTime} />}
-    </View>
+    <RequestHelpButton
+      camera={camera}
+      leading={isOwner && <SaveRangeButton camera={camera} getStartTime={playback.getTime} />}
+    />
   );
 
   return (

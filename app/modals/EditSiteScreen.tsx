@@ -1,3 +1,4 @@
+import { SiteContactsRow } from '@/components/features/dispatch/SiteContactsRow';
 import { GatewayStatusRow } from '@/components/features/sites/GatewayStatusRow';
 import { PairingCodeField } from '@/components/features/sites/PairingCodeField';
 import { SiteFields } from '@/components/features/sites/SiteFields';
@@ -30,6 +31,7 @@ export function EditSiteScreen() {
         isReadOnly={!isOwner}
         businessHoursHint="A person seen outside these hours is an intrusion. Changing them doesn’t change the arming schedule."
       />
+      <SiteContactsRow />
       <Section label="Gateway">
         <GatewayStatusRow site={site} />
       </Section>

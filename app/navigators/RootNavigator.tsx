@@ -1,3 +1,7 @@
+import { DispatchListScreen } from '@/app/modals/DispatchListScreen';
+import { DispatchStatusScreen } from '@/app/modals/DispatchStatusScreen';
+import { PlanStatusScreen } from '@/app/modals/PlanStatusScreen';
+import { SiteContactsScreen } from '@/app/modals/SiteContactsScreen';
 import { createStackNavigator } from '@react-navigation/stack';
 
 import { AddSiteScreen } from '@/app/modals/AddSiteScreen';
@@ -21,6 +25,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="SiteList" component={SiteListScreen} />
       <Stack.Screen name="AddSite" component={AddSiteScreen} />
+      <Stack.Screen name="PlanStatus" component={PlanStatusScreen} />
 
       {/* The screens of the selected site. */}
       <Stack.Group
@@ -30,8 +35,11 @@ export function RootNavigator() {
         <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
         <Stack.Screen name="CameraView" component={CameraViewScreen} />
         <Stack.Screen name="ClipPlayback" component={ClipPlaybackScreen} />
+        <Stack.Screen name="DispatchList" component={DispatchListScreen} />
+        <Stack.Screen name="DispatchStatus" component={DispatchStatusScreen} />
         <Stack.Screen name="EditSite" component={EditSiteScreen} />
         <Stack.Screen name="EventList" component={EventListScreen} />
+        <Stack.Screen name="SiteContacts" component={SiteContactsScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

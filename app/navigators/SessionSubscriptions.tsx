@@ -1,11 +1,17 @@
 import { useEventSubscriptions } from '@/hooks/alerts/useEventSubscriptions';
+import { useDispatchSubscriptions } from '@/hooks/dispatch/useDispatchSubscriptions';
+import { useMonitoringSubscriptions } from '@/hooks/monitoring/useMonitoringSubscriptions';
+import { usePlanSubscriptions } from '@/hooks/plan/usePlanSubscriptions';
 import { useSiteSubscriptions } from '@/hooks/sites/useSiteSubscriptions';
 import { useConnectionRecovery } from '@/hooks/useConnectionRecovery';
 
 /** Runs the hooks that last as long as the session, whichever screen is open. */
 export function SessionSubscriptions() {
   useConnectionRecovery();
+  useDispatchSubscriptions();
   useEventSubscriptions();
+  useMonitoringSubscriptions();
+  usePlanSubscriptions();
   useSiteSubscriptions();
   return null;
 }

@@ -1,12 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
+import { useIsPlanInactive } from '@/hooks/plan/usePlan';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { RealtimeContext } from '@/hooks/useRealtimeMessage';
 import { useServices } from '@/hooks/useServices';
 import { RealtimeClient } from '@/lib/realtime/realtime-client';
 
-/** Keeps the socket connected while the app is online and in the foreground. */
+/** Keeps the socket connected while the app is online, unlocked and in the foreground. */
 export function RealtimeProvider({
   sessionToken,
   children,
@@ -17,16 +18,17 @@ export function RealtimeProvider({
   const { apiUrl, createWebSocket } = useServices();
   const { isOnline } = useConnectivity();
   const isAppActive = useIsAppActive();
+  const isPlanInactive = useIsPlanInactive();
   const [client] = useState(() => {
     const socketUrl = `${apiUrl.replace(/^http/, 'ws')}/socket`;
     return new RealtimeClient(() => createWebSocket(socketUrl, sessionToken));
   });
 
   useEffect(() => {
-    if (!isOnline || !isAppActive) return;
+    if (!isOnline || !isAppActive || isPlanInactive) return;
     client.start();
     return () => client.stop();
-  }, [client, isOnline, isAppActive]);
+  }, [client, isOnline, isAppActive, isPlanInactive]);
 
   return <RealtimeContext value={client}>{children}</RealtimeContext>;
 }

@@ -1,3 +1,7 @@
+import { HelpRequestsSettingsRow } from '@/components/features/dispatch/HelpRequestsSettingsRow';
+import { SiteContactsRow } from '@/components/features/dispatch/SiteContactsRow';
+import { MonitoringSection } from '@/components/features/monitoring/MonitoringSection';
+import { PlanSettingsRow } from '@/components/features/plan/PlanSettingsRow';
 import { useNavigation } from '@react-navigation/native';
 
 import { SignOutRow } from '@/components/features/auth/SignOutRow';
@@ -10,6 +14,8 @@ export function SettingsScreen() {
   const navigation = useNavigation();
   return (
     <Screen hasGradient header={<SiteHeader title="Settings" />}>
+      <MonitoringSection />
+
       <Section label="Protection">
         <ListRow
           icon="site"
@@ -17,6 +23,15 @@ export function SettingsScreen() {
           subtitle="Address, hours and gateway"
           onPress={() => navigation.navigate('EditSite')}
         />
+      </Section>
+
+      <Section label="Emergencies">
+        <SiteContactsRow />
+        <HelpRequestsSettingsRow />
+      </Section>
+
+      <Section label="Business">
+        <PlanSettingsRow />
       </Section>
 
       <Section label="You">

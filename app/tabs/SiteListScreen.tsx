@@ -1,3 +1,4 @@
+import { PastDueBanner } from '@/components/features/plan/PastDueBanner';
 import { useNavigation } from '@react-navigation/native';
 
 import { AccountButton } from '@/components/features/auth/AccountButton';
@@ -37,6 +38,7 @@ export function SiteListScreen() {
       <Text color="neutral" numberOfLines={1} className="min-h-5">
         {user?.orgName}
       </Text>
+      <PastDueBanner />
     </TabHeader>
   );
 

@@ -53,18 +53,23 @@ function renderPage(panels: ConsolePanel[]) {
         <div data-panel="${index}">${panel.renderContent()}</div>
       </section>`,
   );
+  const body = html`<main>${sections}</main>
+    <script>
+      ${raw(REFRESH_SCRIPT)};
+    </script>`;
+  return renderDocument('Yardlight dev console', body);
+}
+
+export function renderDocument(title: string, body: Html) {
   return html`<!doctype html>
     <html lang="en">
       <meta charset="utf-8" />
       <meta name="viewport" content="width=device-width, initial-scale=1" />
-      <title>Yardlight dev console</title>
+      <title>${title}</title>
       <style>
         ${raw(STYLES)}
       </style>
-      <h1>Yardlight dev console</h1>
-      <main>${sections}</main>
-      <script>
-        ${raw(REFRESH_SCRIPT)};
-      </script>
+      <h1>${title}</h1>
+      ${body}
     </html>`;
 }

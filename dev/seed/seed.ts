@@ -2,6 +2,7 @@ import { addViewer, createOrg, type OrgOptions, signIn } from '../stack/accounts
 import { createSite, MONDAY_TO_SATURDAY, type SiteInput } from '../stack/sites';
 import type { Stack } from '../stack/stack';
 import { armDemoSite } from './arm-demo-site';
+import { saveDemoContacts } from './demo-contacts';
 import type { DemoGateways } from './demo-gateways';
 import { TEST_LOGINS } from './test-logins';
 
@@ -37,6 +38,7 @@ export async function seedDemoData(stack: Stack, gateways: DemoGateways) {
   const owner = await signIn(stack, TEST_LOGINS.owner.email);
   const viewer = await addViewer(stack, owner, TEST_LOGINS.viewer.email);
   const site = await createSite(owner, DEALERSHIP, gateways.dealership);
+  await saveDemoContacts(owner, site.id);
   await armDemoSite(stack);
   await createSite(owner, WAREHOUSE, gateways.warehouse);
 

@@ -1,3 +1,4 @@
+import { createApiPlanService } from '@/lib/services/plan-service';
 import type { NetworkMonitor, SecureStore, Services } from '@/lib/services/services';
 
 import { browserImageCache } from './browser-image-cache';
@@ -24,6 +25,7 @@ const network: NetworkMonitor = {
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
+    createPlanService: createApiPlanService,
     // A browser cannot set a WebSocket header. The dev proxy converts these subprotocols to one.
     createWebSocket: (url, sessionToken) => new WebSocket(url, ['bearer', sessionToken]),
     deviceName: 'Browser preview',

@@ -4,10 +4,12 @@ import path from 'node:path';
 import { startConsole } from '../console/console';
 import { createGatewaysPanel } from '../console/gateways-panel';
 import { createMailPanel } from '../console/mail-panel';
+import { createOperatorPanel } from '../console/operator-panel';
 import { createPushesPanel } from '../console/pushes-panel';
 import { startPushReceivers } from '../push/receivers';
 import { startApiProxy } from './api-proxy';
 import { type Gateway, type GatewayOptions, startGateway } from './gateway';
+import { startMonitoringCenter } from './monitoring-center';
 import { findFreePort, LOOPBACK_ADDRESS } from './network';
 import type { CargoProfile } from './paths';
 import type { Environment } from './processes';
@@ -52,6 +54,9 @@ export async function startStack(options: StackOptions) {
   const apiProxy = await addService(startApiProxy(serverPort, apiPort, listenAddress));
   const apiUrl = `http://${publicHost}:${apiProxy.port}`;
   const push = await addService(startPushReceivers(directory));
+  const center = await addService(
+    startMonitoringCenter(`http://${LOOPBACK_ADDRESS}:${serverPort}`),
+  );
   const relay = await addService(startRtspRelay());
   const s3 = await addService(startS3(directory, listenAddress, profile));
   const smtp = await addService(startSmtpSink());
@@ -59,6 +64,7 @@ export async function startStack(options: StackOptions) {
   const settings = {
     ...push.serverSettings,
     ...S3_SETTINGS,
+    ...center.serverSettings,
     YARDLIGHT_PUBLIC_URL: apiUrl,
     YARDLIGHT_S3_ENDPOINT: `http://${LOOPBACK_ADDRESS}:${s3.port}`,
     YARDLIGHT_S3_PUBLIC_ENDPOINT: `http://${publicHost}:${s3.port}`,
@@ -66,18 +72,21 @@ export async function startStack(options: StackOptions) {
     ...options.serverSettings,
   };
   const server = await addService(startServer({ directory, port: serverPort, profile, settings }));
+  await center.operator.loadOpenDispatches();
 
   const gateways: Gateway[] = [];
   const devConsole = await addService(
     startConsole(consolePort, [
       createMailPanel(smtp),
       createPushesPanel(push.inbox),
+      createOperatorPanel(center),
       createGatewaysPanel(gateways),
     ]),
   );
 
   return {
     apiUrl,
+    center,
     consoleUrl: `http://${LOOPBACK_ADDRESS}:${devConsole.port}`,
     directory,
     push,

@@ -10,3 +10,7 @@ export type Site = Schemas['Site'];
 /** Not named Event, which is a global type. */
 export type SiteEvent = Schemas['Event'];
 export type Camera = Schemas['Camera'];
+export type Dispatch = Schemas['Dispatch'];
+export type DispatchService = Schemas['DispatchService'];
+export type MonitoringSetting = Schemas['MonitoringSetting'];
+export type Plan = Schemas['Org'];

@@ -23,8 +23,12 @@ export type RootStackParams = {
   CameraView: { cameraId: string; at?: string };
   /** With `isFullScreenOnly`, leaving full screen goes back. */
   ClipPlayback: { eventId: string; at?: string; isFullScreenOnly?: boolean };
+  DispatchList: undefined;
+  DispatchStatus: { dispatchId: string };
   EditSite: undefined;
   EventList: { title: string; subtitle?: string; filter: EventFilter };
+  PlanStatus: undefined;
+  SiteContacts: undefined;
   SiteList: undefined;
   SiteTabs: NavigatorScreenParams<SiteTabParams> | undefined;
 };

@@ -5,6 +5,7 @@ import * as ExpoSecureStore from 'expo-secure-store';
 
 import { createDeviceScreenOrientation } from './device-screen-orientation';
 import { deviceVideoSharing } from './device-video-sharing';
+import { createApiPlanService } from './plan-service';
 import type { ImageCache, NetworkMonitor, SecureStore, Services, Socket } from './services';
 
 /** React Native's WebSocket takes request headers in a third argument, which the DOM type lacks. */
@@ -55,6 +56,7 @@ function createWebSocket(url: string, sessionToken: string): Socket {
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl,
+    createPlanService: createApiPlanService,
     createWebSocket,
     deviceName: Device.modelName ?? 'Phone',
     imageCache,

@@ -1,3 +1,6 @@
+import type { Api } from '@/lib/api/client';
+
+import type { PlanService } from './plan-service';
 import type { ScreenOrientation } from './screen-orientation';
 import type { VideoSharing } from './video-sharing';
 
@@ -31,6 +34,7 @@ export interface Socket {
 export interface Services {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
+  createPlanService(api: Api): PlanService;
   createWebSocket(url: string, sessionToken: string): Socket;
   /** Names this phone in the user's list of signed-in devices. */
   deviceName: string;

@@ -1,3 +1,4 @@
+import { createFakePlanService } from '@/dev/services/fake-plan-service';
 import type { ImageCache, NetworkMonitor, SecureStore, Services } from '@/lib/services/services';
 
 import { API_URL } from './api-server';
@@ -47,6 +48,7 @@ export function createFakeServices() {
   const socketServer = new FakeSocketServer();
   const services = {
     apiUrl: API_URL,
+    createPlanService: () => createFakePlanService('active'),
     createWebSocket: socketServer.createSocket,
     deviceName: 'Test phone',
     imageCache: createFakeImageCache(),

@@ -2,9 +2,13 @@ import { Button } from '@/components/ui/Button';
 import { DisabledReason } from '@/components/ui/DisabledReason';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { usePermissions } from '@/hooks/auth/usePermissions';
-import type { SiteForm } from '@/hooks/sites/useSiteForm';
 
-export function SiteFormFooter({ form, submitLabel }: { form: SiteForm; submitLabel: string }) {
+interface SiteFormFooterProps {
+  form: { formError: string | undefined; isSaving: boolean; submitForm: () => unknown };
+  submitLabel: string;
+}
+
+export function SiteFormFooter({ form, submitLabel }: SiteFormFooterProps) {
   const { canEdit, editDisabledReason } = usePermissions();
   return (
     <>

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DisabledReason } from '@/components/ui/DisabledReason';
+import { useCancelDispatch } from '@/hooks/dispatch/useCancelDispatch';
+import { useConnectivity } from '@/hooks/useConnectivity';
+import { getErrorMessage } from '@/lib/api/errors';
+import type { Dispatch } from '@/lib/api/types';
+
+import { RequestHelpSheet } from './RequestHelpSheet';
+
+/** Asks to cancel an open dispatch. Afterwards it requests help again, which withdraws that. */
+export function CancelDispatchButton({ dispatch }: { dispatch: Dispatch }) {
+  const cancellation = useCancelDispatch();
+  const { isOnline, getOfflineReason } = useConnectivity();
+  const [openSheet, setOpenSheet] = useState<'cancel' | 'request' | null>(null);
+
+  function closeSheet() {
+    setOpenSheet(null);
+    cancellation.reset();
+  }
+
+  return (
+    <>
+      {dispatch.isCancelRequested ? (
+        <Button
+          label="I still need help"
+          variant="dangerOutline"
+          onPress={() => setOpenSheet('request')}
+        />
+      ) : (
+        <>
+          <Button
+            label="Ask to cancel"
+            variant="outline"
+            isDisabled={!isOnline}
+            onPress={() => setOpenSheet('cancel')}
+          />
+          <DisabledReason reason={getOfflineReason('Canceling')} />
+        </>
+      )}
+      <ConfirmSheet
+        isOpen={openSheet === 'cancel'}
+        onClose={closeSheet}
+        title="Ask to cancel?"
+        message="The monitoring center will try to call off responders. An operator may phone your emergency contacts first."
+        confirmLabel="Yes, ask to cancel"
+        cancelLabel="Keep the request"
+        isLoading={cancellation.isPending}
+        errorMessage={cancellation.error ? getErrorMessage(cancellation.error) : undefined}
+        onConfirm={() =>
+          cancellation.mutate(
+            { params: { path: { dispatchId: dispatch.id } } },
+            { onSuccess: closeSheet },
+          )
+        }
+      />
+      <RequestHelpSheet
+        isOpen={openSheet === 'request'}
+        onClose={closeSheet}
+        camera={{ id: dispatch.cameraId, name: dispatch.location.cameraName }}
+        eventId={dispatch.eventId}
+        initialService={dispatch.service}
+      />
+    </>
+  );
+}

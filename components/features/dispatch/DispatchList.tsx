@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+import { useDispatches } from '@/hooks/dispatch/useDispatches';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+
+import { DispatchRow } from './DispatchRow';
+
+export function DispatchList({ siteId }: { siteId: string }) {
+  const query = useDispatches(siteId);
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(query.refetch);
+  const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
+  const nextPagePlaceholder = query.isFetchNextPageError ? (
+    <Button label="Load older requests" variant="outline" onPress={loadNextPage} />
+  ) : (
+    <ListSkeleton rowCount={1} />
+  );
+
+  return (
+    <QueryState
+      query={query}
+      skeleton={<ListSkeleton className="px-4" />}
+      errorTitle="Help requests didn’t load"
+    >
+      {(dispatches) =>
+        dispatches.length === 0 ? (
+          <EmptyState
+            icon="police"
+            title="No help requests"
+            message="To ask for police, fire or medical help, open an alert or a camera and tap Request help."
+          />
+        ) : (
+          <FlashList
+            data={dispatches}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <DispatchRow dispatch={item} className="mb-2" />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={refreshControl}
+            onEndReached={query.hasNextPage ? loadNextPage : null}
+            ListFooterComponent={query.hasNextPage ? nextPagePlaceholder : null}
+            contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: insets.bottom + 16 }}
+          />
+        )
+      }
+    </QueryState>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner } from '@/components/ui/Banner';
+import { useDispatchDescription } from '@/hooks/dispatch/useDispatchDescription';
+import { useDispatches } from '@/hooks/dispatch/useDispatches';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useNow } from '@/hooks/useNow';
+import type { Dispatch } from '@/lib/api/types';
+import { selectCurrentDispatches } from '@/lib/dispatch/dispatch-status';
+import { formatCount } from '@/lib/format-count';
+import { MINUTE_MS } from '@/lib/time/durations';
+
+function DispatchBanner({ dispatch }: { dispatch: Dispatch }) {
+  const navigation = useNavigation();
+  const { title, summary, icon, tone } = useDispatchDescription(dispatch);
+  return (
+    <Banner
+      tone={tone}
+      icon={icon}
+      title={title}
+      message={summary}
+      onPress={() => navigation.navigate('DispatchStatus', { dispatchId: dispatch.id })}
+    />
+  );
+}
+
+/** Shows the site's newest open dispatch, and counts the others, so that the tab stays usable. */
+export function OpenDispatchBanner() {
+  const navigation = useNavigation();
+  const { data: dispatches = [] } = useDispatches(useCurrentSite().id);
+  const [newest, ...others] = selectCurrentDispatches(dispatches, useNow(MINUTE_MS));
+  if (!newest) return null;
+  return (
+    <>
+      <DispatchBanner key={newest.id} dispatch={newest} />
+      {others.length > 0 && (
+        <Banner
+          tone={others.some(({ isUnconfirmed }) => isUnconfirmed) ? 'danger' : 'neutral'}
+          icon="emergency"
+          title={formatCount(others.length, 'more open help request')}
+          onPress={() => navigation.navigate('DispatchList')}
+        />
+      )}
+    </>
+  );
+}
