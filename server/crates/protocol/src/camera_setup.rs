@@ -87,12 +87,14 @@ pub struct AddCameraRequest {
     pub login: Option<CameraLogin>,
 }
 
-/// Gives an existing camera a new source, a new login, or both, if they deliver video.
+/// Gives an existing camera a new source, host or login, if the result delivers video.
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 pub struct ReconnectCameraRequest {
     pub key: CameraKey,
     pub name: String,
     pub source: Option<Box<CameraSource>>,
+    /// Moves the streams to this IP address or host name, with the same ports and paths.
+    pub host: Option<String>,
     pub login: Option<CameraLogin>,
 }
 

@@ -101,6 +101,12 @@ impl CameraSetup {
                 .ok_or(CameraFailure::NotConfigured)?
                 .with_login(request.login),
         };
+        if let Some(host) = request.host.filter(|host| host != definition.host()) {
+            definition = definition
+                .with_host(&host)
+                .map_err(|_| CameraFailure::Unreachable)?;
+            definition.endpoint_reference = self.discovery.find_endpoint_reference(&host);
+        }
         definition.key = request.key;
         self.probe_streams(&definition).await?;
         self.cameras.save_camera(definition).await

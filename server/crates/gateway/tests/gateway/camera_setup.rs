@@ -50,6 +50,7 @@ fn build_reconnection(key: CameraKey) -> ReconnectCameraRequest {
         key,
         name: "Gate".to_owned(),
         source: None,
+        host: None,
         login: None,
     }
 }
@@ -166,6 +167,24 @@ async fn a_new_address_keeps_the_key_and_the_login() {
         key
     );
     assert_eq!(moved_camera.lock_state().viewer_count, 1);
+}
+
+#[tokio::test]
+async fn a_new_host_keeps_the_port_and_the_path() {
+    let (camera, gateway, key) = start_with_added_camera().await;
+
+    let host = Some("localhost".to_owned());
+    gateway
+        .server
+        .send_request(ReconnectCameraRequest {
+            host,
+            ..build_reconnection(key)
+        })
+        .await
+        .unwrap();
+
+    let expected = format!("rtsp://localhost:{}/main", camera.address.port());
+    assert!(camera.lock_state().played_urls.contains(&expected));
 }
 
 #[tokio::test]
