@@ -21,7 +21,7 @@ export function SignInScreen({ navigation }: StackScreenProps<PublicStackParams,
       </View>
       <EmailForm onCodeSent={(email) => navigation.navigate('SignInCode', { email })} />
       <Text color="muted" className="mt-auto pt-6 text-center">
-        New to Yardlight? Ask your account’s owner to invite you.
+        New here? Ask an owner to invite you.
       </Text>
     </Screen>
   );

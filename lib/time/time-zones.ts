@@ -35,25 +35,19 @@ function normalizeText(text: string): string {
     .toLowerCase();
 }
 
-const LISTED_NAMES = new Set(rawTimeZones.map(({ name }) => name));
-
-const TIME_ZONE_OPTIONS: TimeZoneOption[] = rawTimeZones.map((zone) => {
-  // A group can contain the name of another country's option.
-  const aliases = [zone.name, ...zone.group.filter((name) => !LISTED_NAMES.has(name))];
-  return {
-    name: zone.name,
-    aliases,
-    label: `${zone.alternativeName} (${getCityName(zone.name)})`,
-    places: `${zone.countryName} · ${zone.mainCities.slice(0, 3).join(', ')}`,
-    keywords: [
-      ...aliases,
-      zone.alternativeName,
-      zone.abbreviation,
-      zone.countryName,
-      ...zone.mainCities,
-    ].join(' '),
-  };
-});
+const TIME_ZONE_OPTIONS: TimeZoneOption[] = rawTimeZones.map((zone) => ({
+  name: zone.name,
+  aliases: zone.group,
+  label: `${zone.alternativeName} (${getCityName(zone.name)})`,
+  places: `${zone.countryName} · ${zone.mainCities.slice(0, 2).join(', ')}`,
+  keywords: [
+    ...zone.group,
+    zone.alternativeName,
+    zone.abbreviation,
+    zone.countryName,
+    ...zone.mainCities,
+  ].join(' '),
+}));
 
 function findOption(timeZone: string): TimeZoneOption | undefined {
   return TIME_ZONE_OPTIONS.find(({ aliases }) => aliases.includes(timeZone));
@@ -67,7 +61,7 @@ export function describeTimeZone(timeZone: string): string {
 /** Finds zones by city, country or name. Blank text lists `selectedTimeZone` and the US zones. */
 export function searchTimeZones(searchText: string, selectedTimeZone: string): TimeZoneOption[] {
   const suggestions = new Set(
-    [...SUGGESTED_TIME_ZONES, selectedTimeZone].flatMap((name) => findOption(name) ?? []),
+    [selectedTimeZone, ...SUGGESTED_TIME_ZONES].flatMap((name) => findOption(name) ?? []),
   );
   const words = normalizeText(searchText)
     .split(/[\s,]+/)

@@ -90,7 +90,7 @@ describe('Site details', () => {
     await renderApp({ routes });
 
     await pressButton(/^Time zone/);
-    await typeText('Search time zones', 'phoenix');
+    await typeText('Search time zones', 'tucson');
     await pressControl('radio', /Phoenix/);
 
     expect(await saveSite()).toMatchObject({ timeZone: 'America/Phoenix' });
@@ -101,6 +101,7 @@ describe('Site details', () => {
 
     await pressButton(/^Saturday/);
     await pressControl('checkbox', 'Sunday');
+    await pressControl('radio', 'Open');
     await pressButton(/^Closes/);
     await pressControl('radio', 'Hour 2');
     await pressButton('Done');

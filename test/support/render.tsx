@@ -94,19 +94,23 @@ async function renderWithProviders(navigation: ReactElement, options: RenderOpti
   };
 }
 
+/** Opens `routes` in the test's first session, and not after a later sign-in. */
+function AppWithRoutes({ routes }: { routes: RootRoute[] }) {
+  const isFirstSession = useSessionStore(({ token }) => token?.startsWith(SESSION_TOKEN_PREFIX));
+  const initialState = isFirstSession ? { routes: [{ name: 'SiteList' }, ...routes] } : undefined;
+  return (
+    <NavigationProvider initialState={initialState}>
+      <AppNavigator />
+    </NavigationProvider>
+  );
+}
+
 /** Renders the whole app, with `routes` open on top of the Site list. */
 export function renderApp({
   routes = [],
   ...options
 }: RenderOptions & { routes?: RootRoute[] } = {}) {
-  return renderWithProviders(
-    <NavigationProvider
-      initialState={routes.length > 0 ? { routes: [{ name: 'SiteList' }, ...routes] } : undefined}
-    >
-      <AppNavigator />
-    </NavigationProvider>,
-    options,
-  );
+  return renderWithProviders(<AppWithRoutes routes={routes} />, options);
 }
 
 const Stack = createStackNavigator();
