@@ -55,7 +55,7 @@ const config: ExpoConfig = {
     [
       'expo-notifications',
       {
-        defaultChannel: 'alerts',
+        defaultChannel: 'time_sensitive',
         icon: './assets/notification-icon.png',
         color: NOTIFICATION_COLOR,
       },

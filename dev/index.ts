@@ -9,12 +9,16 @@ import { createBrowserServices } from './services/browser-services';
 import { createFakePlanService, isPlanStatus } from './services/fake-plan-service';
 
 const API_PORT = 4000;
+const CONSOLE_PORT = 4010;
 
 /** The API is on the host that served the bundle, unless a test has stored another address. */
 function createServices(): Services {
   if (Platform.OS === 'web') {
-    const defaultApiUrl = `http://${location.hostname}:${API_PORT}`;
-    return createBrowserServices(localStorage.getItem('yardlight.apiUrl') ?? defaultApiUrl);
+    const storedApiUrl = localStorage.getItem('yardlight.apiUrl');
+    const hostUrl = `http://${location.hostname}`;
+    return storedApiUrl === null
+      ? createBrowserServices(`${hostUrl}:${API_PORT}`, `${hostUrl}:${CONSOLE_PORT}`)
+      : createBrowserServices(storedApiUrl, localStorage.getItem('yardlight.consoleUrl'));
   }
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
   return createDeviceServices(`http://${hostname}:${API_PORT}`);

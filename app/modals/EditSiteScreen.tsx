@@ -29,7 +29,7 @@ export function EditSiteScreen() {
       <SiteFields
         control={form.control}
         isReadOnly={!isOwner}
-        businessHoursHint="A person seen outside these hours is an intrusion. Changing them doesn’t change the arming schedule."
+        businessHoursHint="A person seen outside these hours is an intrusion. An “After hours” arming schedule follows them."
       />
       <SiteContactsRow />
       <Section label="Gateway">

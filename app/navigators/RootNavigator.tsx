@@ -6,6 +6,9 @@ import { createStackNavigator } from '@react-navigation/stack';
 
 import { AddSiteScreen } from '@/app/modals/AddSiteScreen';
 import { AlertDetailScreen } from '@/app/modals/AlertDetailScreen';
+import { ArmingExceptionScreen } from '@/app/modals/ArmingExceptionScreen';
+import { ArmingScheduleScreen } from '@/app/modals/ArmingScheduleScreen';
+import { ArmingWeekScreen } from '@/app/modals/ArmingWeekScreen';
 import { CameraViewScreen } from '@/app/modals/CameraViewScreen';
 import { ClipPlaybackScreen } from '@/app/modals/ClipPlaybackScreen';
 import { EditSiteScreen } from '@/app/modals/EditSiteScreen';
@@ -33,6 +36,9 @@ export function RootNavigator() {
       >
         <Stack.Screen name="SiteTabs" component={SiteTabs} />
         <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+        <Stack.Screen name="ArmingException" component={ArmingExceptionScreen} />
+        <Stack.Screen name="ArmingSchedule" component={ArmingScheduleScreen} />
+        <Stack.Screen name="ArmingWeek" component={ArmingWeekScreen} />
         <Stack.Screen name="CameraView" component={CameraViewScreen} />
         <Stack.Screen name="ClipPlayback" component={ClipPlaybackScreen} />
         <Stack.Screen name="DispatchList" component={DispatchListScreen} />

@@ -4,7 +4,9 @@ import { MonitoringSection } from '@/components/features/monitoring/MonitoringSe
 import { PlanSettingsRow } from '@/components/features/plan/PlanSettingsRow';
 import { useNavigation } from '@react-navigation/native';
 
+import { ArmingSettingsRow } from '@/components/features/arming/ArmingSettingsRow';
 import { SignOutRow } from '@/components/features/auth/SignOutRow';
+import { TestAlertRow } from '@/components/features/push/TestAlertRow';
 import { SiteHeader } from '@/components/features/sites/SiteHeader';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -17,6 +19,7 @@ export function SettingsScreen() {
       <MonitoringSection />
 
       <Section label="Protection">
+        <ArmingSettingsRow />
         <ListRow
           icon="site"
           title="Site details"
@@ -35,6 +38,7 @@ export function SettingsScreen() {
       </Section>
 
       <Section label="You">
+        <TestAlertRow />
         <SignOutRow />
       </Section>
     </Screen>

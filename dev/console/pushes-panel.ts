@@ -14,7 +14,7 @@ export function createPushesPanel({ pushes }: PushInbox): ConsolePanel {
     context.json(
       pushes
         .filter(({ deviceToken }) => deviceToken === context.req.param('deviceToken'))
-        .slice(Number(context.req.query('offset') ?? 0)),
+        .slice(-VISIBLE_PUSH_COUNT),
     ),
   );
 

@@ -3,6 +3,7 @@ import { createSite, MONDAY_TO_SATURDAY, type SiteInput } from '../stack/sites';
 import type { Stack } from '../stack/stack';
 import { armDemoSite } from './arm-demo-site';
 import { saveDemoContacts } from './demo-contacts';
+import { addDemoExceptions } from './demo-exceptions';
 import type { DemoGateways } from './demo-gateways';
 import { TEST_LOGINS } from './test-logins';
 
@@ -39,6 +40,7 @@ export async function seedDemoData(stack: Stack, gateways: DemoGateways) {
   const viewer = await addViewer(stack, owner, TEST_LOGINS.viewer.email);
   const site = await createSite(owner, DEALERSHIP, gateways.dealership);
   await saveDemoContacts(owner, site.id);
+  await addDemoExceptions(owner, site);
   await armDemoSite(stack);
   await createSite(owner, WAREHOUSE, gateways.warehouse);
 

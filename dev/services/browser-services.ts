@@ -2,6 +2,7 @@ import { createApiPlanService } from '@/lib/services/plan-service';
 import type { NetworkMonitor, SecureStore, Services } from '@/lib/services/services';
 
 import { browserImageCache } from './browser-image-cache';
+import { createBrowserPushService } from './browser-push';
 import { browserScreenOrientation, browserVideoSharing } from './browser-video';
 
 const plainTextStore: SecureStore = {
@@ -22,7 +23,7 @@ const network: NetworkMonitor = {
 };
 
 /** Stand-ins for the device services that a browser lacks. */
-export function createBrowserServices(apiUrl: string): Services {
+export function createBrowserServices(apiUrl: string, consoleUrl: string | null): Services {
   return {
     apiUrl,
     createPlanService: createApiPlanService,
@@ -31,6 +32,7 @@ export function createBrowserServices(apiUrl: string): Services {
     deviceName: 'Browser preview',
     imageCache: browserImageCache,
     network,
+    push: createBrowserPushService(consoleUrl),
     screenOrientation: browserScreenOrientation,
     secureStore: plainTextStore,
     videoSharing: browserVideoSharing,

@@ -6,6 +6,8 @@ export type Schemas = components['schemas'];
 export type User = Schemas['User'];
 export type ServerMessage = Schemas['ServerMessage'];
 export type ClientMessage = Schemas['ClientMessage'];
+export type ArmingException = Schemas['ArmingException'];
+export type ArmingSchedule = Schemas['ArmingSchedule'];
 export type Site = Schemas['Site'];
 /** Not named Event, which is a global type. */
 export type SiteEvent = Schemas['Event'];

@@ -28,6 +28,8 @@ export async function endSession(services: Services): Promise<void> {
   useSessionStore.setState({ token: null });
   selectSite(null);
   hideToast();
+  // This stops the pushes even if the server was not told of the sign-out.
+  void services.push.reset();
   await Promise.all([
     services.secureStore.deleteItem(SESSION_TOKEN_KEY),
     deleteCachedData(services),

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { EventFilter } from '@/lib/alerts/event-filter';
+import type { ArmingException } from '@/lib/api/types';
 
 export type PublicStackParams = {
   SignIn: undefined;
@@ -19,6 +20,10 @@ export type SiteTabParams = {
 export type RootStackParams = {
   AddSite: undefined;
   AlertDetail: { eventId: string };
+  /** Without `exception`, the screen adds one. */
+  ArmingException: { exception?: ArmingException };
+  ArmingSchedule: undefined;
+  ArmingWeek: undefined;
   /** `at` opens the recording at that time instead of live video. */
   CameraView: { cameraId: string; at?: string };
   /** With `isFullScreenOnly`, leaving full screen goes back. */

@@ -3,6 +3,7 @@ import * as Device from 'expo-device';
 import { Image } from 'expo-image';
 import * as ExpoSecureStore from 'expo-secure-store';
 
+import { createDevicePushService } from './device-push';
 import { createDeviceScreenOrientation } from './device-screen-orientation';
 import { deviceVideoSharing } from './device-video-sharing';
 import { createApiPlanService } from './plan-service';
@@ -61,6 +62,7 @@ export function createDeviceServices(apiUrl: string): Services {
     deviceName: Device.modelName ?? 'Phone',
     imageCache,
     network: createNetworkMonitor(),
+    push: createDevicePushService(),
     screenOrientation: createDeviceScreenOrientation(),
     secureStore,
     videoSharing: deviceVideoSharing,

@@ -2,6 +2,7 @@ import { createFakePlanService } from '@/dev/services/fake-plan-service';
 import type { ImageCache, NetworkMonitor, SecureStore, Services } from '@/lib/services/services';
 
 import { API_URL } from './api-server';
+import { FakePushService } from './fake-push-service';
 import { FakeSocketServer } from './fake-socket-server';
 import { createFakeVideoSharing, FakeScreenOrientation } from './fake-video-services';
 
@@ -53,6 +54,7 @@ export function createFakeServices() {
     deviceName: 'Test phone',
     imageCache: createFakeImageCache(),
     network: new FakeNetworkMonitor(),
+    push: new FakePushService(),
     screenOrientation: new FakeScreenOrientation(),
     secureStore: createFakeSecureStore(),
     videoSharing: createFakeVideoSharing(),

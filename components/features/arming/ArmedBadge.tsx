@@ -1,18 +1,11 @@
 import { Badge } from '@/components/ui/Badge';
 import { useNow } from '@/hooks/useNow';
 import type { Site } from '@/lib/api/types';
-import { DAY_MS, MINUTE_MS } from '@/lib/time/durations';
-import { formatInTimeZone } from '@/lib/time/site-time';
+import { describeArmedState } from '@/lib/arming/arming-text';
+import { MINUTE_MS } from '@/lib/time/durations';
 
-function formatNextChange({ armedChangesAt, timeZone }: Site, now: number): string {
-  if (!armedChangesAt) return '';
-  const pattern = Date.parse(armedChangesAt) - now < DAY_MS ? 'h:mm a' : 'MMM d';
-  return ` until ${formatInTimeZone(armedChangesAt, timeZone, pattern)}`;
-}
-
-/** The armed state and its next change. `isCompact` omits the change while the site is armed. */
-export function ArmedBadge({ site, isCompact = false }: { site: Site; isCompact?: boolean }) {
-  const nextChange = formatNextChange(site, useNow(MINUTE_MS));
-  if (!site.armed) return <Badge icon="disarmed" label={`Disarmed${nextChange}`} />;
-  return <Badge tone="success" icon="armed" label={isCompact ? 'Armed' : `Armed${nextChange}`} />;
+/** The armed state and its next change. */
+export function ArmedBadge({ site }: { site: Site }) {
+  const { icon, tone, summary } = describeArmedState(site, site.timeZone, useNow(MINUTE_MS));
+  return <Badge icon={icon} tone={tone} label={summary} />;
 }

@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
-import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TimeField } from '@/components/ui/TimeField';
 import {
@@ -16,6 +14,9 @@ import {
   type BusinessDay,
   type OpeningHours,
 } from '@/lib/sites/business-hours';
+import { WeekdayField } from '@/components/ui/WeekdayField';
+
+const DAY_OPTIONS = BUSINESS_DAYS.map((value) => ({ value, name: BUSINESS_DAY_NAMES[value] }));
 
 const MODE_OPTIONS = [
   { value: 'range', label: 'Open' },
@@ -42,30 +43,12 @@ export function OpeningHoursForm({ initialDay, initialHours, onSubmit }: Opening
     initialHours && mode === 'range' ? initialHours : DEFAULT_OPENING_HOURS,
   );
 
-  const daysError = days.length === 0 ? 'Choose at least one day.' : undefined;
   const rangeError =
     mode === 'range' && range.open === range.close ? 'Choose a different time.' : undefined;
 
-  function toggleDay(day: BusinessDay) {
-    setDays(days.includes(day) ? days.filter((otherDay) => otherDay !== day) : [...days, day]);
-  }
-
   return (
     <>
-      <Field label="Days" error={daysError}>
-        <View className="flex-row flex-wrap gap-x-2">
-          {BUSINESS_DAYS.map((day) => (
-            <Chip
-              key={day}
-              role="checkbox"
-              label={BUSINESS_DAY_NAMES[day].slice(0, 3)}
-              accessibilityLabel={BUSINESS_DAY_NAMES[day]}
-              isSelected={days.includes(day)}
-              onPress={() => toggleDay(day)}
-            />
-          ))}
-        </View>
-      </Field>
+      <WeekdayField options={DAY_OPTIONS} value={days} onChange={setDays} />
       <SegmentedControl
         label="Open or closed"
         options={MODE_OPTIONS}
@@ -92,7 +75,7 @@ export function OpeningHoursForm({ initialDay, initialHours, onSubmit }: Opening
       )}
       <Button
         label="Set hours"
-        isDisabled={Boolean(daysError ?? rangeError)}
+        isDisabled={days.length === 0 || rangeError !== undefined}
         onPress={() => onSubmit(days, { range, allDay: ALL_DAY_HOURS, closed: null }[mode])}
       />
     </>

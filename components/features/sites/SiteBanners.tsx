@@ -1,5 +1,6 @@
 import { OpenDispatchBanner } from '@/components/features/dispatch/OpenDispatchBanner';
 import { PastDueBanner } from '@/components/features/plan/PastDueBanner';
+import { PushPermissionBanner } from '@/components/features/push/PushPermissionBanner';
 
 import { SiteOfflineBanner } from './SiteOfflineBanner';
 
@@ -10,6 +11,7 @@ export function SiteBanners() {
       <OpenDispatchBanner />
       <SiteOfflineBanner />
       <PastDueBanner />
+      <PushPermissionBanner />
     </>
   );
 }

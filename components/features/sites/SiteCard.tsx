@@ -27,7 +27,7 @@ export function SiteCard({ site, onPress }: { site: Site; onPress: () => void })
         </Text>
         <Text color="muted">{site.address}</Text>
         <View className="flex-row flex-wrap gap-1.5 pt-2">
-          <ArmedBadge site={site} isCompact />
+          <ArmedBadge site={site} />
           <Badge icon="camera" label={formatCount(site.cameraCount, 'camera')} />
           <SiteHealthBadge site={site} />
         </View>
