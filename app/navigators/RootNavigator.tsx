@@ -4,6 +4,12 @@ import { PlanStatusScreen } from '@/app/modals/PlanStatusScreen';
 import { SiteContactsScreen } from '@/app/modals/SiteContactsScreen';
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { AddCameraScreen } from '@/app/modals/AddCameraScreen';
+import { AddOnvifDeviceScreen } from '@/app/modals/AddOnvifDeviceScreen';
+import { AddRtspCameraScreen } from '@/app/modals/AddRtspCameraScreen';
+import { CameraConnectionScreen } from '@/app/modals/CameraConnectionScreen';
+import { CameraSettingsScreen } from '@/app/modals/CameraSettingsScreen';
+import { ManageCamerasScreen } from '@/app/modals/ManageCamerasScreen';
 import { AddSiteScreen } from '@/app/modals/AddSiteScreen';
 import { AlertDetailScreen } from '@/app/modals/AlertDetailScreen';
 import { ArmingExceptionScreen } from '@/app/modals/ArmingExceptionScreen';
@@ -35,16 +41,22 @@ export function RootNavigator() {
         screenLayout={({ children }) => <CurrentSiteProvider>{children}</CurrentSiteProvider>}
       >
         <Stack.Screen name="SiteTabs" component={SiteTabs} />
+        <Stack.Screen name="AddCamera" component={AddCameraScreen} />
+        <Stack.Screen name="AddOnvifDevice" component={AddOnvifDeviceScreen} />
+        <Stack.Screen name="AddRtspCamera" component={AddRtspCameraScreen} />
         <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
         <Stack.Screen name="ArmingException" component={ArmingExceptionScreen} />
         <Stack.Screen name="ArmingSchedule" component={ArmingScheduleScreen} />
         <Stack.Screen name="ArmingWeek" component={ArmingWeekScreen} />
+        <Stack.Screen name="CameraConnection" component={CameraConnectionScreen} />
+        <Stack.Screen name="CameraSettings" component={CameraSettingsScreen} />
         <Stack.Screen name="CameraView" component={CameraViewScreen} />
         <Stack.Screen name="ClipPlayback" component={ClipPlaybackScreen} />
         <Stack.Screen name="DispatchList" component={DispatchListScreen} />
         <Stack.Screen name="DispatchStatus" component={DispatchStatusScreen} />
         <Stack.Screen name="EditSite" component={EditSiteScreen} />
         <Stack.Screen name="EventList" component={EventListScreen} />
+        <Stack.Screen name="ManageCameras" component={ManageCamerasScreen} />
         <Stack.Screen name="SiteContacts" component={SiteContactsScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ArmingSettingsRow } from '@/components/features/arming/ArmingSettingsRow';
 import { SignOutRow } from '@/components/features/auth/SignOutRow';
 import { TestAlertRow } from '@/components/features/push/TestAlertRow';
+import { ManageCamerasRow } from '@/components/features/camera-setup/ManageCamerasRow';
 import { SiteHeader } from '@/components/features/sites/SiteHeader';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
 
       <Section label="Protection">
         <ArmingSettingsRow />
+        <ManageCamerasRow />
         <ListRow
           icon="site"
           title="Site details"

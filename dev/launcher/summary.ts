@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { TEST_LOGINS } from '../seed/test-logins';
+import { RECORDER_LOGIN } from '../stack/onvif-recorder';
 import { PROJECT_DIRECTORY } from '../stack/paths';
 import type { Stack } from '../stack/stack';
 
@@ -19,6 +20,7 @@ export function formatSummary(stack: Stack, appUrl: string, pairingCode: string 
     formatRow('Dev console', `${stack.consoleUrl} (sign-in codes, pushes, operator)`),
     formatRow('Logs', path.relative(PROJECT_DIRECTORY, path.join(stack.directory, 'logs'))),
     formatRow('Pairing code', pairingCode ?? 'none, because every gateway is paired'),
+    formatRow('Demo recorder login', `${RECORDER_LOGIN.username} / ${RECORDER_LOGIN.password}`),
     '',
     'Test logins',
     ...Object.values(TEST_LOGINS).map(({ email, description }) => formatRow(email, description)),

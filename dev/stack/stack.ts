@@ -8,9 +8,11 @@ import { createOperatorPanel } from '../console/operator-panel';
 import { createPushesPanel } from '../console/pushes-panel';
 import { startPushReceivers } from '../push/receivers';
 import { startApiProxy } from './api-proxy';
+import type { VideoSource } from './demo-camera';
 import { type Gateway, type GatewayOptions, startGateway } from './gateway';
 import { startMonitoringCenter } from './monitoring-center';
 import { findFreePort, LOOPBACK_ADDRESS } from './network';
+import { startOnvifRecorder } from './onvif-recorder';
 import type { CargoProfile } from './paths';
 import type { Environment } from './processes';
 import { startRtspRelay } from './rtsp-relay';
@@ -101,6 +103,10 @@ export async function startStack(options: StackOptions) {
       gateways.push(gateway);
       return gateway;
     },
+
+    /** Starts a recorder that a gateway with its `gatewaySettings` discovers. */
+    addOnvifRecorder: (name: string, channels: VideoSource[]) =>
+      addService(startOnvifRecorder(relay, path.join(directory, 'cameras', name), channels)),
 
     async stop() {
       for (const service of services.toReversed()) await service.stop();

@@ -18,6 +18,6 @@ export function useSiteSubscriptions(): void {
   }, [realtimeClient, sites]);
 
   useRealtimeMessage('site:update', () =>
-    invalidatePaths(queryClient, '/sites', '/sites/{siteId}/cameras'),
+    invalidatePaths(queryClient, '/sites', '/sites/{siteId}/cameras', '/sites/{siteId}/gateway'),
   );
 }

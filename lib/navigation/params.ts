@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { EventFilter } from '@/lib/alerts/event-filter';
 import type { ArmingException } from '@/lib/api/types';
+import type { DiscoveredDevice } from '@/lib/cameras/devices';
 
 export type PublicStackParams = {
   SignIn: undefined;
@@ -18,12 +19,18 @@ export type SiteTabParams = {
 
 /** Screens of one site take no `siteId`: they read the selected site with `useCurrentSite`. */
 export type RootStackParams = {
+  AddCamera: undefined;
+  /** Without `device`, the screen asks for its address. */
+  AddOnvifDevice: { device?: DiscoveredDevice };
+  AddRtspCamera: undefined;
   AddSite: undefined;
   AlertDetail: { eventId: string };
   /** Without `exception`, the screen adds one. */
   ArmingException: { exception?: ArmingException };
   ArmingSchedule: undefined;
   ArmingWeek: undefined;
+  CameraConnection: { cameraId: string };
+  CameraSettings: { cameraId: string };
   /** `at` opens the recording at that time instead of live video. */
   CameraView: { cameraId: string; at?: string };
   /** With `isFullScreenOnly`, leaving full screen goes back. */
@@ -32,6 +39,7 @@ export type RootStackParams = {
   DispatchStatus: { dispatchId: string };
   EditSite: undefined;
   EventList: { title: string; subtitle?: string; filter: EventFilter };
+  ManageCameras: undefined;
   PlanStatus: undefined;
   SiteContacts: undefined;
   SiteList: undefined;

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { DetailHeader } from '@/components/ui/DetailHeader';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { useCameras } from '@/hooks/cameras/useCameras';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import type { Camera } from '@/lib/api/types';
+
+interface CameraLoaderProps {
+  cameraId: string;
+  /** The header until the camera is loaded. */
+  title: string;
+  children: (camera: Camera) => ReactNode;
+}
+
+/** Renders a camera's screen, or a screen for its loading, error or removed state. */
+export function CameraLoader({ cameraId, title, children }: CameraLoaderProps) {
+  const camerasQuery = useCameras(useCurrentSite().id);
+  const camera = camerasQuery.data?.find(({ id }) => id === cameraId);
+  if (camera) return children(camera);
+
+  const skeleton = (
+    <SkeletonGroup>
+      <Skeleton className="aspect-video rounded-2xl" />
+      <Skeleton className="h-12" />
+      <Skeleton className="h-12" />
+    </SkeletonGroup>
+  );
+  return (
+    <Screen header={<DetailHeader title={title} />}>
+      <QueryState query={camerasQuery} skeleton={skeleton}>
+        {() => (
+          <EmptyState
+            icon="cameraOff"
+            title="This camera was removed"
+            message="Its alerts and their clips are kept."
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Page } from '@playwright/test';
+
+import { findFreePort, LOOPBACK_ADDRESS } from '@/dev/stack/network';
+import { RECORDER_LOGIN } from '@/dev/stack/onvif-recorder';
+import { createSite } from '@/dev/stack/sites';
+import { openCameraManagement, signInToDevice } from '@/test/e2e/support/camera-setup';
+
+import { expect, test } from './support/fixtures';
+
+function findButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+test('adding cameras', async ({ page, org, openApp, stack, captureScreen }) => {
+  const channel = { footage: 'north-lot-empty.mp4' };
+  const recorder = await stack.addOnvifRecorder('screenshot-recorder', [channel, channel, channel]);
+  const site = await createSite(org.owner, {}, await org.addGateway([], recorder.gatewaySettings));
+  await openApp(org.owner);
+  await openCameraManagement(page, site.name);
+  await captureScreen('manage-cameras-empty');
+
+  await findButton(page, 'Add camera').click();
+  await expect(findButton(page, /Demo recorder/)).toBeVisible();
+  await captureScreen('add-camera');
+
+  await findButton(page, /Demo recorder/).click();
+  await captureScreen('device-sign-in');
+  await signInToDevice(page, { ...RECORDER_LOGIN, password: 'wrong' });
+  await expect(page.getByText('The camera refused')).toBeVisible();
+  await captureScreen('device-sign-in-wrong-password');
+
+  await signInToDevice(page, RECORDER_LOGIN);
+  await page.getByLabel('Name of channel 1').fill('Customer Lot');
+  await page.getByRole('checkbox', { name: /Channel 3/ }).click();
+  await captureScreen('device-channels');
+
+  await recorder.stop();
+  await findButton(page, 'Add 2 cameras').click();
+  await expect(page.getByText('2 cameras could not be added.')).toBeVisible();
+  await captureScreen('device-channels-failed');
+});
+
+test('managing cameras', async ({ page, org, openApp, captureScreen }) => {
+  const unreachableUrl = `rtsp://${LOOPBACK_ADDRESS}:${await findFreePort()}/main`;
+  const gateway = await org.addGateway([
+    { name: 'North Lot', footage: 'north-lot-empty.mp4' },
+    {
+      name: 'Service Entrance behind the Parts and Tire Storage Building',
+      footage: 'front-gate-white-car.mp4',
+    },
+    { name: 'Side Yard', mainUrl: unreachableUrl },
+  ]);
+  const site = await createSite(org.owner, {}, gateway);
+  await openApp(org.owner);
+  await openCameraManagement(page, site.name);
+  await expect(findButton(page, /Online/)).toHaveCount(2);
+  await captureScreen('manage-cameras');
+
+  await findButton(page, 'Add camera').click();
+  await expect(page.getByText('No cameras found')).toBeVisible();
+  await captureScreen('add-camera-none-found');
+  await findButton(page, /Enter an RTSP address/).click();
+  await captureScreen('add-rtsp-camera');
+
+  await openApp(org.owner);
+  await openCameraManagement(page, site.name);
+  await findButton(page, /North Lot/).click();
+  await captureScreen('camera-settings');
+  await findButton(page, 'Remove camera').click();
+  await captureScreen('camera-removal');
+
+  await openApp(org.owner);
+  await openCameraManagement(page, site.name);
+  await findButton(page, /Side Yard/).click();
+  await captureScreen('camera-settings-unreachable');
+  await findButton(page, /^Connection/).click();
+  await captureScreen('camera-connection');
+
+  await gateway.stop();
+  await openApp(org.owner);
+  await openCameraManagement(page, site.name);
+  await expect(page.getByText('Gateway offline').last()).toBeVisible();
+  await captureScreen('manage-cameras-gateway-offline');
+});
