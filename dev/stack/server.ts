@@ -27,10 +27,13 @@ export async function startServer({ directory, port, profile, settings }: Server
   };
   const logPath = path.join(directory, 'logs/server.log');
   const process = await startProcess({ command, args: ['serve'], environment, logPath, port });
+  const url = `http://${LOOPBACK_ADDRESS}:${port}`;
+  // The port opens before the migrations run; the first response comes after them.
+  await process.waitWhileRunning('the first response', () => fetch(url).catch(() => undefined));
   return {
     port,
     /** Bypasses the API proxy. */
-    url: `http://${LOOPBACK_ADDRESS}:${port}`,
+    url,
     databasePath,
     process,
     /** Runs a subcommand, such as `org create`, with the server's settings. */
