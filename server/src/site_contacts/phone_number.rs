@@ -1,5 +1,8 @@
+use std::sync::LazyLock;
+
 use deunicode::deunicode;
 use phonenumber::{Mode, country};
+use regex::Regex;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -8,6 +11,11 @@ use crate::database::store_as_json;
 const MAX_TEXT_LENGTH: usize = 50;
 const NORTH_AMERICA_CALLING_CODE: u16 = 1;
 const SHORT_CODE_LENGTH: usize = 3;
+
+/// Words that people write beside a number, which the parser would read as keypad letters.
+static LABEL_PATTERN: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new(r"(?i)\([a-z ]+\)|\b(cell|mobile|home|work|office)\b").expect("the pattern is valid")
+});
 
 #[derive(Clone, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
 pub struct PhoneNumber {
@@ -28,13 +36,14 @@ store_as_json!(PhoneNumber);
 pub struct InvalidPhoneNumber;
 
 impl PhoneNumber {
-    /// Accepts any punctuation, keypad letters and an extension. The default country is the US.
+    /// Accepts any punctuation, keypad letters, a label and an extension. The default country is the US.
     pub fn parse(text: &str) -> Result<Self, InvalidPhoneNumber> {
         if text.chars().count() > MAX_TEXT_LENGTH {
             return Err(InvalidPhoneNumber);
         }
         // Text that is pasted from an address book has Unicode dashes and direction marks.
-        let text = deunicode(text);
+        let ascii_text = deunicode(text);
+        let text = LABEL_PATTERN.replace_all(&ascii_text, "");
         // With a default country, the parser strips that country's prefix 1 from +33 1 23 45 67 89.
         let default_country = (!text.contains('+')).then_some(country::US);
         let number = phonenumber::parse(default_country, text)

@@ -173,8 +173,8 @@ async fn an_inactive_plan_is_pushed_once() {
     let fixture = Fixture::start().await;
     let phone = fixture.app.register_phone(&fixture.org.viewer).await;
 
-    set_plan(&fixture, &["--plan=inactive"]).await;
-    set_plan(&fixture, &["--plan=inactive"]).await;
+    fixture.set_plan_status(PlanStatus::Inactive).await;
+    fixture.set_plan_status(PlanStatus::Inactive).await;
 
     assert_eq!(phone.take_push().await.title, "Your plan is inactive");
     fixture.app.wait_for_idle_jobs().await;
