@@ -24,7 +24,6 @@ export function PlanLockScreen() {
   );
   return (
     <Screen
-      hasGradient
       header={<TabHeader title="Plan status" trailing={signOutButton} />}
       onRefresh={refetch}
       contentClassName="pt-1"

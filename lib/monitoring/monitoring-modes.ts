@@ -11,7 +11,7 @@ export const BASE_MODE_OPTIONS: { value: BaseMode; label: string }[] = [
 export function describeBaseMode(mode: BaseMode, isArmed: boolean) {
   const isMonitored = mode === 'always' || (mode === 'schedule' && isArmed);
   const subtitles: Record<BaseMode, string> = {
-    off: 'Alerts go only to you and your staff',
+    off: 'Only your team gets alerts',
     always: 'Day and night, armed or not',
     schedule: isArmed ? 'While the site is armed' : 'Starts when the site is armed',
   };

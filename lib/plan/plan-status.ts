@@ -1,11 +1,6 @@
-import { format } from 'date-fns/format';
-
 import type { Plan } from '@/lib/api/types';
 import type { Tone } from '@/lib/theme/colors';
 import type { IconName } from '@/lib/theme/icons';
-import { formatInTimeZone } from '@/lib/time/site-time';
-
-const RENEWAL_DATE_PATTERN = 'MMM d, yyyy';
 
 interface PlanStatusStyle {
   label: string;
@@ -19,7 +14,7 @@ export const PLAN_STATUSES: Record<Plan['planStatus'], PlanStatusStyle> = {
   active: {
     label: 'Active',
     title: 'Your plan is active',
-    message: 'Video, alerts and help requests are on at all your sites.',
+    message: 'Video, alerts and help requests are on.',
     icon: 'verified',
     tone: 'success',
   },
@@ -34,16 +29,8 @@ export const PLAN_STATUSES: Record<Plan['planStatus'], PlanStatusStyle> = {
   inactive: {
     label: 'Inactive',
     title: 'Your plan is inactive',
-    message:
-      'Video and alerts are locked. Your cameras keep recording, and the app unlocks when the plan is renewed.',
+    message: 'Video and alerts are locked until you renew it. Your cameras keep recording.',
     icon: 'lock',
     tone: 'danger',
   },
 };
-
-/** Uses the phone's time zone if there is no site to take one from. */
-export function formatRenewalDate({ planRenewsAt }: Plan, timeZone: string | undefined): string {
-  return timeZone === undefined
-    ? format(planRenewsAt, RENEWAL_DATE_PATTERN)
-    : formatInTimeZone(planRenewsAt, timeZone, RENEWAL_DATE_PATTERN);
-}

@@ -12,7 +12,7 @@ export function HelpRequestsSettingsRow() {
     <ListRow
       icon="police"
       title="Help requests"
-      subtitle={openCount ? `${openCount} open` : 'Past police, fire and medical requests'}
+      subtitle={openCount ? `${openCount} open` : 'Police, fire and medical'}
       onPress={() => navigation.navigate('DispatchList')}
     />
   );

@@ -12,7 +12,7 @@ export function SiteContactsRow() {
     <ListRow
       icon="phone"
       title="Emergency contacts"
-      subtitle={names.join(' and ') || 'Who to call, and how to get in'}
+      subtitle={names.join(' and ') || 'Who to call, how to get in'}
       onPress={() => navigation.navigate('SiteContacts')}
     />
   );

@@ -59,7 +59,7 @@ export function MonitoringCard({ site, setting }: { site: Site; setting: Monitor
           {setting.baseMode !== 'always' && (
             <Button
               {...buttonProps}
-              label="Start now"
+              label="Start now · 2 hours"
               icon="play"
               isLoading={actions.isStarting}
               onPress={actions.startOnDemand}

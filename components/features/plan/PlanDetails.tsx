@@ -6,8 +6,9 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { StatusCard } from '@/components/ui/StatusCard';
 import { Text } from '@/components/ui/Text';
+import { useRenewalDate } from '@/hooks/plan/useRenewalDate';
 import type { Plan } from '@/lib/api/types';
-import { formatRenewalDate, PLAN_STATUSES } from '@/lib/plan/plan-status';
+import { PLAN_STATUSES } from '@/lib/plan/plan-status';
 
 const FEATURE_BADGES = {
   available: { label: 'Included', tone: 'success', icon: 'check' },
@@ -36,7 +37,8 @@ function FeatureRow({ status, ...props }: ListRowProps & { status: keyof typeof 
   );
 }
 
-export function PlanDetails({ plan, timeZone }: { plan: Plan; timeZone?: string }) {
+export function PlanDetails({ plan }: { plan: Plan }) {
+  const renewalDate = useRenewalDate(plan);
   const { icon, tone, title, message } = PLAN_STATUSES[plan.planStatus];
   const baseStatus = plan.planStatus === 'inactive' ? 'locked' : 'available';
   return (
@@ -45,7 +47,7 @@ export function PlanDetails({ plan, timeZone }: { plan: Plan; timeZone?: string 
       <Card className="gap-3">
         <FactRow label="Business" value={plan.name} />
         <FactRow label="Plan" value="Monthly service" />
-        <FactRow label="Renewal date" value={formatRenewalDate(plan, timeZone)} />
+        <FactRow label="Renewal date" value={renewalDate} />
       </Card>
       <Section label="In your plan">
         <Card className="py-1.5">

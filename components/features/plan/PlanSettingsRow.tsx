@@ -2,26 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { usePlan } from '@/hooks/plan/usePlan';
-import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useRenewalDate } from '@/hooks/plan/useRenewalDate';
 import type { Plan } from '@/lib/api/types';
-import { formatRenewalDate, PLAN_STATUSES } from '@/lib/plan/plan-status';
+import { PLAN_STATUSES } from '@/lib/plan/plan-status';
 
-function summarizePlan(plan: Plan, timeZone: string): string {
+function summarizePlan(plan: Plan, renewalDate: string): string {
   const { label } = PLAN_STATUSES[plan.planStatus];
-  return plan.planStatus === 'active'
-    ? `${label} · renews ${formatRenewalDate(plan, timeZone)}`
-    : label;
+  return plan.planStatus === 'active' ? `${label} · renews ${renewalDate}` : label;
 }
 
 export function PlanSettingsRow() {
   const navigation = useNavigation();
-  const { timeZone } = useCurrentSite();
   const { data: plan } = usePlan();
+  const renewalDate = useRenewalDate(plan);
   return (
     <ListRow
       icon="plan"
       title="Plan status"
-      subtitle={plan && summarizePlan(plan, timeZone)}
+      subtitle={plan && summarizePlan(plan, renewalDate)}
       onPress={() => navigation.navigate('PlanStatus')}
     />
   );
