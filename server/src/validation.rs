@@ -3,6 +3,7 @@
 use std::ops::RangeInclusive;
 
 use serde::{Deserialize, Deserializer};
+use yardlight_protocol::Timestamp;
 
 /// Removes surrounding white space: `#[serde(deserialize_with = "trim_text")]`.
 pub fn trim_text<'de, D: Deserializer<'de>>(deserializer: D) -> Result<String, D::Error> {
@@ -38,6 +39,16 @@ pub fn check_coordinate(
         None if other_coordinate.is_some() => {
             Err(garde::Error::new("Enter both latitude and longitude."))
         }
+        _ => Ok(()),
+    }
+}
+
+/// Refuses a reversed range: `#[garde(custom(check_time_order(self.from)))]` on `to`.
+pub fn check_time_order(
+    from: Option<Timestamp>,
+) -> impl Fn(&Option<Timestamp>, &()) -> garde::Result {
+    move |to, ()| match from.zip(*to) {
+        Some((from, to)) if to < from => Err(garde::Error::new("The end is before the start.")),
         _ => Ok(()),
     }
 }

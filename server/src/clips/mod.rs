@@ -12,5 +12,6 @@ pub use delete_objects::DeleteObjects;
 pub use plan::{ClipEvent, ClipPlan, ClipQueue, ClipRange, plan_clip};
 pub use requests::request_clips;
 pub use retention::expire_events;
+pub use retention::is_expired;
 pub use routes::{Clip, create_router, get_clip};
 pub use scheduler::{ClipScheduler, start_clip_uploads};

@@ -3,7 +3,7 @@
 use itertools::Itertools;
 use sqlx::SqliteConnection;
 use sqlx::types::Json;
-use yardlight_protocol::RETENTION_PERIOD;
+use yardlight_protocol::{RETENTION_PERIOD, Timestamp};
 
 use super::DeleteObjects;
 use crate::events::{EventId, publish_bulk_change};
@@ -79,4 +79,9 @@ async fn detach_media(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Whether an event's video is past retention, whether or not it has been deleted yet.
+pub fn is_expired(event_started_at: Timestamp, now: Timestamp) -> bool {
+    event_started_at + RETENTION_PERIOD <= now
 }

@@ -3,8 +3,8 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
-use yardlight_protocol::RETENTION_PERIOD;
 
+use super::is_expired;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::events::{EventId, get_org_event};
 use crate::extract::{Json, Member, Path};
@@ -52,7 +52,7 @@ pub async fn get_clip(state: &AppState, event_id: EventId) -> ApiResult<Clip> {
     .await?;
     transaction.commit().await?;
 
-    if event.clip_expired || event.started_at + RETENTION_PERIOD <= state.now() {
+    if event.clip_expired || is_expired(event.started_at, state.now()) {
         return Err(ApiError::new(
             ErrorCode::ClipExpired,
             "This clip has expired. Video is kept for 90 days.",

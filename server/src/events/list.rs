@@ -15,6 +15,7 @@ use yardlight_protocol::{CameraId, RETENTION_PERIOD, SiteId, Timestamp};
 
 use super::{EventId, EventType};
 use crate::sites::Site;
+use crate::validation::check_time_order;
 
 /// Every time zone's offset from UTC is a multiple of this, so the hour is constant in one step.
 const HOUR_FILTER_STEP: Duration = Duration::from_mins(15);
@@ -44,7 +45,7 @@ pub struct EventFilter {
     /// The earliest `startedAt`.
     pub from: Option<Timestamp>,
     /// The exclusive upper limit of `startedAt`.
-    #[garde(custom(check_order(self.from)))]
+    #[garde(custom(check_time_order(self.from)))]
     pub to: Option<Timestamp>,
     /// In site time; 0 is Sunday. Limits the range to its last 91 days.
     #[garde(range(min = 0, max = 6))]
@@ -93,13 +94,6 @@ impl FromStr for PageCursor {
             })
         });
         cursor.ok_or("expected the nextCursor of a page")
-    }
-}
-
-fn check_order(from: Option<Timestamp>) -> impl Fn(&Option<Timestamp>, &()) -> garde::Result {
-    move |to, ()| match from.zip(*to) {
-        Some((from, to)) if to < from => Err(garde::Error::new("The end is before the start.")),
-        _ => Ok(()),
     }
 }
 

@@ -1,9 +1,10 @@
 use sqlx::SqliteExecutor;
 use sqlx::types::Json;
-use yardlight_protocol::{OrgId, RETENTION_PERIOD, SiteId};
+use yardlight_protocol::{OrgId, SiteId};
 
 use super::api::{Delivery, UserStateChange};
 use super::{Event, EventId, UserState};
+use crate::clips::is_expired;
 use crate::error::{ApiError, ApiResult};
 use crate::sites;
 use crate::state::AppState;
@@ -55,7 +56,7 @@ pub async fn get_events(
 
     let mut events = Vec::with_capacity(rows.len());
     for row in rows {
-        let clip_expired = row.clip_expired || row.started_at + RETENTION_PERIOD <= state.now();
+        let clip_expired = row.clip_expired || is_expired(row.started_at, state.now());
         let thumb_key = row.thumb_key.filter(|_| !clip_expired);
         let thumbnail_url = match &thumb_key {
             Some(key) => Some(state.storage.sign_url(key).await?),

@@ -33,7 +33,7 @@ pub enum Behavior {
 }
 
 /// A set of behaviors, stored as a bit mask.
-#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, sqlx::Type)]
+#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, Deserialize, sqlx::Type)]
 #[sqlx(transparent)]
 pub struct Behaviors(i64);
 

@@ -6,6 +6,7 @@ pub mod mail;
 pub mod monitoring_center;
 pub mod org;
 pub mod push;
+pub mod sighting;
 pub mod socket;
 pub mod wait;
 

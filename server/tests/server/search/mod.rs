@@ -1,0 +1,9 @@
+mod api_support;
+mod follow_ups;
+mod history;
+mod interpreter_properties;
+mod interpreter_support;
+mod requests;
+mod results;
+mod time_phrases;
+mod wording;
