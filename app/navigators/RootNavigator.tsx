@@ -38,7 +38,9 @@ export function RootNavigator() {
 
       {/* The screens of the selected site. */}
       <Stack.Group
-        screenLayout={({ children }) => <CurrentSiteProvider>{children}</CurrentSiteProvider>}
+        screenLayout={({ route, children }) => (
+          <CurrentSiteProvider isPinned={route.name !== 'SiteTabs'}>{children}</CurrentSiteProvider>
+        )}
       >
         <Stack.Screen name="SiteTabs" component={SiteTabs} />
         <Stack.Screen name="AddCamera" component={AddCameraScreen} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -11,11 +11,19 @@ import { useSiteStore } from '@/lib/stores/site-store';
 
 const SITE_NOT_FOUND_ERROR = new ApiError('not_found', 'This site isn’t part of your account.');
 
+interface CurrentSiteProviderProps {
+  /** Keeps the first site, so that a notification's tap cannot move an unsaved form to another. */
+  isPinned?: boolean;
+  children: ReactNode;
+}
+
 /** Renders `children` once the selected site has loaded. */
-export function CurrentSiteProvider({ children }: { children: ReactNode }) {
+export function CurrentSiteProvider({ isPinned = false, children }: CurrentSiteProviderProps) {
   const selectedSiteId = useSiteStore((state) => state.selectedSiteId);
+  const [initialSiteId] = useState(selectedSiteId);
+  const siteId = isPinned ? initialSiteId : selectedSiteId;
   const sitesQuery = useSites();
-  const site = sitesQuery.data?.find(({ id }) => id === selectedSiteId);
+  const site = sitesQuery.data?.find(({ id }) => id === siteId);
   if (site) return <CurrentSiteContext value={site}>{children}</CurrentSiteContext>;
 
   return (

@@ -18,7 +18,7 @@ export function TabHeader({ title, children, trailing }: TabHeaderProps) {
         <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        <View className="max-w-full flex-row items-center gap-2">{trailing}</View>
+        <View className="min-h-9 max-w-full flex-row items-center gap-2">{trailing}</View>
       </View>
       <View className="-mt-1 gap-2">{children}</View>
     </View>

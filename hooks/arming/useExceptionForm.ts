@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { ArmingException } from '@/lib/api/types';
 import { ALL_DAY } from '@/lib/arming/weekly-periods';
 import { applyServerErrors } from '@/lib/forms/apply-server-errors';
 import { showToast } from '@/lib/stores/toast-store';
 import {
-  armingExceptionSchema,
+  createArmingExceptionSchema,
   type ArmingExceptionValues,
 } from '@/lib/validation/arming-exception';
 
@@ -38,10 +39,11 @@ function getInitialValues(exception: ArmingException | undefined): ArmingExcepti
 
 /** The form that edits `exception`, or that adds one if there is none. */
 export function useExceptionForm(exception: ArmingException | undefined) {
+  const { timeZone } = useCurrentSite();
   const mutation = useSaveException(exception?.id);
   const initialValues = getInitialValues(exception);
   const form = useForm({
-    resolver: zodResolver(armingExceptionSchema),
+    resolver: zodResolver(createArmingExceptionSchema(timeZone)),
     defaultValues: initialValues,
   });
   const values = { ...initialValues, ...useWatch({ control: form.control }) };

@@ -39,7 +39,7 @@ export function describeArmedState(
   return {
     icon,
     tone: pastLabel ? DISARMED_STYLE.tone : tone,
-    summary: `${pastLabel ?? label} until ${formatChange(patterns.short)}`,
+    summary: `${pastLabel ?? label} until ${formatChange(patterns.short).replace(':00', '')}`,
     title: pastLabel ?? `${label} now`,
     detail: `Until ${formatChange(patterns.long)} ${formatZoneAbbreviation(armedChangesAt, timeZone)}`,
   };

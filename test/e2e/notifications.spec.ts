@@ -16,7 +16,7 @@ test('a push opens its alert from a cold start, while another site is selected',
     name: 'Parts Warehouse',
     timeZone: 'America/Phoenix',
   });
-  const { data } = await phone.waitForPush(/Intrusion/);
+  const { data } = await phone.waitForPush(/at Entrance/);
 
   await page.goto(`${previewUrl}?${new URLSearchParams({ notification: JSON.stringify(data) })}`);
 

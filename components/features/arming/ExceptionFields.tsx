@@ -10,6 +10,7 @@ import { getArmedStyle } from '@/lib/arming/arming-text';
 import { formatCalendarDate } from '@/lib/time/calendar-dates';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { getSiteDate } from '@/lib/time/site-time';
+import { getEndDate } from '@/lib/validation/arming-exception';
 
 import { TimeRangeFields } from './TimeRangeFields';
 
@@ -69,7 +70,7 @@ export function ExceptionFields({ form }: { form: ExceptionForm }) {
         <TimeRangeFields
           value={{ start: values.startTime, end: values.endTime }}
           startHint={formatDayHint(values.from)}
-          endHint={formatDayHint(values.to)}
+          endHint={formatDayHint(getEndDate(values))}
           endError={errors.endTime?.message}
           onChange={({ start, end }) => updateValues({ startTime: start, endTime: end })}
         />

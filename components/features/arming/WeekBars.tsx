@@ -98,7 +98,7 @@ export function WeekBars({ slots }: { slots: WeeklySlot[] }) {
             key={index}
             color="muted"
             maxFontSizeMultiplier={1}
-            className={`text-[11px] leading-4 ${className}`}
+            className={`text-[10px] leading-4 ${className}`}
           >
             {text}
           </Text>
