@@ -1,3 +1,5 @@
+import './preview.css';
+
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 

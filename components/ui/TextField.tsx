@@ -58,7 +58,7 @@ export function TextField({
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           // `text-base` would also set a line height, which shifts single-line text on iOS.
           className={mergeClasses(
-            'min-w-0 flex-1 self-stretch px-0 py-3 font-normal text-[16px] text-foreground outline-none',
+            'min-w-0 flex-1 self-stretch px-0 py-3 font-normal text-[16px] text-foreground',
             inputProps.multiline && 'min-h-24',
             inputClassName,
           )}

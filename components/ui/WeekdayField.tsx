@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 
-import { Chip } from './Chip';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
 import { Field } from './Field';
+import { Pressable } from './Pressable';
+import { Text } from './Text';
 
 interface WeekdayFieldProps<Day> {
   options: readonly { value: Day; name: string }[];
@@ -17,17 +20,37 @@ export function WeekdayField<Day>({ options, value, onChange }: WeekdayFieldProp
 
   return (
     <Field label="Days" error={value.length === 0 ? 'Choose at least one day.' : undefined}>
-      <View className="flex-row flex-wrap gap-x-2">
-        {options.map(({ value: day, name }) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={name.slice(0, 3)}
-            accessibilityLabel={name}
-            isSelected={value.includes(day)}
-            onPress={() => toggleDay(day)}
-          />
-        ))}
+      <View className="-mx-0.5 flex-row">
+        {options.map(({ value: day, name }) => {
+          const isSelected = value.includes(day);
+          return (
+            <Pressable
+              key={name}
+              role="checkbox"
+              aria-label={name}
+              aria-checked={isSelected}
+              haptic="selection"
+              onPress={() => toggleDay(day)}
+              className="flex-1 px-0.5"
+            >
+              <View
+                className={mergeClasses(
+                  'h-11 items-center justify-center rounded-lg border',
+                  isSelected ? 'border-primary bg-primary' : 'border-border bg-card',
+                )}
+              >
+                <Text
+                  variant="caption"
+                  color={isSelected ? 'onPrimary' : 'default'}
+                  maxFontSizeMultiplier={1.3}
+                  className="font-semibold"
+                >
+                  {name.slice(0, 3)}
+                </Text>
+              </View>
+            </Pressable>
+          );
+        })}
       </View>
     </Field>
   );

@@ -34,6 +34,13 @@ test('alerts and alert detail', async ({ page, context, org, openApp, captureScr
   await expect(findAlert('Intrusion, Loading Dock')).toContainText(/0:\d\d/, { timeout: 120_000 });
   await captureScreen('alerts');
 
+  await findAlert('Intrusion, Side Yard').hover({ position: { x: 300, y: 40 } });
+  await page.mouse.down();
+  await page.mouse.move(140, 400, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByText('Alert dismissed')).toBeVisible();
+  await captureScreen('alerts-swiped');
+
   await findAlert('Vehicle, Front Gate').click();
   await page.getByRole('button', { name: 'Dismiss', exact: true }).click();
   await expect(page.getByText('Dismissed by you')).toBeVisible();

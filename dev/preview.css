@@ -1,0 +1,5 @@
+/* A phone draws no focus ring inside a text field. */
+input,
+textarea {
+  outline: none;
+}
