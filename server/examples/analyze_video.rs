@@ -106,7 +106,9 @@ impl<'a> Analysis<'a> {
         let events = self.builder.take_ended_events(Timestamp::MAX);
         let lines = events.iter().map(|event| {
             let track_ids = self.event_tracks[&event.id].iter();
-            let mut tracks: Vec<_> = track_ids.map(|id| self.tracks[id].summary.clone()).collect();
+            let mut tracks: Vec<_> = track_ids
+                .map(|id| self.tracks[id].summary.clone())
+                .collect();
             mark_groups(&mut tracks);
             let description = describe_event(event, &tracks);
             let verdict_key = (event.id, event.verdict.is_deliverable());
@@ -115,7 +117,11 @@ impl<'a> Analysis<'a> {
                 ai_verdict: event.verdict,
                 labels: description.labels,
                 start_seconds: to_seconds(event.started_at),
-                verdict_seconds: self.verdict_times.get(&verdict_key).copied().map(to_seconds),
+                verdict_seconds: self
+                    .verdict_times
+                    .get(&verdict_key)
+                    .copied()
+                    .map(to_seconds),
                 end_seconds: to_seconds(event.last_seen_at),
                 ai_note: has_notes.then_some(description.note),
             }

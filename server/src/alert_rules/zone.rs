@@ -42,7 +42,7 @@ impl Zone {
         } else if !coordinates.all(|coordinate| (0.0..=1.0).contains(&coordinate)) {
             "Every point must be inside the picture, from 0 to 1.".to_owned()
         } else if self.has_crossing_edges() {
-            "The zone's edges cross. Move a point to untangle them.".to_owned()
+            "The zone’s edges cross. Move a point to untangle them.".to_owned()
         } else if self.compute_area() < MIN_AREA {
             "The zone is too small. Move its points apart.".to_owned()
         } else {

@@ -2,7 +2,8 @@ use yardlight_protocol::Timestamp;
 
 use super::DeliveryReason;
 use super::summary::request_summary;
-use crate::events::{AiVerdict, CameraContext, EventState, EventType};
+use crate::events::{AiVerdict, CameraContext, EventState, EventType, MAX_REPORT_DELAY};
+use crate::monitoring::{ForwardableEvent, forward_event};
 use crate::push::{Notification, NotificationTarget, notify_org};
 use crate::tracks::{Track, ZoneVisit};
 use crate::transaction::Transaction;
@@ -42,6 +43,26 @@ pub async fn deliver_event(
     .execute(&mut **transaction)
     .await?;
     Ok(())
+}
+
+/// Returns whether this call forwarded the event. Monitoring can start while an event lasts, so
+/// each report offers it again.
+pub async fn offer_to_monitoring(
+    transaction: &mut Transaction,
+    context: &CameraContext,
+    event: &EventState,
+    now: Timestamp,
+) -> anyhow::Result<bool> {
+    if !event.is_listed() || !event.verdict.is_deliverable() {
+        return Ok(false);
+    }
+    let forwardable_event = ForwardableEvent {
+        id: event.id,
+        occurred_at: event.last_seen_at,
+        is_armed: context.rules.schedule.is_armed(event.last_seen_at),
+        is_delayed: now > event.last_seen_at + MAX_REPORT_DELAY,
+    };
+    forward_event(transaction, &context.site, forwardable_event, now).await
 }
 
 fn compose_notification(

@@ -4,6 +4,6 @@ mod alert;
 mod decision;
 mod summary;
 
-pub use alert::deliver_event;
+pub use alert::{deliver_event, offer_to_monitoring};
 pub use decision::{DeliveryConditions, DeliveryReason, decide_delivery};
 pub use summary::SendDelayedSummary;

@@ -36,7 +36,9 @@ pub async fn request_summary(
     .await?;
     if earlier_event.is_none() {
         let job = SendDelayedSummary { site_id };
-        transaction.schedule_job(&job, BACKLOG_POLL_INTERVAL).await?;
+        transaction
+            .schedule_job(&job, BACKLOG_POLL_INTERVAL)
+            .await?;
     }
     Ok(())
 }
@@ -66,7 +68,9 @@ impl Job for SendDelayedSummary {
         if now < first_alert.delivered_at + MAX_BACKLOG_WAIT
             && is_backlog_arriving(&mut transaction, self.site_id).await?
         {
-            transaction.schedule_job(&self, BACKLOG_POLL_INTERVAL).await?;
+            transaction
+                .schedule_job(&self, BACKLOG_POLL_INTERVAL)
+                .await?;
         } else {
             send_summary(&mut transaction, self.site_id, &alerts, now).await?;
         }

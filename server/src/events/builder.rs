@@ -50,7 +50,11 @@ impl<'a> EventBuilder<'a> {
         track.summary.is_after_hours |= is_after_hours;
         if track.summary.verdict != AiVerdict::Pending {
             let memberships = &mut track.progress.memberships;
-            memberships.retain(|membership| point.at <= membership.last_seen_at + MAX_DETECTION_GAP);
+            memberships
+                .retain(|membership| point.at <= membership.last_seen_at + MAX_DETECTION_GAP);
+        }
+        if track.summary.is_kind(ObjectKind::Animal) {
+            self.reclassify_animal_events(track);
         }
 
         let mut event_ids = Vec::new();
@@ -82,11 +86,10 @@ impl<'a> EventBuilder<'a> {
                 event.verdict = summary.verdict;
                 event.subject_track_id = summary.id;
             }
-            if summary.is_kind(ObjectKind::Animal) && event.subject_track_id == summary.id {
-                event.event_type = EventType::Person;
-            }
 
-            let has_alerted = visit.iter().any(|visit| visit.has_alerted(event.event_type));
+            let has_alerted = visit
+                .iter()
+                .any(|visit| visit.has_alerted(event.event_type));
             let reason = decide_delivery(membership.conditions, summary.verdict, has_alerted);
             // A summary does not count, so an intruder who outlasts an outage gets a push.
             if let (DeliveryReason::Sent, Some(visit)) = (reason, visit.as_mut()) {
@@ -101,6 +104,15 @@ impl<'a> EventBuilder<'a> {
             }
             if reason.is_sent() || summary.verdict == event.verdict {
                 event.delivery_reason = reason;
+            }
+        }
+    }
+
+    /// The first detections of an animal can pass for a person, and so start an intrusion.
+    fn reclassify_animal_events(&mut self, animal: &Track) {
+        for event in &mut self.events {
+            if event.subject_track_id == animal.summary.id {
+                event.event_type = EventType::Person;
             }
         }
     }

@@ -10,10 +10,11 @@ use super::changes::record_change;
 use super::snapshots::{request_snapshot, store_frame};
 use super::store::{list_event_states, record_detections, refresh_description, save_event};
 use super::{
-    AiVerdict, CameraContext, EventBuilder, EventState, MAX_DETECTION_GAP, publish_change,
+    AiVerdict, CameraContext, EventBuilder, EventState, EventType, MAX_DETECTION_GAP,
+    publish_change,
 };
 use crate::clips::request_clips;
-use crate::delivery::deliver_event;
+use crate::delivery::{deliver_event, offer_to_monitoring};
 use crate::realtime::ServerMessage;
 use crate::state::AppState;
 use crate::tracks::{PathPoint, Track, TrackSummary, save_track};
@@ -75,7 +76,9 @@ pub async fn apply_track_change(
     let sequence = track.progress.last_sequence;
     let is_description_stale = sequence.is_multiple_of(DESCRIPTION_REFRESH_INTERVAL)
         || !stored_summary.is_some_and(|stored| stored.has_same_attributes(&track.summary));
-    for event in builder.as_events() {
+    // Loitering goes last, so that its push replaces that of an intrusion from the same report.
+    let events = builder.as_events().iter();
+    for event in events.sorted_by_key(|event| event.event_type == EventType::Loitering) {
         let has_new_detections = extended_event_ids.contains(&event.id);
         if has_new_detections || track.progress.find_membership(event.id).is_some() {
             let event_change = EventChange {
@@ -138,7 +141,10 @@ async fn save_event_change(
     if has_new_view && event.subject_track_id == track_id {
         request_snapshot(transaction, event).await?;
     }
-    if change.has_changed(|event| (event.started_at, event.has_ended, is_sent(event))) {
+    let is_newly_forwarded = offer_to_monitoring(transaction, context, event, now).await?;
+    let is_clip_outdated =
+        change.has_changed(|event| (event.started_at, event.has_ended, is_sent(event)));
+    if is_clip_outdated || is_newly_forwarded {
         request_clips(transaction, event.id, now).await?;
     }
     if is_visible {

@@ -176,7 +176,9 @@ impl StoreSnapshot {
         if update.rows_affected() == 0 {
             // Retention has passed this event and will not return to it.
             drop(transaction);
-            return Ok(storage.delete_objects(vec![thumb_key, snapshot_key]).await?);
+            return Ok(storage
+                .delete_objects(vec![thumb_key, snapshot_key])
+                .await?);
         }
         publish_change(state, &mut transaction, self.event_id).await?;
         transaction.commit().await

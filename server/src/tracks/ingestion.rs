@@ -38,7 +38,8 @@ pub async fn ingest_report(
     let points = track.apply_report(&report);
     if may_have_predecessor {
         let started_at = track.summary.started_at;
-        track.continue_visit(&list_preceding_tracks(&mut transaction, camera_id, started_at).await?);
+        track
+            .continue_visit(&list_preceding_tracks(&mut transaction, camera_id, started_at).await?);
     }
     let change = TrackChange {
         stored_summary,

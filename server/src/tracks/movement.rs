@@ -26,7 +26,10 @@ pub fn classify_movement(
 ) -> Vec<Behavior> {
     let points = path.as_points();
     // The size and center of a box that the border cuts are not those of the object.
-    let whole_points: Vec<_> = points.iter().filter(|point| !point.is_at_border()).collect();
+    let whole_points: Vec<_> = points
+        .iter()
+        .filter(|point| !point.is_at_border())
+        .collect();
     let mut behaviors = Vec::from_iter(classify_direction(summary, points, &whole_points));
     if summary.object_class == ObjectClass::Person && has_run(&whole_points, aspect_ratio) {
         behaviors.push(Behavior::Running);

@@ -166,6 +166,10 @@ impl Track {
     /// A track that can be delivered never becomes an animal, which would hide its alert.
     fn set_object_class(&mut self, object_class: ObjectClass) {
         if object_class != ObjectClass::Animal {
+            if self.summary.is_kind(ObjectKind::Animal) {
+                // The animal's event stays rejected, so that the track alerts only once.
+                self.progress.memberships.clear();
+            }
             self.summary.object_class = object_class;
         } else if !self.summary.verdict.is_deliverable() {
             self.summary.object_class = object_class;

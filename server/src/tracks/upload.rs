@@ -1,10 +1,12 @@
 //! Reads and validates the multipart body of a track report.
 
 use std::ops::RangeInclusive;
+use std::time::Duration;
 
 use axum::extract::multipart::MultipartError;
 use axum::extract::{FromRequest, Multipart, Request};
 use axum::http::StatusCode;
+use itertools::Itertools;
 use utoipa::ToSchema;
 use yardlight_protocol::{BoundingBox, TrackReport};
 use yardlight_vision::{VisionError, read_jpeg_size};
@@ -13,10 +15,11 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 
 pub const MAX_UPLOAD_BYTES: usize = 2 * 1024 * 1024;
 const MAX_POINT_COUNT: usize = 300;
+const MAX_POINT_SPAN: Duration = Duration::from_mins(10);
 const MAX_CROP_COUNT: usize = 4;
 const ASPECT_RATIO_LIMITS: RangeInclusive<f32> = 0.05..=20.0;
 
-/// At most 2 MiB, 300 points and 4 crops. A JPEG's sides are at most 2,048 pixels.
+/// At most 2 MiB, 300 points within 10 minutes, and 4 crops of up to 2,048 pixels a side.
 #[derive(ToSchema)]
 pub struct TrackUpload {
     pub report: TrackReport,
@@ -89,6 +92,14 @@ fn validate_report(report: &TrackReport) -> ApiResult<()> {
     check_range("points", report.points.len(), 0..=MAX_POINT_COUNT)?;
     check_range("crops", report.crops.len(), 0..=MAX_CROP_COUNT)?;
     check_range("aspectRatio", report.aspect_ratio, ASPECT_RATIO_LIMITS)?;
+    let time_limits = report.points.iter().map(|point| point.at).minmax();
+    if let Some((earliest, latest)) = time_limits.into_option()
+        && latest > earliest + MAX_POINT_SPAN
+    {
+        let message =
+            format!("expected times within {MAX_POINT_SPAN:?}, got {earliest} to {latest}");
+        return Err(ApiError::invalid_field("report.points", message));
+    }
     for (index, point) in report.points.iter().enumerate() {
         check_range(&format!("points[{index}].score"), point.score, 0.0..=1.0)?;
         check_box(&format!("points[{index}]"), point.bounding_box)?;

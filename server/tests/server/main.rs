@@ -7,6 +7,7 @@ mod camera_setup;
 mod cameras;
 mod dispatch;
 mod errors;
+mod events;
 mod gateways;
 mod health;
 mod insights;

@@ -6,8 +6,10 @@ pub mod mail;
 pub mod monitoring_center;
 pub mod org;
 pub mod push;
+pub mod scene;
 pub mod sighting;
 pub mod socket;
+pub mod track;
 pub mod wait;
 
 pub use app::TestApp;
