@@ -1,9 +1,11 @@
 import { RequestHelpButton } from '@/components/features/dispatch/RequestHelpButton';
+import { useNavigation } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { ScrollView, View } from 'react-native';
 
 import { CameraNotices } from '@/components/features/cameras/CameraNotices';
 import { CameraViewSkeleton } from '@/components/features/cameras/CameraViewSkeleton';
+import { RemovedCameraState } from '@/components/features/cameras/RemovedCameraState';
 import { SaveRangeButton } from '@/components/features/export/SaveRangeButton';
 import { ActivityStrip } from '@/components/features/timeline/ActivityStrip';
 import { TimelineFooter } from '@/components/features/timeline/TimelineFooter';
@@ -12,7 +14,7 @@ import { TimelineScrubber } from '@/components/features/timeline/TimelineScrubbe
 import { TransportControls } from '@/components/features/timeline/TransportControls';
 import { CameraVideo } from '@/components/features/video/CameraVideo';
 import { DetailHeader } from '@/components/ui/DetailHeader';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { usePermissions } from '@/hooks/auth/usePermissions';
@@ -44,26 +46,32 @@ export function CameraViewScreen({ route }: StackScreenProps<RootStackParams, 'C
         skeleton={<CameraViewSkeleton />}
         errorTitle="This camera didn’t load"
       >
-        {() => (
-          <EmptyState
-            icon="cameraOff"
-            title="This camera was removed"
-            message="Its alerts and clips are still under Alerts."
-          />
-        )}
+        {() => <RemovedCameraState />}
       </QueryState>
     </Screen>
   );
 }
 
 function CameraView({ camera, initialTime }: { camera: Camera; initialTime: number | undefined }) {
+  const navigation = useNavigation();
   const { isOwner } = usePermissions();
   const fullScreen = useFullScreen();
   const playback = useCameraPlayback(camera, initialTime);
   const viewport = useTimelineViewport(playback);
   const { openEvent, openAdjacentEvent } = useEventNavigation(camera, playback);
 
-  const header = <DetailHeader title={camera.name} />;
+  const header = (
+    <DetailHeader
+      title={camera.name}
+      trailing={
+        <IconButton
+          icon="rules"
+          label="Alert rules"
+          onPress={() => navigation.navigate('AlertRule', { cameraId: camera.id })}
+        />
+      }
+    />
+  );
   const footer = (
     <RequestHelpButton
       camera={camera}

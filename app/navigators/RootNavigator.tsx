@@ -12,6 +12,8 @@ import { CameraSettingsScreen } from '@/app/modals/CameraSettingsScreen';
 import { ManageCamerasScreen } from '@/app/modals/ManageCamerasScreen';
 import { AddSiteScreen } from '@/app/modals/AddSiteScreen';
 import { AlertDetailScreen } from '@/app/modals/AlertDetailScreen';
+import { AlertRuleScreen } from '@/app/modals/AlertRuleScreen';
+import { AlertRulesScreen } from '@/app/modals/AlertRulesScreen';
 import { ArmingExceptionScreen } from '@/app/modals/ArmingExceptionScreen';
 import { ArmingScheduleScreen } from '@/app/modals/ArmingScheduleScreen';
 import { ArmingWeekScreen } from '@/app/modals/ArmingWeekScreen';
@@ -47,6 +49,8 @@ export function RootNavigator() {
         <Stack.Screen name="AddOnvifDevice" component={AddOnvifDeviceScreen} />
         <Stack.Screen name="AddRtspCamera" component={AddRtspCameraScreen} />
         <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+        <Stack.Screen name="AlertRule" component={AlertRuleScreen} />
+        <Stack.Screen name="AlertRules" component={AlertRulesScreen} />
         <Stack.Screen name="ArmingException" component={ArmingExceptionScreen} />
         <Stack.Screen name="ArmingSchedule" component={ArmingScheduleScreen} />
         <Stack.Screen name="ArmingWeek" component={ArmingWeekScreen} />

@@ -4,6 +4,7 @@ import { MonitoringSection } from '@/components/features/monitoring/MonitoringSe
 import { PlanSettingsRow } from '@/components/features/plan/PlanSettingsRow';
 import { useNavigation } from '@react-navigation/native';
 
+import { AlertRulesRow } from '@/components/features/alert-rules/AlertRulesRow';
 import { ArmingSettingsRow } from '@/components/features/arming/ArmingSettingsRow';
 import { SignOutRow } from '@/components/features/auth/SignOutRow';
 import { TestAlertRow } from '@/components/features/push/TestAlertRow';
@@ -21,6 +22,7 @@ export function SettingsScreen() {
 
       <Section label="Protection">
         <ArmingSettingsRow />
+        <AlertRulesRow />
         <ManageCamerasRow />
         <ListRow
           icon="site"

@@ -20,6 +20,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: 
       trailing={
         <Switch
           aria-label={rowProps.title}
+          aria-disabled={isDisabled}
           value={value}
           disabled={isDisabled}
           hitSlop={10}

@@ -7,7 +7,7 @@ import { formatSiteChannel } from '@/lib/realtime/channels';
 
 import { useSites } from './useSites';
 
-/** Joins the channel of every site, and keeps the lists of sites and cameras current. */
+/** Joins the channel of every site, and keeps the lists of sites, cameras and rules current. */
 export function useSiteSubscriptions(): void {
   const queryClient = useQueryClient();
   const realtimeClient = useRealtimeClient();
@@ -18,6 +18,12 @@ export function useSiteSubscriptions(): void {
   }, [realtimeClient, sites]);
 
   useRealtimeMessage('site:update', () =>
-    invalidatePaths(queryClient, '/sites', '/sites/{siteId}/cameras', '/sites/{siteId}/gateway'),
+    invalidatePaths(
+      queryClient,
+      '/sites',
+      '/sites/{siteId}/alert-rules',
+      '/sites/{siteId}/cameras',
+      '/sites/{siteId}/gateway',
+    ),
   );
 }

@@ -25,6 +25,8 @@ export type RootStackParams = {
   AddRtspCamera: undefined;
   AddSite: undefined;
   AlertDetail: { eventId: string };
+  AlertRule: { cameraId: string };
+  AlertRules: undefined;
   /** Without `exception`, the screen adds one. */
   ArmingException: { exception?: ArmingException };
   ArmingSchedule: undefined;

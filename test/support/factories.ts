@@ -1,4 +1,4 @@
-import type { Site, SiteEvent, User } from '@/lib/api/types';
+import type { Camera, Site, SiteEvent, User } from '@/lib/api/types';
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
@@ -60,6 +60,30 @@ export function buildEvent(overrides: Partial<SiteEvent> = {}): SiteEvent {
     isListed: true,
     isUnread: true,
     changeSequence: 1,
+    ...overrides,
+  };
+}
+
+export function buildCamera(overrides: Partial<Camera> = {}): Camera {
+  return {
+    id: 'camera-1',
+    siteId: 'site-1',
+    name: 'Loading Dock',
+    status: 'online',
+    liveUrl: 'https://yardlight.test/media/token/live.m3u8',
+    lastSeenAt: '2027-03-16T07:00:00Z',
+    failure: null,
+    isLensCovered: false,
+    lat: null,
+    lng: null,
+    snapshotUrl: null,
+    snapshotAt: null,
+    origin: 'config_file',
+    host: '192.0.2.20',
+    hasSubstream: true,
+    keyframeIntervalSeconds: 2,
+    hasLongKeyframeInterval: false,
+    oldestRecordingAt: null,
     ...overrides,
   };
 }

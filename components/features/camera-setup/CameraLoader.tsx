@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { RemovedCameraState } from '@/components/features/cameras/RemovedCameraState';
 import { DetailHeader } from '@/components/ui/DetailHeader';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -32,13 +32,7 @@ export function CameraLoader({ cameraId, title, children }: CameraLoaderProps) {
   return (
     <Screen header={<DetailHeader title={title} />}>
       <QueryState query={camerasQuery} skeleton={skeleton}>
-        {() => (
-          <EmptyState
-            icon="cameraOff"
-            title="This camera was removed"
-            message="Its alerts and their clips are kept."
-          />
-        )}
+        {() => <RemovedCameraState />}
       </QueryState>
     </Screen>
   );
