@@ -26,6 +26,8 @@ pub struct GatewayLimits {
     pub pairing_attempts_per_org: RateLimit,
     pub registrations_per_client: RateLimit,
     pub setup_requests_per_site: RateLimit,
+    /// Each report takes the database's only write connection.
+    pub status_reports_per_gateway: RateLimit,
 }
 
 impl Default for GatewayLimits {
@@ -34,6 +36,7 @@ impl Default for GatewayLimits {
             pairing_attempts_per_org: RateLimit::new(20, Duration::from_secs(30)),
             registrations_per_client: RateLimit::new(300, Duration::from_mins(1)),
             setup_requests_per_site: RateLimit::new(60, Duration::from_secs(1)),
+            status_reports_per_gateway: RateLimit::new(200, Duration::from_millis(400)),
         }
     }
 }

@@ -156,6 +156,10 @@ impl Session {
             "the status lists more than {MAX_CAMERAS_PER_GATEWAY} cameras"
         );
         self.state
+            .gateway_limits
+            .status_reports_per_gateway
+            .check(self.gateway.id)?;
+        self.state
             .gateways
             .set_latest_status(self.gateway.id, status.clone());
         let mut transaction = self.state.database.begin().await?;

@@ -91,7 +91,8 @@ impl Default for DiscoveryConfig {
 impl CameraConfig {
     /// The name is the identity, so the camera keeps its events when its address changes.
     pub fn key(&self) -> CameraKey {
-        CameraKey::from_identity(&format!("config:{}", self.name.trim().to_lowercase()))
+        let words: Vec<&str> = self.name.split_whitespace().collect();
+        CameraKey::from_identity(&format!("config:{}", words.join(" ").to_lowercase()))
     }
 
     fn validate(&self) -> anyhow::Result<()> {

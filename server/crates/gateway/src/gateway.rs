@@ -19,7 +19,7 @@ use crate::identity::{load_identity, save_clock_checkpoint};
 use crate::onvif::Discovery;
 use crate::recording::{Recorder, RecorderSettings};
 use crate::server_client::ServerClient;
-use crate::stream::check_ffmpeg;
+use crate::stream::Ffmpeg;
 use crate::tracks::{TrackQueue, TrackUploader};
 use crate::uplink::Uplink;
 
@@ -27,7 +27,7 @@ const CLOCK_CHECKPOINT_INTERVAL: Duration = Duration::from_secs(60);
 
 /// Runs until `shutdown` is canceled. Then it ends ffmpeg, closes open tracks and saves the queue.
 pub async fn run_gateway(config: Config, shutdown: CancellationToken) -> anyhow::Result<()> {
-    check_ffmpeg(&config.ffmpeg_path).await?;
+    let ffmpeg = Ffmpeg::inspect(&config.ffmpeg_path).await?;
     let detectors = load_detectors(&config)?;
     let database = open_database(&config.data_directory).await?;
     let _directory_lock = lock_directory(&config.data_directory)?;
@@ -48,7 +48,7 @@ pub async fn run_gateway(config: Config, shutdown: CancellationToken) -> anyhow:
     let uplink = Uplink::default();
     let discovery = Discovery::new(config.discovery);
     let services = CameraServices {
-        ffmpeg_path: config.ffmpeg_path.clone(),
+        ffmpeg: ffmpeg.clone(),
         clock: clock.clone(),
         recorder: recorder.clone(),
         detectors,
@@ -75,7 +75,7 @@ pub async fn run_gateway(config: Config, shutdown: CancellationToken) -> anyhow:
         setup: CameraSetup {
             cameras: cameras.clone(),
             discovery: discovery.clone(),
-            ffmpeg_path: config.ffmpeg_path,
+            ffmpeg,
         },
         recorder: recorder.clone(),
         uplink,

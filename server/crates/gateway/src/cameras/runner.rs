@@ -1,6 +1,5 @@
 //! Runs one camera: an ffmpeg process per stream, analysis and snapshots.
 
-use std::path::PathBuf;
 use std::sync::Arc;
 use std::time::Duration;
 
@@ -20,7 +19,7 @@ use crate::backoff::Backoff;
 use crate::clock::Clock;
 use crate::recording::Recorder;
 use crate::server_client::ServerClient;
-use crate::stream::{FrameReader, StreamFailure, StreamOutputs, StreamProcess};
+use crate::stream::{Ffmpeg, FrameReader, StreamFailure, StreamOutputs, StreamProcess};
 use crate::tracks::TrackQueue;
 
 /// Allows for a camera that sends one keyframe a minute.
@@ -34,7 +33,7 @@ const HEALTH_POLL_INTERVAL: Duration = Duration::from_secs(1);
 /// What all cameras share.
 #[derive(Clone)]
 pub struct CameraServices {
-    pub ffmpeg_path: PathBuf,
+    pub ffmpeg: Ffmpeg,
     pub clock: Clock,
     pub recorder: Recorder,
     pub detectors: DetectorPool,
@@ -127,7 +126,7 @@ impl CameraRunner {
         outputs: StreamOutputs,
     ) -> Result<(), StreamFailure> {
         let (mut process, recording, frames) =
-            StreamProcess::spawn(&self.services.ffmpeg_path, url, outputs)
+            StreamProcess::spawn(&self.services.ffmpeg, url, outputs)
                 .map_err(StreamFailure::no_video)?;
         let recording = InspectReader::new(recording, |bytes: &[u8]| {
             if !bytes.is_empty() {
@@ -188,7 +187,7 @@ impl CameraRunner {
     async fn decode_main_stream(&self) -> Result<(), StreamFailure> {
         let url = &self.definition.main_url;
         let (mut process, _, frames) =
-            StreamProcess::spawn(&self.services.ffmpeg_path, url, StreamOutputs::Frames)
+            StreamProcess::spawn(&self.services.ffmpeg, url, StreamOutputs::Frames)
                 .map_err(StreamFailure::no_video)?;
         tokio::select! {
             failure = process.wait_for_failure() => Err(failure),

@@ -1,7 +1,5 @@
 //! Answers the server's requests to find, add, reconnect and remove cameras.
 
-use std::path::PathBuf;
-
 use serde::Serialize;
 use serde_json::Value;
 use uuid::Uuid;
@@ -13,13 +11,13 @@ use yardlight_protocol::{
 
 use super::{CameraDefinition, CameraManager, CameraState};
 use crate::onvif::{Channel, Discovery, OnvifDevice, ProbeMatch};
-use crate::stream::probe_stream;
+use crate::stream::{Ffmpeg, probe_stream};
 
 #[derive(Clone)]
 pub struct CameraSetup {
     pub cameras: CameraManager,
     pub discovery: Discovery,
-    pub ffmpeg_path: PathBuf,
+    pub ffmpeg: Ffmpeg,
 }
 
 impl CameraSetup {
@@ -65,8 +63,10 @@ impl CameraSetup {
         let channels = device.list_channels().await?;
         let cameras = self.cameras.list_cameras().await;
         let describe_channel = |channel: Channel| DeviceChannel {
-            is_added: filter_by_host(&cameras, request.address.host())
-                .any(|camera| camera.channel_token.as_ref() == Some(&channel.token)),
+            // An offline channel can be added again, which renews its stream addresses.
+            is_added: filter_by_host(&cameras, request.address.host()).any(|camera| {
+                camera.is_online && camera.definition.channel_token.as_ref() == Some(&channel.token)
+            }),
             main_stream: channel.main_profile.map(|profile| profile.resolution),
             substream: channel.sub_profile.map(|profile| profile.resolution),
             token: channel.token,
@@ -156,7 +156,7 @@ impl CameraSetup {
     /// Probes one stream at a time, so that a wrong password costs one refused login.
     async fn probe_streams(&self, definition: &CameraDefinition) -> Result<(), CameraFailure> {
         for url in std::iter::once(&definition.main_url).chain(&definition.sub_url) {
-            if let Err(failure) = probe_stream(&self.ffmpeg_path, url).await {
+            if let Err(failure) = probe_stream(&self.ffmpeg, url).await {
                 tracing::info!(host = url.host(), "stream probe failed: {failure}");
                 return Err(failure.cause);
             }
@@ -179,9 +179,10 @@ fn get_embedded_login(source: &CameraSource) -> Option<CameraLogin> {
 fn filter_by_host<'a>(
     cameras: &'a [CameraState],
     host: &str,
-) -> impl Iterator<Item = &'a CameraDefinition> {
-    let definitions = cameras.iter().map(|camera| &camera.definition);
-    definitions.filter(move |definition| definition.host() == host)
+) -> impl Iterator<Item = &'a CameraState> {
+    cameras
+        .iter()
+        .filter(move |camera| camera.definition.host() == host)
 }
 
 /// A stream that is already stored keeps its key, so a repeated request adds nothing. A derived

@@ -1,34 +1,17 @@
 use std::os::fd::OwnedFd;
-use std::path::Path;
 use std::process::Stdio;
 use std::time::Duration;
 
-use anyhow::{Context, ensure};
 use tokio::io::{AsyncBufReadExt, AsyncReadExt, BufReader, Split};
 use tokio::net::UnixStream;
-use tokio::process::{Child, ChildStderr, ChildStdout, Command};
+use tokio::process::{Child, ChildStderr, ChildStdout};
 use yardlight_protocol::{CameraFailure, StreamUrl};
 
-use super::{FrameReader, StreamFailure, build_frame_output_arguments};
+use super::{Ffmpeg, FrameReader, StreamFailure, build_frame_output_arguments};
 use crate::recording;
 
 const PROBE_TIMEOUT: Duration = Duration::from_secs(12);
 const STANDARD_INPUT_DESCRIPTOR: u8 = 0;
-
-#[rustfmt::skip]
-const INPUT_ARGUMENTS: &[&str] = &[
-    "-nostdin",
-    "-v", "error",
-    "-rtsp_transport", "tcp",
-    "-timeout", "5000000",
-    "-allowed_media_types", "video",
-    "-codec_whitelist", "h264,hevc",
-    "-threads", "1",
-    // Probing ends at the first keyframe, which can be a minute away.
-    "-fpsprobesize", "0",
-    "-analyzeduration", "70M",
-    "-probesize", "80M",
-];
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum StreamOutputs {
@@ -48,15 +31,11 @@ impl StreamProcess {
     /// Returns the process, its fragmented MP4 and its decoded frames. Both must be read without
     /// pause. One that `outputs` leaves out stays empty.
     pub fn spawn(
-        ffmpeg_path: &Path,
+        ffmpeg: &Ffmpeg,
         url: &StreamUrl,
         outputs: StreamOutputs,
     ) -> std::io::Result<(Self, ChildStdout, FrameReader<UnixStream>)> {
-        let mut command = Command::new(ffmpeg_path);
-        command
-            .args(INPUT_ARGUMENTS)
-            .arg("-i")
-            .arg(url.expose_secret());
+        let mut command = ffmpeg.build_input_command(url);
         if outputs != StreamOutputs::Frames {
             command.args(recording::OUTPUT_ARGUMENTS).arg("pipe:1");
         }
@@ -104,9 +83,9 @@ impl StreamProcess {
 
 /// Connects once. A stream that is still open after `PROBE_TIMEOUT` passes, because its first
 /// keyframe can be a minute away.
-pub async fn probe_stream(ffmpeg_path: &Path, url: &StreamUrl) -> Result<(), StreamFailure> {
+pub async fn probe_stream(ffmpeg: &Ffmpeg, url: &StreamUrl) -> Result<(), StreamFailure> {
     let (mut process, mut recording, _) =
-        StreamProcess::spawn(ffmpeg_path, url, StreamOutputs::Recording)
+        StreamProcess::spawn(ffmpeg, url, StreamOutputs::Recording)
             .map_err(StreamFailure::no_video)?;
     let result = tokio::select! {
         biased;
@@ -116,22 +95,4 @@ pub async fn probe_stream(ffmpeg_path: &Path, url: &StreamUrl) -> Result<(), Str
     };
     process.kill().await;
     result
-}
-
-pub async fn check_ffmpeg(ffmpeg_path: &Path) -> anyhow::Result<()> {
-    let output = Command::new(ffmpeg_path)
-        .arg("-version")
-        .output()
-        .await
-        .with_context(|| {
-            let path = ffmpeg_path.display();
-            format!("cannot run {path}: install ffmpeg 5.1 or later, or set `ffmpeg_path`")
-        })?;
-    ensure!(
-        output.status.success(),
-        "{} -version failed with {}",
-        ffmpeg_path.display(),
-        output.status
-    );
-    Ok(())
 }

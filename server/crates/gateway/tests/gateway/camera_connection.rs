@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use yardlight_protocol::{CameraFailure, ObjectClass};
 use yardlight_vision::read_jpeg_size;
 
@@ -134,6 +136,23 @@ async fn a_first_keyframe_later_than_the_stall_timeout_causes_no_restart() {
     gateway
         .server
         .wait_for_camera(|report| report.is_online)
+        .await;
+
+    assert_eq!(camera.lock_state().played_urls.len(), 1);
+}
+
+#[tokio::test]
+async fn frames_keep_arriving_when_timestamps_repeat_and_jump_back() {
+    let (camera, gateway) = start_camera_and_gateway(TestVideo::FaultyTimestamps).await;
+    let first_report = gateway
+        .server
+        .wait_for_camera(|report| report.is_online)
+        .await;
+    let expected = first_report.last_frame_at.unwrap() + Duration::from_secs(4);
+
+    gateway
+        .server
+        .wait_for_camera(|report| report.last_frame_at > Some(expected))
         .await;
 
     assert_eq!(camera.lock_state().played_urls.len(), 1);

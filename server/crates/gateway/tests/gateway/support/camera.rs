@@ -20,6 +20,8 @@ pub enum TestVideo {
     Still,
     /// The viewer joins this many seconds before the next keyframe.
     LateKeyframe(u32),
+    /// Each RTP timestamp is used twice, and they jump back every second.
+    FaultyTimestamps,
     WalkingPerson,
     MotionJpeg,
 }
@@ -31,7 +33,7 @@ impl TestVideo {
         let mut command = Command::new("ffmpeg");
         command.args(["-nostdin", "-v", "error", "-re"]);
         let arguments = match self {
-            Self::Still => format!("{h264} -g 10"),
+            Self::Still | Self::FaultyTimestamps => format!("{h264} -g 10"),
             Self::LateKeyframe(seconds) => {
                 format!(
                     "{h264} -g {} -bsf:v noise=amount=0:drop=not(n)",
@@ -217,6 +219,10 @@ impl TestCamera {
         let mut packet = [0; 2048];
         loop {
             let size = socket.recv(&mut packet).await?;
+            if matches!(self.video, TestVideo::FaultyTimestamps) {
+                let ticks = u32::from_be_bytes(packet[4..8].try_into().unwrap()) % 90_000;
+                packet[4..8].copy_from_slice(&(ticks - ticks % 18_000).to_be_bytes());
+            }
             if !self.lock_state().is_frozen {
                 let length = u16::try_from(size).unwrap().to_be_bytes();
                 writer
