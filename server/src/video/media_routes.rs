@@ -87,14 +87,7 @@ async fn render_live_playlist(
     access: &MediaAccess,
     stream: StreamKind,
 ) -> ApiResult<String> {
-    let lock_playlist = || {
-        access
-            .playback
-            .live_playlist
-            .lock()
-            .expect("playlist lock is poisoned")
-    };
-    let has_started = lock_playlist().is_some();
+    let has_started = access.playback.lock_live_playlist().is_some();
     let segments = if has_started {
         fetch_live_segments(state, access.source, stream).await?
     } else {
@@ -109,7 +102,7 @@ async fn render_live_playlist(
         .await?;
         segments
     };
-    let mut playlist = lock_playlist();
+    let mut playlist = access.playback.lock_live_playlist();
     let playlist = playlist.get_or_insert_with(|| LivePlaylist::new(&segments));
     playlist.update(&segments);
     Ok(playlist.render())
@@ -179,18 +172,11 @@ async fn relay_segment(
     SegmentPath { file_id, index }: SegmentPath,
     to_content: fn(SegmentId) -> UploadContent,
 ) -> ApiResult<Response> {
-    if !matches!(
-        access.playback.grant.scope,
-        MediaScope::Live(_) | MediaScope::Recording
-    ) {
+    let id = SegmentId { file_id, index };
+    if !access.playback.includes_segment(id) {
         return Err(ApiError::not_found("segment"));
     }
-    let bytes = fetch_content(
-        state,
-        access.source,
-        to_content(SegmentId { file_id, index }),
-    )
-    .await?;
+    let bytes = fetch_content(state, access.source, to_content(id)).await?;
     Ok(create_media_response("video/mp4", bytes))
 }
 

@@ -3,7 +3,7 @@
 //! A token is signed and not stored, so a camera list that is never played costs no memory. The
 //! key is new in each process: after a restart, players request new URLs.
 
-use std::sync::{Arc, Mutex, OnceLock};
+use std::sync::{Arc, Mutex, MutexGuard, OnceLock};
 use std::time::Duration;
 
 use anyhow::Context;
@@ -11,7 +11,9 @@ use jsonwebtoken::{DecodingKey, EncodingKey, Header, Validation};
 use moka::future::Cache;
 use moka::policy::EvictionPolicy;
 use serde::{Deserialize, Serialize};
-use yardlight_protocol::{CameraId, Segment, StreamKind, TimeSpan, Timestamp, define_id};
+use yardlight_protocol::{
+    CameraId, Segment, SegmentId, StreamKind, TimeSpan, Timestamp, define_id,
+};
 
 use super::LivePlaylist;
 use super::exports::VideoFile;
@@ -90,11 +92,31 @@ impl MediaGrant {
 
 pub struct Playback {
     pub grant: MediaGrant,
-    pub live_playlist: Mutex<Option<LivePlaylist>>,
+    live_playlist: Mutex<Option<LivePlaylist>>,
     pub recorded_segments: OnceLock<Vec<Segment>>,
     /// Describes the latest complete download.
     pub exported_file: Mutex<Option<VideoFile>>,
     last_used_at: Mutex<Timestamp>,
+}
+
+impl Playback {
+    /// `None` until the player first requests a live playlist.
+    pub fn lock_live_playlist(&self) -> MutexGuard<'_, Option<LivePlaylist>> {
+        self.live_playlist
+            .lock()
+            .expect("playlist lock is poisoned")
+    }
+
+    /// Segment ids can be guessed, and an operator's live token must not open earlier recordings.
+    pub fn includes_segment(&self, id: SegmentId) -> bool {
+        match self.recorded_segments.get() {
+            Some(segments) => segments.iter().any(|segment| segment.id == id),
+            None => self
+                .lock_live_playlist()
+                .as_ref()
+                .is_some_and(|playlist| playlist.includes_segment(id)),
+        }
+    }
 }
 
 pub struct Playbacks {

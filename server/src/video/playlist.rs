@@ -25,6 +25,7 @@ pub struct LivePlaylist {
     discontinuity_sequence: u64,
     entries: VecDeque<PlaylistEntry>,
     has_ended: bool,
+    first_segment_id: Option<SegmentId>,
 }
 
 impl LivePlaylist {
@@ -36,6 +37,7 @@ impl LivePlaylist {
             discontinuity_sequence: 0,
             entries: VecDeque::new(),
             has_ended: false,
+            first_segment_id: segments.first().map(|segment| segment.id),
         };
         playlist.append_segments(segments);
         playlist
@@ -61,6 +63,11 @@ impl LivePlaylist {
         }
     }
 
+    /// False for video from before the playback started.
+    pub fn includes_segment(&self, id: SegmentId) -> bool {
+        self.first_segment_id.is_some_and(|first_id| id >= first_id)
+    }
+
     pub fn render(&self) -> String {
         self.render_with_tag(&format!(
             "#EXT-X-DISCONTINUITY-SEQUENCE:{}",
@@ -69,7 +76,11 @@ impl LivePlaylist {
     }
 
     fn append_segments(&mut self, segments: &[Segment]) {
-        let mut predecessor_id = None;
+        let mut predecessor_id = segments.first().and_then(|Segment { id, .. }| {
+            id.index
+                .checked_sub(1)
+                .map(|index| SegmentId { index, ..*id })
+        });
         for &segment in segments {
             let last = self.entries.back();
             if last.is_none_or(|last| segment.id > last.segment.id) {
@@ -129,7 +140,7 @@ pub fn render_recorded_playlist(segments: &[Segment]) -> String {
     .render_with_tag("#EXT-X-PLAYLIST-TYPE:VOD")
 }
 
-/// `predecessor_id` is the segment before `segment` in its run, if the gateway listed it.
+/// `predecessor_id` is the segment before `segment` in its run, if it is known.
 fn create_entry(
     segment: Segment,
     predecessor_id: Option<SegmentId>,

@@ -39,17 +39,18 @@ pub async fn list_timeline_events(
         let query = sqlx::query_as!(
             TimelineEvent,
             "WITH RECURSIVE start_times (started_at) AS (
-                 SELECT min(started_at) FROM events
+                 SELECT min(started_at) FROM events INDEXED BY timeline_events
                  WHERE is_listed AND camera_id = ?1 AND type = ?2 AND started_at >= ?3
                  UNION ALL
                  SELECT (
-                     SELECT min(started_at) FROM events
+                     SELECT min(started_at) FROM events INDEXED BY timeline_events
                      WHERE is_listed AND camera_id = ?1 AND type = ?2
                          AND started_at >= start_times.started_at + ?5
                  )
                  FROM start_times WHERE started_at < ?4
              )
-             SELECT id, type AS event_type, started_at, last_seen_at FROM events
+             SELECT id, type AS event_type, started_at, last_seen_at
+             FROM events INDEXED BY timeline_events
              WHERE is_listed AND camera_id = ?1 AND type = ?2
                  AND started_at IN (SELECT started_at FROM start_times WHERE started_at < ?4)
              ORDER BY started_at",

@@ -18,3 +18,4 @@ mod search;
 mod sites;
 mod staff;
 pub mod support;
+mod video;

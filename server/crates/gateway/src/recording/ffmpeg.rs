@@ -11,6 +11,7 @@ use tokio::process::Command;
 #[rustfmt::skip]
 pub const OUTPUT_ARGUMENTS: &[&str] = &[
     "-map", "0:v:0",
+    "-map_metadata", "-1",
     "-c", "copy",
     "-f", "mp4",
     "-movflags", "frag_keyframe+empty_moov+default_base_moof+skip_trailer",

@@ -1,0 +1,108 @@
+use yardlight_protocol::{StreamKind, TimeSpan, Timestamp};
+use yardlight_server::clips::{ClipEvent, ClipQueue, ClipRange, plan_clip};
+
+use super::fixture::{SECOND, build_ended_alert};
+
+fn at_second(seconds: u32) -> Timestamp {
+    Timestamp::MIN + SECOND * seconds
+}
+
+fn build_range(stream: StreamKind, from: u32, to: u32) -> ClipRange {
+    ClipRange {
+        stream,
+        span: TimeSpan {
+            from: at_second(from),
+            to: at_second(to),
+        },
+    }
+}
+
+fn build_open_alert() -> ClipEvent {
+    ClipEvent {
+        ended_at: None,
+        ..build_ended_alert(at_second(100))
+    }
+}
+
+#[test]
+fn new_alert_is_requested_at_once() {
+    let plan = plan_clip(build_open_alert(), None, at_second(101)).unwrap();
+
+    assert_eq!(plan.range, build_range(StreamKind::Main, 95, 101));
+    assert_eq!(
+        (plan.queue, plan.due_at),
+        (ClipQueue::FirstAlertClip, at_second(101))
+    );
+}
+
+#[test]
+fn first_clip_of_a_late_alert_is_short() {
+    let plan = plan_clip(build_open_alert(), None, at_second(160)).unwrap();
+
+    assert_eq!(plan.range, build_range(StreamKind::Main, 95, 105));
+}
+
+#[test]
+fn open_event_is_requested_again_when_its_length_has_doubled() {
+    let previous = build_range(StreamKind::Main, 95, 115);
+
+    assert_eq!(
+        plan_clip(build_open_alert(), Some(previous), at_second(116))
+            .unwrap()
+            .due_at,
+        at_second(135)
+    );
+}
+
+#[test]
+fn ended_event_waits_for_the_video_after_it() {
+    let plan = plan_clip(build_ended_alert(at_second(100)), None, at_second(111)).unwrap();
+
+    assert_eq!(
+        (plan.range, plan.due_at),
+        (build_range(StreamKind::Main, 95, 115), at_second(116))
+    );
+}
+
+#[test]
+fn complete_clip_needs_nothing() {
+    let previous = build_range(StreamKind::Main, 95, 115);
+
+    assert_eq!(
+        plan_clip(
+            build_ended_alert(at_second(100)),
+            Some(previous),
+            at_second(200)
+        ),
+        None
+    );
+}
+
+#[test]
+fn event_that_did_not_alert_uses_the_substream_in_the_background() {
+    let event = ClipEvent {
+        is_alert: false,
+        ..build_open_alert()
+    };
+
+    let plan = plan_clip(event, None, at_second(105)).unwrap();
+
+    assert_eq!(
+        (plan.range.stream, plan.queue),
+        (StreamKind::Sub, ClipQueue::Background)
+    );
+}
+
+#[test]
+fn substream_clip_is_replaced_when_the_event_alerts() {
+    let previous = build_range(StreamKind::Sub, 95, 115);
+
+    let plan = plan_clip(
+        build_ended_alert(at_second(100)),
+        Some(previous),
+        at_second(200),
+    )
+    .unwrap();
+
+    assert_eq!(plan.range, build_range(StreamKind::Main, 95, 115));
+}

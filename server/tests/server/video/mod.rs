@@ -1,0 +1,9 @@
+mod clip_plan;
+mod clips;
+mod exports;
+mod fixture;
+mod playlists;
+mod relay;
+mod retention;
+mod scripted_recorder;
+mod timeline;
