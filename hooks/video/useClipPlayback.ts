@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { hasErrorCode } from '@/lib/api/errors';
 import type { Schemas } from '@/lib/api/types';
 import type { PlayerHandle, PlayerStatus } from '@/lib/video/player';
 
@@ -15,6 +16,10 @@ export function useClipPlayback(latestClipKey: string | null, initialTime = 0) {
   const [time, setTime] = useState(initialTime);
   const [mode, setMode] = useState<'playing' | 'paused' | 'ended'>('playing');
   const [sourceKey, setSourceKey] = useState(latestClipKey);
+
+  // The error ends when its source unmounts, but expiry is final.
+  const [hasExpired, setHasExpired] = useState(false);
+  if (!hasExpired && hasErrorCode(error, 'clip_expired')) setHasExpired(true);
 
   // A longer clip never interrupts one that is playing.
   if (clip && mode !== 'playing' && latestClipKey !== sourceKey && latestClipKey !== clip.clipKey) {
@@ -35,6 +40,7 @@ export function useClipPlayback(latestClipKey: string | null, initialTime = 0) {
     clip,
     status,
     error,
+    hasExpired,
     time,
     sourceKey,
     positionMs: time - from,

@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 import { FlatList, View, type ViewToken } from 'react-native';
 
+import { ManageCamerasRow } from '@/components/features/camera-setup/ManageCamerasRow';
 import { DisabledReason } from '@/components/ui/DisabledReason';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useConnectivity } from '@/hooks/useConnectivity';
@@ -46,6 +47,11 @@ export function CameraGrid({
       onViewableItemsChanged={updateVisibleRows}
       ListHeaderComponent={
         isOnline ? null : <DisabledReason reason={getOfflineReason('Live video')} />
+      }
+      ListFooterComponent={
+        <View className="pt-1">
+          <ManageCamerasRow />
+        </View>
       }
       renderItem={({ item: row }) => (
         <View className="flex-row gap-2">

@@ -1,28 +1,22 @@
-import { Banner } from '@/components/ui/Banner';
-import type { Camera } from '@/lib/api/types';
+import { useNavigation } from '@react-navigation/native';
 
-/** Faults that the owner can fix at the camera. */
+import { Banner } from '@/components/ui/Banner';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import type { Camera } from '@/lib/api/types';
+import { listCameraProblems } from '@/lib/cameras/camera-status';
+
+/** The camera's faults. Each opens its settings. */
 export function CameraNotices({ camera }: { camera: Camera }) {
-  return (
-    <>
-      {camera.isLensCovered && (
-        <Banner
-          tone="danger"
-          icon="visibilityOff"
-          title="The view is blocked"
-          message="Check whether something covers the lens."
-          className="mx-4"
-        />
-      )}
-      {camera.hasLongKeyframeInterval && (
-        <Banner
-          tone="warning"
-          icon="clock"
-          title="Live video is delayed"
-          message="In the camera’s own settings, set the keyframe (I-frame) interval to 2 seconds, and turn off H.264+ or H.265+."
-          className="mx-4"
-        />
-      )}
-    </>
-  );
+  const navigation = useNavigation();
+  const { isGatewayOnline } = useCurrentSite();
+  if (!isGatewayOnline) return null;
+  return listCameraProblems(camera).map(({ advice, ...problem }) => (
+    <Banner
+      key={problem.title}
+      {...problem}
+      message={advice}
+      onPress={() => navigation.navigate('CameraSettings', { cameraId: camera.id })}
+      className="mx-4"
+    />
+  ));
 }

@@ -16,6 +16,11 @@ export function NoCamerasState() {
       <EmptyState
         {...props}
         message="The gateway is paired. Add the cameras that you already have."
+        action={{
+          label: 'Add camera',
+          icon: 'add',
+          onPress: () => navigation.navigate('AddCamera'),
+        }}
       />
     );
   return (

@@ -6,7 +6,6 @@ import { useConnectivity } from '@/hooks/useConnectivity';
 import { useClipPlayback } from '@/hooks/video/useClipPlayback';
 import type { FullScreen } from '@/hooks/video/useFullScreen';
 import { useIsScreenVisible } from '@/hooks/video/useIsScreenVisible';
-import { hasErrorCode } from '@/lib/api/errors';
 import type { SiteEvent } from '@/lib/api/types';
 import { serializeTime } from '@/lib/video/time-range';
 import { CLIP_EXPIRED, describeMissingClip } from '@/lib/video/video-problems';
@@ -52,7 +51,7 @@ export function EventClipPlayer({
   };
   const { isFullScreen } = fullScreen;
 
-  if (event.clipExpired || hasErrorCode(error, 'clip_expired')) {
+  if (event.clipExpired || playback.hasExpired) {
     return (
       <VideoFrame isFullScreen={isFullScreen}>
         <VideoMessage {...CLIP_EXPIRED} />

@@ -19,7 +19,7 @@ type Demo = Awaited<ReturnType<typeof seedDemoData>> & { gateways: DemoGateways 
 
 interface TestFixtures {
   /** Writes the page as NAME-THEME-WIDTH.png, in both themes and at both widths. */
-  captureScreen: (name: string) => Promise<void>;
+  captureScreen: (name: string, options?: { isLandscape: boolean }) => Promise<void>;
 }
 
 interface WorkerFixtures {
@@ -39,15 +39,17 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
 
   captureScreen: ({ page }, provide) =>
-    provide(async (name) => {
+    provide(async (name, options) => {
       for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
+        const rotatedViewport = { width: viewport.height, height: viewport.width };
+        await page.setViewportSize(options?.isLandscape ? rotatedViewport : viewport);
         for (const colorScheme of COLOR_SCHEMES) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(TRANSITION_DURATION_MS);
           const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
           await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
         }
+        await page.setViewportSize(viewport);
       }
     }),
 });
