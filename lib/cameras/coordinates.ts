@@ -27,6 +27,8 @@ function parseAngle(text: string): number {
 
 /** Reads a latitude and a longitude as maps apps copy them. Returns null for any other text. */
 export function parseCoordinates(text: string): Coordinates | null {
+  // `41,87` is one number with a decimal comma, not a position in whole degrees.
+  if (!/[.°]/.test(text)) return null;
   const angles = COORDINATES_PATTERN.exec(normalizeSymbols(text))?.slice(1) ?? [];
   const [lat = NaN, lng = NaN] = angles.map(parseAngle);
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;

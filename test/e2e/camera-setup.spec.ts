@@ -14,9 +14,9 @@ test('an owner finds a recorder, and its channel comes online without a password
     { footage: 'north-lot-empty.mp4' },
   ]);
   const gateway = await org.addGateway([], recorder.gatewaySettings);
-  const site = await createSite(org.owner, {}, gateway);
+  await createSite(org.owner, {}, gateway);
   await openApp(org.owner);
-  await openCameraManagement(page, site.name);
+  await openCameraManagement(page);
 
   await page.getByRole('button', { name: 'Add camera' }).click();
   await page.getByRole('button', { name: /Demo recorder/ }).click();

@@ -14,9 +14,9 @@ function findButton(page: Page, name: string | RegExp) {
 test('adding cameras', async ({ page, org, openApp, stack, captureScreen }) => {
   const channel = { footage: 'north-lot-empty.mp4' };
   const recorder = await stack.addOnvifRecorder('screenshot-recorder', [channel, channel, channel]);
-  const site = await createSite(org.owner, {}, await org.addGateway([], recorder.gatewaySettings));
+  await createSite(org.owner, {}, await org.addGateway([], recorder.gatewaySettings));
   await openApp(org.owner);
-  await openCameraManagement(page, site.name);
+  await openCameraManagement(page);
   await captureScreen('manage-cameras-empty');
 
   await findButton(page, 'Add camera').click();
@@ -50,9 +50,9 @@ test('managing cameras', async ({ page, org, openApp, captureScreen }) => {
     },
     { name: 'Side Yard', mainUrl: unreachableUrl },
   ]);
-  const site = await createSite(org.owner, {}, gateway);
+  await createSite(org.owner, {}, gateway);
   await openApp(org.owner);
-  await openCameraManagement(page, site.name);
+  await openCameraManagement(page);
   await expect(findButton(page, /Online/)).toHaveCount(2);
   await captureScreen('manage-cameras');
 
@@ -63,22 +63,36 @@ test('managing cameras', async ({ page, org, openApp, captureScreen }) => {
   await captureScreen('add-rtsp-camera');
 
   await openApp(org.owner);
-  await openCameraManagement(page, site.name);
+  await openCameraManagement(page);
   await findButton(page, /North Lot/).click();
   await captureScreen('camera-settings');
   await findButton(page, 'Remove camera').click();
   await captureScreen('camera-removal');
 
   await openApp(org.owner);
-  await openCameraManagement(page, site.name);
+  await openCameraManagement(page);
   await findButton(page, /Side Yard/).click();
   await captureScreen('camera-settings-unreachable');
   await findButton(page, /^Connection/).click();
   await captureScreen('camera-connection');
 
+  await openApp(await org.addViewer());
+  await openCameraManagement(page);
+  await captureScreen('manage-cameras-viewer');
+  await findButton(page, /North Lot/).click();
+  await captureScreen('camera-settings-viewer');
+
+  await openApp(org.owner);
+  await openCameraManagement(page);
+  await expect(page.getByText('Recordings', { exact: true })).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(findButton(page, 'Add camera')).toBeDisabled();
+  await captureScreen('manage-cameras-offline');
+  await page.context().setOffline(false);
+
   await gateway.stop();
   await openApp(org.owner);
-  await openCameraManagement(page, site.name);
+  await openCameraManagement(page);
   await expect(page.getByText('Gateway offline').last()).toBeVisible();
   await captureScreen('manage-cameras-gateway-offline');
 });

@@ -15,8 +15,8 @@ import { ADDRESS_INPUT_PROPS } from './input-props';
 import { RtspSourceFields } from './RtspSourceFields';
 
 const MODES = [
-  { value: 'host', label: 'Same streams' },
-  { value: 'source', label: 'New streams' },
+  { value: 'host', label: 'By IP address' },
+  { value: 'source', label: 'By RTSP address' },
 ] as const;
 
 export function CameraConnectionForm({ camera }: { camera: Camera }) {
@@ -45,7 +45,7 @@ export function CameraConnectionForm({ camera }: { camera: Camera }) {
     >
       <SiteOfflineBanner />
       <SegmentedControl
-        label="Streams"
+        label="How to reach the camera"
         options={MODES}
         value={mode.value}
         onChange={mode.onChange}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,16 +32,23 @@ export function CameraDetailsForm({ camera }: { camera: Camera }) {
   return (
     <CameraFormScreen form={form} title="Camera settings" subtitle={camera.name} submitLabel="Save">
       <CameraOverview camera={camera} />
-      <ListRow
-        icon="link"
-        title="Connection"
-        subtitle={`${camera.host} · ${camera.hasSubstream ? 'Main and substream' : 'Main stream only'}`}
-        onPress={
-          isOwner
-            ? () => navigation.navigate('CameraConnection', { cameraId: camera.id })
-            : undefined
-        }
-      />
+      <View className="gap-2">
+        <ListRow
+          icon="link"
+          title="Connection"
+          subtitle={`${camera.host} · ${camera.hasSubstream ? 'Main and substream' : 'Main stream only'}`}
+          onPress={
+            isOwner
+              ? () => navigation.navigate('CameraConnection', { cameraId: camera.id })
+              : undefined
+          }
+        />
+        <ListRow
+          icon="rules"
+          title="Alert rules"
+          onPress={() => navigation.navigate('AlertRule', { cameraId: camera.id })}
+        />
+      </View>
       <FormTextField
         control={form.methods.control}
         name="name"
@@ -63,7 +71,7 @@ export function CameraDetailsForm({ camera }: { camera: Camera }) {
       <RemovalButton
         label="Remove camera"
         question={`Remove ${camera.name}?`}
-        consequences="It stops recording and sending alerts, and its timeline closes. Past alerts and their clips are kept."
+        consequences="It stops recording and sending alerts, and you can no longer open its timeline. Past alerts and their clips are kept."
         sendRequest={() => removeCamera(camera.id)}
         onRemoved={async () => {
           // Edits to a removed camera need no question.

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-/** Starts at the Site list. */
-export async function openCameraManagement(page: Page, siteName: string) {
-  await page.getByRole('button', { name: siteName }).click();
-  await page.getByRole('tab', { name: 'Settings' }).click();
+import { openSettings } from './arming';
+
+export async function openCameraManagement(page: Page) {
+  await openSettings(page);
   await page.getByRole('button', { name: /Cameras and gateway/ }).click();
 }
 
