@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { View } from 'react-native';
 
-import { CancelDispatchButton } from '@/components/features/dispatch/CancelDispatchButton';
+import { DispatchFollowUpButton } from '@/components/features/dispatch/DispatchFollowUpButton';
 import { DispatchSummaryCard } from '@/components/features/dispatch/DispatchSummaryCard';
 import { EmergencyCallButtons } from '@/components/features/dispatch/EmergencyCallButtons';
 import { Banner } from '@/components/ui/Banner';
@@ -35,7 +35,6 @@ function LoadedScreen({
   const site = useCurrentSite();
   const user = useCurrentUser();
   const description = useDispatchDescription(dispatch);
-  const isOpen = isDispatchOpen(dispatch);
   const hasFailure = description.failureMessage !== null;
 
   const actions = (
@@ -46,7 +45,7 @@ function LoadedScreen({
         variant={hasFailure ? 'outline' : 'primary'}
         onPress={() => navigation.navigate('CameraView', { cameraId: dispatch.cameraId })}
       />
-      {isOpen && <CancelDispatchButton dispatch={dispatch} />}
+      <DispatchFollowUpButton dispatch={dispatch} />
     </View>
   );
   return (
@@ -61,7 +60,7 @@ function LoadedScreen({
       onRefresh={onRefresh}
     >
       <DispatchSummaryCard location={dispatch.location} description={description} />
-      {isOpen && dispatch.isCancelRequested && (
+      {isDispatchOpen(dispatch) && dispatch.isCancelRequested && (
         <Banner
           tone="warning"
           icon="pending"

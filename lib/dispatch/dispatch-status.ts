@@ -8,42 +8,33 @@ const FAILURE_BANNER_DURATION_MS = 15 * MINUTE_MS;
 
 type Status = Dispatch['state'] | 'unconfirmed';
 
-const STATUS_STYLES: Record<
-  Status,
-  { label: string; predicate: string; summary: string; tone: Tone }
-> = {
+const STATUS_STYLES: Record<Status, { predicate: string; summary: string; tone: Tone }> = {
   requested: {
-    label: 'Requested',
     predicate: 'requested',
     summary: 'Waiting for an operator',
     tone: 'warning',
   },
   unconfirmed: {
-    label: 'Not confirmed',
     predicate: 'request not confirmed',
     summary: 'Call local emergency services',
     tone: 'danger',
   },
   accepted: {
-    label: 'Accepted',
     predicate: 'request accepted',
     summary: 'An operator is contacting responders',
     tone: 'info',
   },
   dispatched: {
-    label: 'Dispatched',
     predicate: 'dispatched',
     summary: 'Responders have been sent',
     tone: 'success',
   },
   closed: {
-    label: 'Closed',
     predicate: 'request closed',
     summary: 'Closed by the monitoring center',
     tone: 'neutral',
   },
   failed: {
-    label: 'Failed',
     predicate: 'request failed',
     summary: 'Call local emergency services',
     tone: 'danger',
@@ -83,11 +74,15 @@ export function describeDispatch(dispatch: Dispatch, now: number) {
 
 export type DispatchDescription = ReturnType<typeof describeDispatch>;
 
-/** Of `dispatches`, newest first, returns the open ones, and the newest if it has just failed. */
-export function selectCurrentDispatches(dispatches: Dispatch[], now: number): Dispatch[] {
-  return dispatches.filter((dispatch, index) => {
+/** Returns the open dispatches, and those that just failed and were not requested again. */
+export function selectCurrentDispatches(newestFirst: Dispatch[], now: number): Dispatch[] {
+  return newestFirst.filter((dispatch) => {
     const failure = dispatch.entries.find(({ kind }) => kind === 'failed');
     if (!failure) return isDispatchOpen(dispatch);
-    return index === 0 && now - Date.parse(failure.createdAt) < FAILURE_BANNER_DURATION_MS;
+    const newestOfService = newestFirst.find(({ service }) => service === dispatch.service);
+    return (
+      dispatch === newestOfService &&
+      now - Date.parse(failure.createdAt) < FAILURE_BANNER_DURATION_MS
+    );
   });
 }

@@ -44,7 +44,7 @@ describe('professional monitoring', () => {
     mockApi('post', '/sites/{siteId}/monitoring/on-demand', ON_DEMAND);
     await renderMonitoring(buildMonitoringSetting());
 
-    await pressButton('Start now');
+    await pressButton(/^Start now/);
 
     expect(await screen.findByText('Until 4:20 AM CDT')).toBeOnTheScreen();
   });
@@ -88,7 +88,7 @@ describe('professional monitoring', () => {
 
     await pressButton('Stop');
 
-    expect(await screen.findByRole('button', { name: 'Start now' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Start now/ })).toBeOnTheScreen();
   });
 
   it('saves the chosen mode', async () => {

@@ -21,6 +21,7 @@ export function EmergencyCallButtons() {
         icon="phone"
         variant="danger"
         onPress={() => openDialer(number)}
+        className="px-2"
       />
       {hasLocalNumber && (
         <Button

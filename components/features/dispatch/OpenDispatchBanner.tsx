@@ -28,16 +28,18 @@ function DispatchBanner({ dispatch }: { dispatch: Dispatch }) {
 export function OpenDispatchBanner() {
   const navigation = useNavigation();
   const { data: dispatches = [] } = useDispatches(useCurrentSite().id);
-  const [newest, ...others] = selectCurrentDispatches(dispatches, useNow(MINUTE_MS));
+  const now = useNow(MINUTE_MS);
+  const [newest, ...others] = selectCurrentDispatches(dispatches, now);
   if (!newest) return null;
+  const hasOtherFailure = others.some((other) => describeDispatch(other, now).failureMessage);
   return (
     <>
       <DispatchBanner key={newest.id} dispatch={newest} />
       {others.length > 0 && (
         <Banner
-          tone={others.some(({ isUnconfirmed }) => isUnconfirmed) ? 'danger' : 'neutral'}
+          tone={hasOtherFailure ? 'danger' : 'neutral'}
           icon="emergency"
-          title={formatCount(others.length, 'more open help request')}
+          title={formatCount(others.length, 'more help request')}
           onPress={() => navigation.navigate('DispatchList')}
         />
       )}

@@ -40,10 +40,8 @@ async fn a_center_that_is_down_leaves_the_dispatch_unconfirmed() {
     socket.bind("127.0.0.1:0".parse().unwrap()).unwrap();
     let url = format!("http://{}", socket.local_addr().unwrap());
 
-    assert_request_is_undelivered(
-        &Fixture::start_with(|config| *config = build_center_config(&url)).await,
-    )
-    .await;
+    assert_request_is_undelivered(&Fixture::start_with_config(build_center_config(&url)).await)
+        .await;
 }
 
 #[tokio::test]
@@ -171,7 +169,7 @@ async fn a_state_change_is_pushed_with_the_site_time_and_the_note() {
     let fixture = Fixture::start().await;
     let dispatch = fixture.request_police().await;
     let phone = fixture.app.register_phone(&fixture.org.viewer).await;
-    fixture.app.set_time("2027-03-16T08:14:00Z");
+    fixture.app.set_time("2027-03-17T03:14:00Z");
 
     fixture
         .update_dispatch(
@@ -184,7 +182,7 @@ async fn a_state_change_is_pushed_with_the_site_time_and_the_note() {
     let push = wait_for_push(&phone, "Police dispatched").await;
     assert_eq!(
         push.body,
-        "North Yard · 3:14 AM CDT\nResponders have been sent.\nTwo cars."
+        "North Yard · 10:14 PM CDT\nResponders have been sent.\nTwo cars."
     );
 }
 

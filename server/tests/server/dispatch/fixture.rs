@@ -1,53 +1,69 @@
+use std::ops::Deref;
+
 use serde_json::{Value, json};
 use yardlight_protocol::CameraId;
 use yardlight_server::clients::monitoring_center::MonitoringCenterConfig;
 use yardlight_server::orgs::PlanStatus;
 use yardlight_server::plan::{PlanChange, change_plan};
 
-use crate::support::gateway::TestGateway;
 use crate::support::monitoring_center::{OPERATOR_TOKEN, TestCenter};
-use crate::support::{TestApp, TestClient, TestOrg, TestResponse, wait_for};
+use crate::support::scene::{NIGHT, Scene, build_event_path};
+use crate::support::track::TestTrack;
+use crate::support::{TestClient, TestResponse, wait_for};
 
-/// 3:00 AM on a Tuesday in Chicago, when the site is armed.
-pub const NIGHT: &str = "2027-03-16T08:00:00Z";
-/// Noon of the same day, when the site is open and disarmed.
-pub const NOON: &str = "2027-03-16T17:00:00Z";
-
-/// A site with two cameras at `NIGHT`, on a server that has a monitoring center.
+/// A `Scene`, to which it dereferences, on a server that has a monitoring center.
 pub struct Fixture {
-    pub app: TestApp,
-    pub org: TestOrg,
-    pub gateway: TestGateway,
+    scene: Scene,
     pub center: TestCenter,
     pub operator: TestClient,
-    pub dock_camera_id: CameraId,
     pub gate_camera_id: CameraId,
+}
+
+impl Deref for Fixture {
+    type Target = Scene;
+
+    fn deref(&self) -> &Scene {
+        &self.scene
+    }
 }
 
 impl Fixture {
     pub async fn start() -> Self {
-        Self::start_with(|_| {}).await
+        Self::start_at(NIGHT).await
     }
 
-    pub async fn start_with(configure: impl FnOnce(&mut MonitoringCenterConfig)) -> Self {
+    pub async fn start_at(time: &str) -> Self {
+        Self::start_with_center(time, TestCenter::start().await).await
+    }
+
+    pub async fn start_with_config(config: MonitoringCenterConfig) -> Self {
         let mut center = TestCenter::start().await;
-        configure(&mut center.config);
-        let app =
-            TestApp::start_with(|config| config.monitoring_center = center.config.clone()).await;
-        app.set_time(NIGHT);
-        let org = app.create_org().await;
-        let gateway = app
-            .pair_gateway(&org, &["Loading Dock", "Front Gate"])
-            .await;
+        center.config = config;
+        Self::start_with_center(NIGHT, center).await
+    }
+
+    async fn start_with_center(time: &str, center: TestCenter) -> Self {
+        let scene = Scene::start_with(time, |config| {
+            config.monitoring_center = center.config.clone()
+        })
+        .await;
         Self {
-            operator: app.anonymous.with_token(OPERATOR_TOKEN),
-            dock_camera_id: gateway.camera_ids[0],
-            gate_camera_id: gateway.camera_ids[1],
-            app,
-            org,
-            gateway,
+            operator: scene.app.anonymous.with_token(OPERATOR_TOKEN),
+            gate_camera_id: scene.gateway.camera_ids[1],
+            scene,
             center,
         }
+    }
+
+    /// Reports a person at the loading dock, and returns the event.
+    pub async fn create_event(&self) -> Value {
+        self.report_track(TestTrack::create_person(), 0..=2).await;
+        self.get_only_event().await
+    }
+
+    pub async fn get_event_monitoring(&self, event: &Value) -> Value {
+        let path = format!("{}/monitoring", build_event_path(event));
+        self.org.viewer.get(&path).await.expect_success()
     }
 
     pub fn build_site_path(&self, suffix: &str) -> String {
@@ -56,7 +72,8 @@ impl Fixture {
 
     /// A request for police at the loading dock, with the fields of `overrides` replaced.
     pub fn build_request(&self, overrides: Value) -> Value {
-        let request = json!({ "siteId": self.org.site_id, "cameraId": self.dock_camera_id, "service": "police" });
+        let request =
+            json!({ "siteId": self.org.site_id, "cameraId": self.camera_id, "service": "police" });
         merge_objects(request, overrides)
     }
 

@@ -3,7 +3,10 @@
 mod contacts;
 mod delivery;
 mod fixture;
+mod forwarding;
+mod joining;
 mod monitoring;
+mod operator_access;
 mod operator_dispatches;
 mod plan;
 mod requests;

@@ -96,7 +96,7 @@ async fn monitoring_needs_the_addon() {
 
 #[tokio::test]
 async fn monitoring_cannot_start_if_no_center_is_configured() {
-    let fixture = Fixture::start_with(|config| *config = MonitoringCenterConfig::default()).await;
+    let fixture = Fixture::start_with_config(MonitoringCenterConfig::default()).await;
 
     let [mode_change, start, ..] = send_every_change(&fixture, &fixture.org.owner).await;
 

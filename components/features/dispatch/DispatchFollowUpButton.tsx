@@ -7,14 +7,16 @@ import { useCancelDispatch } from '@/hooks/dispatch/useCancelDispatch';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { getErrorMessage } from '@/lib/api/errors';
 import type { Dispatch } from '@/lib/api/types';
+import { isDispatchOpen } from '@/lib/dispatch/dispatch-status';
 
 import { RequestHelpSheet } from './RequestHelpSheet';
 
-/** Asks to cancel an open dispatch. Afterwards it requests help again, which withdraws that. */
-export function CancelDispatchButton({ dispatch }: { dispatch: Dispatch }) {
+/** Asks to cancel an open dispatch. Once it is canceled or has ended, requests help again. */
+export function DispatchFollowUpButton({ dispatch }: { dispatch: Dispatch }) {
   const cancellation = useCancelDispatch();
   const { isOnline, getOfflineReason } = useConnectivity();
   const [openSheet, setOpenSheet] = useState<'cancel' | 'request' | null>(null);
+  const isOpen = isDispatchOpen(dispatch);
 
   function closeSheet() {
     setOpenSheet(null);
@@ -23,9 +25,9 @@ export function CancelDispatchButton({ dispatch }: { dispatch: Dispatch }) {
 
   return (
     <>
-      {dispatch.isCancelRequested ? (
+      {dispatch.isCancelRequested || !isOpen ? (
         <Button
-          label="I still need help"
+          label={isOpen ? 'I still need help' : 'Request help again'}
           variant="dangerOutline"
           onPress={() => setOpenSheet('request')}
         />
