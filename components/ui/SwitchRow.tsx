@@ -19,6 +19,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: 
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
           aria-disabled={isDisabled}
           value={value}

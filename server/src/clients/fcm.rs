@@ -95,10 +95,13 @@ impl FcmClient {
         message: &PushMessage,
         now: Timestamp,
     ) -> Result<(), PushError> {
-        let access_token = self
+        let token_request = self
             .access_token
-            .get_or_create(now, self.fetch_access_token(now))
-            .await?;
+            .get_or_create(now, self.fetch_access_token(now));
+        // This timeout also covers the wait for other pushes' token requests.
+        let access_token = tokio::time::timeout(REQUEST_TIMEOUT, token_request)
+            .await
+            .context("the FCM token endpoint did not answer")??;
         let response = self
             .http
             .post(self.send_url.clone())
