@@ -7,5 +7,5 @@ import { MINUTE_MS } from '@/lib/time/durations';
 /** The armed state and its next change. */
 export function ArmedBadge({ site }: { site: Site }) {
   const { icon, tone, summary } = describeArmedState(site, site.timeZone, useNow(MINUTE_MS));
-  return <Badge icon={icon} tone={tone} label={summary} />;
+  return <Badge icon={icon} tone={tone} label={summary} className="self-center" />;
 }
