@@ -12,6 +12,7 @@ import { FONT_FAMILIES } from '@/lib/theme/font-families';
 import { AppNavigator } from './navigators/AppNavigator';
 import { AppProviders } from './providers/AppProviders';
 import { NavigationProvider } from './providers/NavigationProvider';
+import { RenderErrorBoundary } from './providers/RenderErrorBoundary';
 
 const FONT_SOURCES = {
   [FONT_FAMILIES.normal]: Inter_400Regular,
@@ -26,9 +27,11 @@ export function App({ services }: { services: Services }) {
   return (
     <AppProviders services={services}>
       <StatusBar style="auto" />
-      <NavigationProvider onReady={SplashScreen.hide}>
-        <AppNavigator />
-      </NavigationProvider>
+      <RenderErrorBoundary>
+        <NavigationProvider onReady={SplashScreen.hide}>
+          <AppNavigator />
+        </NavigationProvider>
+      </RenderErrorBoundary>
     </AppProviders>
   );
 }

@@ -3,3 +3,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #ffffff !important;
+}

@@ -25,6 +25,11 @@ const TAB_ICONS: Record<keyof SiteTabParams, IconName> = {
 
 const Tabs = createBottomTabNavigator<SiteTabParams>();
 
+function formatBadgeCount(count: number): string | undefined {
+  if (count === 0) return undefined;
+  return count > 99 ? '99+' : String(count);
+}
+
 export function SiteTabs() {
   const site = useCurrentSite();
   const colors = useThemeColors();
@@ -37,6 +42,11 @@ export function SiteTabs() {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
+        tabBarBadgeStyle: {
+          fontFamily: FONT_FAMILIES.semibold,
+          fontWeight: 'normal',
+          fontSize: 11,
+        },
         tabBarInactiveTintColor: colors['muted-foreground'],
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: {
@@ -51,7 +61,11 @@ export function SiteTabs() {
         ),
       })}
     >
-      <Tabs.Screen name="Alerts" component={AlertsScreen} />
+      <Tabs.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        options={{ tabBarBadge: formatBadgeCount(site.unreadAlertCount) }}
+      />
       <Tabs.Screen name="Cameras" component={CamerasScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

@@ -48,6 +48,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isDimmed={isDisabled}
       haptic={variant === 'danger' ? 'medium' : 'light'}
       onPress={() => onPress()}
       className={mergeClasses(

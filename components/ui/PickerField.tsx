@@ -30,11 +30,13 @@ export function PickerField({
       <Pressable
         aria-label={`${fieldProps.label}, ${text}`}
         disabled={isDisabled}
+        isDimmed={false}
         onPress={() => onPress()}
         className={mergeClasses(
           FIELD_FRAME_CLASSES,
           'py-2 pr-2',
           fieldProps.error && 'border-danger',
+          isDisabled && 'bg-muted',
         )}
       >
         {icon && <Icon name={icon} color="muted" />}
@@ -45,7 +47,7 @@ export function PickerField({
         >
           {text}
         </Text>
-        <Icon name="chevronDown" color="muted" />
+        {!isDisabled && <Icon name="chevronDown" color="muted" />}
       </Pressable>
     </Field>
   );

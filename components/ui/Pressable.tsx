@@ -17,6 +17,8 @@ const DISABLED_OPACITY = 0.45;
 
 export interface PressableProps extends Omit<NativePressableProps, 'style'> {
   haptic?: HapticEffect;
+  /** False keeps a disabled control readable, for one that shows a value or progress. */
+  isDimmed?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +35,7 @@ export function Pressable({
   haptic = 'light',
   role = 'button',
   disabled,
+  isDimmed = Boolean(disabled),
   style,
   onPress,
   onPressIn,
@@ -41,7 +44,7 @@ export function Pressable({
 }: PressableProps) {
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? DISABLED_OPACITY : 1 - pressProgress.get() * PRESSED_OPACITY_REDUCTION,
+    opacity: isDimmed ? DISABLED_OPACITY : 1 - pressProgress.get() * PRESSED_OPACITY_REDUCTION,
     transform: [{ scale: 1 - pressProgress.get() * PRESSED_SCALE_REDUCTION }],
   }));
 

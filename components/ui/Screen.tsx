@@ -15,6 +15,7 @@ import { OfflineBanner } from './OfflineBanner';
 
 /** Space between the focused input and the keyboard or footer, for the field's error. */
 const FOCUSED_INPUT_MARGIN = 56;
+const HEADER_GRADIENT_HEIGHT = 130;
 
 interface ScreenProps {
   /** A TabHeader or a DetailHeader. It does not scroll. */
@@ -33,10 +34,11 @@ interface ScreenProps {
 
 function HeaderGradient() {
   const { primary } = useThemeColors();
+  const height = useSafeAreaInsets().top + HEADER_GRADIENT_HEIGHT;
   return (
     <LinearGradient
       colors={[applyOpacity(primary, 0.1), applyOpacity(primary, 0)]}
-      style={styles.gradient}
+      style={[styles.gradient, { height }]}
     />
   );
 }
@@ -98,6 +100,6 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-  gradient: { position: 'absolute', top: 0, right: 0, left: 0, height: 200, pointerEvents: 'none' },
+  gradient: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
   scrollView: { flex: 1 },
 });

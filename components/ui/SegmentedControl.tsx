@@ -38,6 +38,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             disabled={isDisabled}
+            isDimmed={isDisabled && !isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
             className="min-h-11 flex-1 p-[3px]"

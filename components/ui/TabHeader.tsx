@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { Text } from './Text';
 
@@ -12,13 +14,19 @@ interface TabHeaderProps {
 
 /** The header of a top-level screen. Use it with Screen's `hasGradient`. */
 export function TabHeader({ title, children, trailing }: TabHeaderProps) {
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   return (
     <View className="px-4 pb-3 pt-2">
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View
+        className={mergeClasses(
+          'min-h-11 flex-row items-center justify-between gap-x-3',
+          hasLargeText && 'flex-wrap pb-2',
+        )}
+      >
         <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        <View className="min-h-9 max-w-full flex-row items-center gap-2">{trailing}</View>
+        <View className="min-h-9 max-w-full shrink flex-row items-center gap-2">{trailing}</View>
       </View>
       <View className="-mt-1 gap-2">{children}</View>
     </View>

@@ -28,7 +28,7 @@ export function useEventList(filter: EventFilter) {
     mutationFn: (pageLoader: EventListLoader) => pageLoader.loadNextPage(),
     meta: { isErrorHandled: true },
   });
-  const hasMore = Boolean(query.data?.nextCursor);
+  const hasMore = Boolean(query.data?.nextPage);
 
   return {
     filter,

@@ -63,7 +63,7 @@ const NO_RECIPIENTS: DeliveryDescription = {
   icon: 'bellOff',
   tone: 'warning',
   title: 'Alert reached no phone',
-  detail: 'Nobody had notifications turned on',
+  detail: 'Nobody had notifications on',
 };
 
 /** Says whether an event was sent to phones, and why. */

@@ -6,7 +6,7 @@ import type { RealtimeClient } from '@/lib/realtime/realtime-client';
 
 import { getEventListsKey } from './event-cache';
 import type { EventFilter, EventListParameters } from './event-filter';
-import { appendPage, mergeChanges, type EventList } from './event-list';
+import { appendPage, getNextPage, mergeChanges, type EventList } from './event-list';
 
 /** The server's largest page. A list that is further behind starts again from its first page. */
 const MAX_CATCH_UP_EVENT_COUNT = 200;
@@ -37,8 +37,9 @@ export function createEventListLoader({
   }
 
   async function loadFirstPage(signal: AbortSignal): Promise<EventList> {
-    const { events, nextCursor, changeCursor } = await fetchPage(filter, signal);
-    return { filter, timeZone: site.timeZone, events, nextCursor, changeCursor };
+    const page = await fetchPage(filter, signal);
+    const { events, changeCursor } = page;
+    return { filter, timeZone: site.timeZone, events, nextPage: getNextPage(page), changeCursor };
   }
 
   async function loadChanges(since: number, signal: AbortSignal): Promise<EventList> {
@@ -70,11 +71,11 @@ export function createEventListLoader({
   }
 
   async function loadNextPage(): Promise<void> {
-    const cursor = getCachedList()?.nextCursor;
+    const cursor = getCachedList()?.nextPage?.cursor;
     if (!cursor) return;
     const page = await fetchPage({ ...filter, cursor });
     const list = getCachedList();
-    if (list?.nextCursor !== cursor) return;
+    if (list?.nextPage?.cursor !== cursor) return;
     queryClient.setQueryData(queryKey, appendPage(list, page));
     // Changes to this page's events were ignored while it was in flight.
     void refetchList();

@@ -14,8 +14,10 @@ function buildEventAt(minute: number, overrides: Partial<SiteEvent> = {}): SiteE
 
 function buildList(overrides: Partial<EventList> = {}): EventList {
   const events = [buildEventAt(40), buildEventAt(20)];
-  return { filter: {}, timeZone: CHICAGO, events, nextCursor: null, changeCursor: 5, ...overrides };
+  return { filter: {}, timeZone: CHICAGO, events, nextPage: null, changeCursor: 5, ...overrides };
 }
+
+const NEXT_PAGE = { cursor: 'next', startsAfter: buildEventAt(20) };
 
 const listIds = ({ events }: EventList) => events.map(({ id }) => id);
 
@@ -44,8 +46,16 @@ describe('mergeChanges', () => {
     expect(listIds(list)).toEqual(['at-20']);
   });
 
+  it('restores the last loaded event after it left the filter', () => {
+    const list = mergeChanges(buildList({ nextPage: NEXT_PAGE }), [
+      buildEventAt(20, { isListed: false, changeSequence: 6 }),
+      buildEventAt(20, { changeSequence: 7 }),
+    ]);
+    expect(listIds(list)).toEqual(['at-40', 'at-20']);
+  });
+
   it('leaves an event beyond the loaded pages to its own page', () => {
-    const list = mergeChanges(buildList({ nextCursor: 'next' }), [
+    const list = mergeChanges(buildList({ nextPage: NEXT_PAGE }), [
       buildEventAt(10, { changeSequence: 6 }),
     ]);
     expect(listIds(list)).toEqual(['at-40', 'at-20']);

@@ -1,5 +1,21 @@
+import type { Locator } from '@playwright/test';
+
 import { failRequests, stallRequests } from './support/api-states';
 import { expect, test } from './support/fixtures';
+
+/** Sends touch events, because a browser follows a mouse drag with a click. */
+async function swipeLeft(row: Locator) {
+  const session = await row.page().context().newCDPSession(row.page());
+  const y = await row.evaluate((element) => element.getBoundingClientRect().top + 40);
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 320, y }],
+  });
+  for (let x = 300; x >= 140; x -= 20) {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
 
 test('alert list states', async ({ page, org, openApp, captureScreen }) => {
   const site = await org.addSite();
@@ -34,10 +50,7 @@ test('alerts and alert detail', async ({ page, context, org, openApp, captureScr
   await expect(findAlert('Intrusion, Loading Dock')).toContainText(/0:\d\d/, { timeout: 120_000 });
   await captureScreen('alerts');
 
-  await findAlert('Intrusion, Side Yard').hover({ position: { x: 300, y: 40 } });
-  await page.mouse.down();
-  await page.mouse.move(140, 400, { steps: 10 });
-  await page.mouse.up();
+  await swipeLeft(findAlert('Intrusion, Side Yard'));
   await expect(page.getByText('Alert dismissed')).toBeVisible();
   await captureScreen('alerts-swiped');
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/lib/api/types';
 import type { Tone } from '@/lib/theme/colors';
@@ -24,16 +23,17 @@ function CountTile({ label, count, tone, onPress }: CountTileProps) {
       tone={tone}
       aria-label={count === undefined ? label : `${label}: ${countText}`}
       onPress={onPress}
-      className="flex-1 rounded-xl py-2.5 pl-3 pr-0"
+      className="flex-1 rounded-xl py-2.5 pl-2.5 pr-0"
     >
-      {count === undefined ? (
-        <Skeleton className="my-1 h-5 w-8" />
-      ) : (
-        <Text variant="title" color={tone} isTabular maxFontSizeMultiplier={1.4}>
-          {countText}
-        </Text>
-      )}
-      <Text variant="caption" color="neutral" maxFontSizeMultiplier={1.6}>
+      <Text variant="title" color={tone} isTabular maxFontSizeMultiplier={1.4}>
+        {countText ?? '–'}
+      </Text>
+      <Text
+        variant="caption"
+        color="neutral"
+        maxFontSizeMultiplier={1.6}
+        className="tracking-[-0.1px]"
+      >
         {label}
       </Text>
     </Card>
