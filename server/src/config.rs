@@ -11,6 +11,7 @@ use crate::clients::fcm::FcmConfig;
 use crate::clients::mail::MailConfig;
 use crate::clients::monitoring_center::MonitoringCenterConfig;
 use crate::clients::storage::StorageConfig;
+use crate::passkeys::PasskeyConfig;
 use crate::verification::DetectorConfig;
 
 #[derive(Clone, Parser)]
@@ -55,6 +56,9 @@ pub struct Config {
 
     #[command(flatten)]
     pub monitoring_center: MonitoringCenterConfig,
+
+    #[command(flatten)]
+    pub passkeys: PasskeyConfig,
 
     #[command(flatten)]
     pub storage: StorageConfig,

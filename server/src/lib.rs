@@ -24,6 +24,7 @@ pub mod monitoring;
 pub mod openapi;
 pub mod operator;
 pub mod orgs;
+pub mod passkeys;
 pub mod plan;
 pub mod push;
 pub mod rate_limit;

@@ -17,6 +17,7 @@ pub const MAX_JSON_BODY_BYTES: usize = 64 * 1024;
 /// The routes and the OpenAPI document both come from this list.
 pub fn collect_routes() -> OpenApiRouter<AppState> {
     OpenApiRouter::new()
+        .merge(crate::activity::create_router())
         .merge(crate::alert_rules::create_router())
         .merge(crate::arming::create_router())
         .merge(crate::auth::create_router())
@@ -28,6 +29,7 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::insights::create_router())
         .merge(crate::monitoring::create_router())
         .merge(crate::operator::create_router())
+        .merge(crate::passkeys::create_router())
         .merge(crate::plan::create_router())
         .merge(crate::push::create_router())
         .merge(crate::realtime::create_router())

@@ -13,6 +13,7 @@ use crate::config::Config;
 use crate::database::Database;
 use crate::gateways::{GatewayHub, GatewayLimits};
 use crate::health::HealthMonitor;
+use crate::passkeys::PasskeyState;
 use crate::push::PushProviders;
 use crate::rate_limit::RateLimit;
 use crate::realtime::Realtime;
@@ -34,6 +35,7 @@ pub struct ServerState {
     pub health: HealthMonitor,
     pub mailer: Mailer,
     pub monitoring_center: Option<MonitoringCenter>,
+    pub passkeys: PasskeyState,
     pub push: PushProviders,
     pub realtime: Realtime,
     pub rule_preview_limit: RateLimit,
@@ -58,6 +60,7 @@ impl ServerState {
             health: HealthMonitor::default(),
             mailer: Mailer::new(&config.mail)?,
             monitoring_center: MonitoringCenter::new(&config.monitoring_center)?,
+            passkeys: PasskeyState::new(&config)?,
             push: PushProviders::new(&config)?,
             realtime,
             rule_preview_limit: crate::alert_rules::create_preview_limit(),

@@ -37,6 +37,11 @@ pub fn create_periodic_tasks() -> Vec<PeriodicTask> {
             crate::gateways::delete_abandoned_gateways,
         ),
         PeriodicTask::new(
+            "delete_expired_sessions",
+            Duration::from_hours(1),
+            crate::auth::delete_expired_sessions,
+        ),
+        PeriodicTask::new(
             "delete_finished_jobs",
             Duration::from_secs(10),
             crate::jobs::delete_finished_jobs,

@@ -1,9 +1,13 @@
 //! The log of who did what, which owners read.
 
+mod routes;
+
 use serde::Serialize;
 use sqlx::SqliteConnection;
 use utoipa::ToSchema;
 use yardlight_protocol::{OrgId, SiteId, Timestamp};
+
+pub use routes::create_router;
 
 use crate::auth::CurrentUser;
 

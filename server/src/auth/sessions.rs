@@ -12,6 +12,9 @@ use crate::token::{generate_token, hash_token};
 /// `last_used_at` is written at most this often, so that most requests need no write.
 const LAST_USE_RESOLUTION: Duration = Duration::from_mins(5);
 
+/// A phone that only receives alerts makes no request, so a session with a push token is exempt.
+const MAX_IDLE_DURATION: Duration = Duration::from_hours(90 * 24);
+
 define_id!(SessionId);
 
 /// The user behind a valid session.
@@ -82,7 +85,11 @@ pub async fn authenticate_token(state: &AppState, token: &str) -> ApiResult<Curr
     .await?
     .ok_or_else(create_unauthenticated_error)?;
     let now = state.now();
-    if now.duration_since(session.last_used_at) >= LAST_USE_RESOLUTION {
+    let idle_duration = now.duration_since(session.last_used_at);
+    if idle_duration >= MAX_IDLE_DURATION {
+        delete_expired_sessions(state.clone()).await?;
+    }
+    if idle_duration >= LAST_USE_RESOLUTION {
         sqlx::query!(
             "UPDATE sessions SET last_used_at = ? WHERE id = ?",
             now,
@@ -112,6 +119,17 @@ pub async fn authenticate_session(
     .fetch_optional(executor)
     .await?
     .ok_or_else(create_unauthenticated_error)
+}
+
+pub async fn delete_expired_sessions(state: AppState) -> anyhow::Result<()> {
+    sqlx::query!(
+        "DELETE FROM sessions
+         WHERE last_used_at <= ? AND id NOT IN (SELECT session_id FROM push_devices)",
+        state.now() - MAX_IDLE_DURATION
+    )
+    .execute(&state.database.writer)
+    .await?;
+    Ok(())
 }
 
 fn create_unauthenticated_error() -> ApiError {

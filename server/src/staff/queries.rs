@@ -15,6 +15,8 @@ pub struct StaffMember {
     pub invited_at: Timestamp,
     /// False until the first sign-in.
     pub has_joined: bool,
+    /// Whether a signed-in device of this user has a push token.
+    pub can_receive_alerts: bool,
 }
 
 pub async fn list_members(
@@ -24,7 +26,9 @@ pub async fn list_members(
     sqlx::query_as!(
         StaffMember,
         r#"SELECT id, email, role, created_at AS invited_at,
-                  first_signed_in_at IS NOT NULL AS "has_joined!: bool"
+                  first_signed_in_at IS NOT NULL AS "has_joined!: bool",
+                  EXISTS (SELECT 1 FROM sessions JOIN push_devices ON session_id = sessions.id
+                          WHERE user_id = users.id) AS "can_receive_alerts!: bool"
            FROM users WHERE org_id = ? AND removed_at IS NULL ORDER BY email"#,
         org_id
     )
@@ -60,6 +64,9 @@ pub async fn remove_user(
     now: Timestamp,
 ) -> sqlx::Result<()> {
     sqlx::query!("UPDATE users SET removed_at = ? WHERE id = ?", now, user_id)
+        .execute(&mut *connection)
+        .await?;
+    sqlx::query!("DELETE FROM passkeys WHERE user_id = ?", user_id)
         .execute(&mut *connection)
         .await?;
     sqlx::query!("DELETE FROM sessions WHERE user_id = ?", user_id)

@@ -1,5 +1,6 @@
 //! The server's tests: one binary, with a module per feature.
 
+mod activity;
 mod arming;
 mod arming_properties;
 mod auth;
@@ -12,9 +13,11 @@ mod gateways;
 mod health;
 mod insights;
 mod jobs;
+mod passkeys;
 mod push;
 mod realtime;
 mod search;
+mod sessions;
 mod sites;
 mod staff;
 pub mod support;

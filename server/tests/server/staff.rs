@@ -174,3 +174,21 @@ async fn invited_owner_does_not_replace_the_last_owner() {
 
     response.assert_error(409, "conflict");
 }
+
+#[tokio::test]
+async fn list_shows_who_cannot_receive_alerts() {
+    let app = TestApp::start().await;
+    let org = app.create_org().await;
+    app.register_phone(&org.owner).await;
+
+    let staff = org.owner.get("/staff").await.expect_success();
+
+    assert_eq!(
+        (&staff[0]["role"], &staff[0]["canReceiveAlerts"]),
+        (&json!("owner"), &json!(true))
+    );
+    assert_eq!(
+        (&staff[1]["role"], &staff[1]["canReceiveAlerts"]),
+        (&json!("viewer"), &json!(false))
+    );
+}
