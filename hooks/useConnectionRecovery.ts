@@ -27,5 +27,5 @@ export function useConnectionRecovery(): void {
   // A WebSocket does not expose the status code of a refused handshake.
   useRealtimeMessage('disconnected', () => probeServer({ cancelRefetch: false }));
   useRealtimeMessage('reconnected', () => queryClient.invalidateQueries());
-  useRealtimeMessage('org:update', () => invalidatePaths(queryClient, '/me'));
+  useRealtimeMessage('org:update', () => invalidatePaths(queryClient, '/me', '/staff'));
 }

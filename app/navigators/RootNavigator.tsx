@@ -4,6 +4,9 @@ import { PlanStatusScreen } from '@/app/modals/PlanStatusScreen';
 import { SiteContactsScreen } from '@/app/modals/SiteContactsScreen';
 import { createStackNavigator } from '@react-navigation/stack';
 
+import { AccountScreen } from '@/app/modals/AccountScreen';
+import { ActivityLogScreen } from '@/app/modals/ActivityLogScreen';
+import { StaffScreen } from '@/app/modals/StaffScreen';
 import { AddCameraScreen } from '@/app/modals/AddCameraScreen';
 import { AddOnvifDeviceScreen } from '@/app/modals/AddOnvifDeviceScreen';
 import { AddRtspCameraScreen } from '@/app/modals/AddRtspCameraScreen';
@@ -35,8 +38,11 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="SiteList" component={SiteListScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="ActivityLog" component={ActivityLogScreen} />
       <Stack.Screen name="AddSite" component={AddSiteScreen} />
       <Stack.Screen name="PlanStatus" component={PlanStatusScreen} />
+      <Stack.Screen name="Staff" component={StaffScreen} />
 
       {/* The screens of the selected site. */}
       <Stack.Group

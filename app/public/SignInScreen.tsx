@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppLogo } from '@/components/features/auth/AppLogo';
 import { EmailForm } from '@/components/features/auth/EmailForm';
+import { PasskeySignIn } from '@/components/features/auth/PasskeySignIn';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { PublicStackParams } from '@/lib/navigation/params';
@@ -20,6 +21,7 @@ export function SignInScreen({ navigation }: StackScreenProps<PublicStackParams,
         </Text>
       </View>
       <EmailForm onCodeSent={(email) => navigation.navigate('SignInCode', { email })} />
+      <PasskeySignIn />
       <Text color="muted" className="mt-auto pt-6 text-center">
         New here? Ask an owner to invite you.
       </Text>

@@ -1,9 +1,9 @@
 import { HelpRequestsSettingsRow } from '@/components/features/dispatch/HelpRequestsSettingsRow';
 import { SiteContactsRow } from '@/components/features/dispatch/SiteContactsRow';
 import { MonitoringSection } from '@/components/features/monitoring/MonitoringSection';
-import { PlanSettingsRow } from '@/components/features/plan/PlanSettingsRow';
 import { useNavigation } from '@react-navigation/native';
 
+import { BusinessSection } from '@/components/features/account/BusinessSection';
 import { AlertRulesRow } from '@/components/features/alert-rules/AlertRulesRow';
 import { ArmingSettingsRow } from '@/components/features/arming/ArmingSettingsRow';
 import { SignOutRow } from '@/components/features/auth/SignOutRow';
@@ -37,11 +37,15 @@ export function SettingsScreen() {
         <HelpRequestsSettingsRow />
       </Section>
 
-      <Section label="Business">
-        <PlanSettingsRow />
-      </Section>
+      <BusinessSection />
 
       <Section label="You">
+        <ListRow
+          icon="account"
+          title="Account"
+          subtitle="Passkeys and signed-in devices"
+          onPress={() => navigation.navigate('Account')}
+        />
         <TestAlertRow />
         <SignOutRow />
       </Section>

@@ -1,6 +1,7 @@
 import { PastDueBanner } from '@/components/features/plan/PastDueBanner';
 import { useNavigation } from '@react-navigation/native';
 
+import { PasskeyOffer } from '@/components/features/account/PasskeyOffer';
 import { AccountButton } from '@/components/features/auth/AccountButton';
 import { SiteListSkeleton } from '@/components/features/sites/SiteCard';
 import { SiteList } from '@/components/features/sites/SiteList';
@@ -44,6 +45,7 @@ export function SiteListScreen() {
 
   return (
     <Screen hasGradient isScrollable={false} header={header}>
+      <PasskeyOffer />
       <QueryState
         query={sitesQuery}
         skeleton={<SiteListSkeleton />}

@@ -31,6 +31,7 @@ async function runDevelopmentEnvironment() {
     apiPort: PORTS.api,
     consolePort: PORTS.console,
     publicHost,
+    serverSettings: { YARDLIGHT_PASSKEY_ORIGIN: `http://localhost:${PORTS.expo}` },
   });
   const gateways = await startDemoGateways(stack, extraCameras);
   if (shouldSeed) {

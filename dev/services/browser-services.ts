@@ -2,6 +2,7 @@ import { createApiPlanService } from '@/lib/services/plan-service';
 import type { NetworkMonitor, SecureStore, Services } from '@/lib/services/services';
 
 import { browserImageCache } from './browser-image-cache';
+import { browserPasskeys } from './browser-passkeys';
 import { createBrowserPushService } from './browser-push';
 import { browserScreenOrientation, browserVideoSharing } from './browser-video';
 
@@ -32,6 +33,7 @@ export function createBrowserServices(apiUrl: string, consoleUrl: string | null)
     deviceName: 'Browser preview',
     imageCache: browserImageCache,
     network,
+    passkeys: browserPasskeys,
     push: createBrowserPushService(consoleUrl),
     screenOrientation: browserScreenOrientation,
     secureStore: plainTextStore,

@@ -42,7 +42,7 @@ export async function signIn(stack: Stack, email: string) {
     requireData(anonymous.POST('/auth/code/request', { body: { email } })),
   );
   const { token, user } = await requireData(
-    anonymous.POST('/auth/code/verify', { body: { email, code } }),
+    anonymous.POST('/auth/code/verify', { body: { email, code, deviceName: 'Setup script' } }),
   );
   return { token, user, api: createApiClient(stack.server.url, token) };
 }

@@ -6,6 +6,7 @@ import { useApi } from '@/hooks/useApi';
 import { useServices } from '@/hooks/useServices';
 import { startSession } from '@/lib/auth/session';
 import { applyServerErrors } from '@/lib/forms/apply-server-errors';
+import { setPasskeyOfferPending } from '@/lib/stores/passkey-offer-store';
 import { codeFormSchema, signInCodeSchema } from '@/lib/validation/sign-in';
 
 /** The second step of sign-in: exchanges the code for a session. The sixth digit submits it. */
@@ -14,7 +15,10 @@ export function useCodeForm(email: string) {
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
   const verification = useApi().useMutation('post', '/auth/code/verify', {
     meta: { isErrorHandled: true },
-    onSuccess: ({ token }) => startSession(services, token),
+    onSuccess({ token }) {
+      setPasskeyOfferPending(true);
+      return startSession(services, token);
+    },
     onError: (error) => applyServerErrors(form, error),
   });
   const submitForm = form.handleSubmit(({ code }) => {

@@ -11,7 +11,6 @@ export function useEmailForm(onCodeSent: (email: string) => void) {
   const email = useWatch({ control: form.control, name: 'email' });
   const codeRequest = useApi().useMutation('post', '/auth/code/request', {
     meta: { isErrorHandled: true },
-    onSuccess: (_data, { body }) => onCodeSent(body.email),
     onError: (error) => applyServerErrors(form, error),
   });
   return {
@@ -19,6 +18,8 @@ export function useEmailForm(onCodeSent: (email: string) => void) {
     formError: form.formState.errors.root?.message,
     isEmailValid: emailSchema.safeParse(email).success,
     isSubmitting: codeRequest.isPending,
-    submitForm: form.handleSubmit((body) => codeRequest.mutate({ body })),
+    submitForm: form.handleSubmit((body) =>
+      codeRequest.mutate({ body }, { onSuccess: () => onCodeSent(body.email) }),
+    ),
   };
 }

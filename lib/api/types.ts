@@ -16,3 +16,5 @@ export type Dispatch = Schemas['Dispatch'];
 export type DispatchService = Schemas['DispatchService'];
 export type MonitoringSetting = Schemas['MonitoringSetting'];
 export type Plan = Schemas['Org'];
+export type Role = Schemas['Role'];
+export type StaffMember = Schemas['StaffMember'];

@@ -19,6 +19,8 @@ export type SiteTabParams = {
 
 /** Screens of one site take no `siteId`: they read the selected site with `useCurrentSite`. */
 export type RootStackParams = {
+  Account: undefined;
+  ActivityLog: undefined;
   AddCamera: undefined;
   /** Without `device`, the screen asks for its address. */
   AddOnvifDevice: { device?: DiscoveredDevice };
@@ -46,6 +48,7 @@ export type RootStackParams = {
   SiteContacts: undefined;
   SiteList: undefined;
   SiteTabs: NavigatorScreenParams<SiteTabParams> | undefined;
+  Staff: undefined;
 };
 
 export type RootRoute = {

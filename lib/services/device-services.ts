@@ -3,6 +3,7 @@ import * as Device from 'expo-device';
 import { Image } from 'expo-image';
 import * as ExpoSecureStore from 'expo-secure-store';
 
+import { createDevicePasskeyService } from './device-passkeys';
 import { createDevicePushService } from './device-push';
 import { createDeviceScreenOrientation } from './device-screen-orientation';
 import { deviceVideoSharing } from './device-video-sharing';
@@ -62,6 +63,7 @@ export function createDeviceServices(apiUrl: string): Services {
     deviceName: Device.modelName ?? 'Phone',
     imageCache,
     network: createNetworkMonitor(),
+    passkeys: createDevicePasskeyService(),
     push: createDevicePushService(),
     screenOrientation: createDeviceScreenOrientation(),
     secureStore,

@@ -1,6 +1,7 @@
 import type { Api } from '@/lib/api/client';
 
 import type { PlanService } from './plan-service';
+import type { PasskeyService } from './passkeys';
 import type { PushService } from './push';
 import type { ScreenOrientation } from './screen-orientation';
 import type { VideoSharing } from './video-sharing';
@@ -41,6 +42,7 @@ export interface Services {
   deviceName: string;
   imageCache: ImageCache;
   network: NetworkMonitor;
+  passkeys: PasskeyService;
   push: PushService;
   screenOrientation: ScreenOrientation;
   secureStore: SecureStore;

@@ -1,8 +1,8 @@
-import { receiveSignInCode } from '@/dev/stack/accounts';
 import { requireData } from '@/dev/stack/api-client';
 import { DEFAULT_SITE } from '@/dev/stack/sites';
 
 import { expect, test } from './support/fixtures';
+import { signInWithCode } from './support/sign-in';
 
 test('an owner signs in, sees a verified alert arrive and plays its clip', async ({
   page,
@@ -11,15 +11,10 @@ test('an owner signs in, sees a verified alert arrive and plays its clip', async
   openApp,
 }) => {
   const site = await org.addSite();
-  const { email } = org.owner.user;
 
   await test.step('sign in with the e-mailed code', async () => {
     await openApp();
-    await page.getByRole('textbox', { name: 'Work e-mail' }).fill(email);
-    const code = await receiveSignInCode(stack, email, () =>
-      page.getByRole('button', { name: 'E-mail me a code' }).click(),
-    );
-    await page.getByRole('textbox', { name: 'Six-digit code' }).fill(code);
+    await signInWithCode(page, stack, org.owner.user.email);
     await page.getByRole('button', { name: site.name }).click();
     await expect(page.getByRole('heading', { name: 'Alerts', exact: true })).toBeVisible();
   });

@@ -8,12 +8,12 @@ export const API_URL = 'https://yardlight.test';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
+type JsonBody<Response> = Response extends { content: { 'application/json': infer Body } }
+  ? Body
+  : null;
+
 type SuccessBody<Operation> = Operation extends { responses: infer Responses }
-  ? Responses[keyof Responses & (200 | 201 | 202 | 204)] extends {
-      content: { 'application/json': infer Body };
-    }
-    ? Body
-    : null
+  ? JsonBody<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
   : never;
 
 export interface RecordedRequest {

@@ -44,6 +44,11 @@ class FakeNetworkMonitor implements NetworkMonitor {
   }
 }
 
+function createFakePasskeys() {
+  const createPrompt = () => jest.fn(async (): Promise<object | null> => ({ id: 'credential-1' }));
+  return { isSupported: true, createCredential: createPrompt(), getCredential: createPrompt() };
+}
+
 /** The services of one simulated phone. Render twice with the same ones to test a restart. */
 export function createFakeServices() {
   const socketServer = new FakeSocketServer();
@@ -54,6 +59,7 @@ export function createFakeServices() {
     deviceName: 'Test phone',
     imageCache: createFakeImageCache(),
     network: new FakeNetworkMonitor(),
+    passkeys: createFakePasskeys(),
     push: new FakePushService(),
     screenOrientation: new FakeScreenOrientation(),
     secureStore: createFakeSecureStore(),

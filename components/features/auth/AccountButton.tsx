@@ -1,31 +1,16 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
-import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
-
-import { SignOutRow } from './SignOutRow';
 
 export function AccountButton() {
-  const user = useCurrentUser();
-  const [isOpen, setIsOpen] = useState(false);
+  const navigation = useNavigation();
   return (
-    <>
-      <IconButton
-        icon="person"
-        label="Account"
-        variant="secondary"
-        iconSize={22}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Account"
-        subtitle={user?.email}
-      >
-        <SignOutRow />
-      </Sheet>
-    </>
+    <IconButton
+      icon="person"
+      label="Account"
+      variant="secondary"
+      iconSize={22}
+      onPress={() => navigation.navigate('Account')}
+    />
   );
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 
 import type { Session } from '@/dev/stack/accounts';
+import { findFreePort } from '@/dev/stack/network';
 import type { Stack } from '@/dev/stack/stack';
 
 import { getChromiumLaunchOptions } from './chromium';
@@ -19,10 +20,14 @@ interface TestFixtures {
 }
 
 interface WorkerFixtures {
+  previewPort: number;
   previewUrl: string;
   /** One server with its stand-ins, which the tests share. */
   stack: Stack;
 }
+
+/** Passkeys need a host name; WebAuthn refuses an IP address. */
+const getPreviewUrl = (port: number) => `http://localhost:${port}`;
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   launchOptions: [
@@ -30,17 +35,25 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
+  previewPort: [async ({}, provide) => provide(await findFreePort()), { scope: 'worker' }],
+
   previewUrl: [
-    async ({}, provide) => {
-      const server = await startPreviewServer();
-      // Passkeys need a host name; WebAuthn refuses an IP address.
-      await provide(`http://localhost:${server.port}`);
+    async ({ previewPort }, provide) => {
+      const server = await startPreviewServer(previewPort);
+      await provide(getPreviewUrl(previewPort));
       await server.stop();
     },
     { scope: 'worker' },
   ],
 
-  stack: [({}, provide) => withTemporaryStack({}, provide), { scope: 'worker' }],
+  stack: [
+    ({ previewPort }, provide) =>
+      withTemporaryStack(
+        { serverSettings: { YARDLIGHT_PASSKEY_ORIGIN: getPreviewUrl(previewPort) } },
+        provide,
+      ),
+    { scope: 'worker' },
+  ],
 
   async org({ stack }, provide, testInfo) {
     const org = await createTestOrg(stack);

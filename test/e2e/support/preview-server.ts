@@ -11,9 +11,12 @@ import { PROJECT_DIRECTORY } from '@/dev/stack/paths';
 const EXPORT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/dist');
 
 /** Serves the web export of the dev entry point. */
-export function startPreviewServer() {
+export function startPreviewServer(port: number) {
   if (!existsSync(EXPORT_DIRECTORY))
     throw new Error('dev/dist is missing: run `npm run export:preview`.');
   const app = new Hono().use(serveStatic({ root: EXPORT_DIRECTORY }));
-  return startListener(createAdaptorServer({ fetch: app.fetch, overrideGlobalObjects: false }));
+  return startListener(
+    createAdaptorServer({ fetch: app.fetch, overrideGlobalObjects: false }),
+    port,
+  );
 }

@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { QueryState } from '@/components/ui/QueryState';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
+import { useSites } from '@/hooks/sites/useSites';
+import { useActivityLog } from '@/hooks/staff/useActivityLog';
+import { useNow } from '@/hooks/useNow';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
+import type { Schemas } from '@/lib/api/types';
+import { ACTIVITY_ACTIONS } from '@/lib/staff/activity-actions';
+import { formatAge, MINUTE_MS } from '@/lib/time/durations';
+import { formatSiteDateTime } from '@/lib/time/site-time';
+
+function ActivityRow({ entry }: { entry: Schemas['ActivityEntry'] }) {
+  const { label, icon, tone } = ACTIVITY_ACTIONS[entry.action];
+  const now = useNow(MINUTE_MS);
+  const sites = useSites().data ?? [];
+  const site = sites.find(({ id }) => id === entry.siteId);
+  // An entry without a site, such as a sign-in, is shown in the first site's time.
+  const timeZone = (site ?? sites[0])?.timeZone;
+  const details = [...new Set([entry.subject, site?.name])].filter(Boolean).join(' · ');
+  return (
+    <View accessible className="flex-row gap-3 border-b border-border py-3">
+      <IconDisc icon={icon} tone={tone} size={36} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="label">{label}</Text>
+        {details !== '' && <Text color="neutral">{details}</Text>}
+        <Text variant="caption" color="muted" isTabular>
+          {entry.actorKind === 'operator' ? `Operator ${entry.actorName}` : entry.actorName} ·{' '}
+          {timeZone
+            ? formatSiteDateTime(entry.createdAt, timeZone, now)
+            : formatAge(entry.createdAt, now)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function ActivityList() {
+  const activityQuery = useActivityLog();
+  const {
+    data: entries,
+    hasNextPage,
+    isFetching,
+    isFetchingNextPage,
+    fetchNextPage,
+  } = activityQuery;
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item }) => <ActivityRow entry={item} />}
+      contentContainerStyle={{ paddingHorizontal: 16 }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={useRefreshControl(activityQuery.refetch)}
+      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
+      ListEmptyComponent={
+        <QueryState
+          query={activityQuery}
+          skeleton={<ListSkeleton />}
+          errorTitle="The log didn’t load"
+        >
+          {() => (
+            <EmptyState
+              icon="activityLog"
+              title="No activity yet"
+              message="Sign-ins, video views and changes appear here."
+            />
+          )}
+        </QueryState>
+      }
+      ListFooterComponent={
+        <View className="h-16 items-center pt-4">{isFetchingNextPage && <Spinner />}</View>
+      }
+    />
+  );
+}
