@@ -25,8 +25,10 @@ use crate::tracks::TrackQueue;
 /// Allows for a camera that sends one keyframe a minute.
 const FIRST_FRAME_TIMEOUT: Duration = Duration::from_secs(75);
 const MAX_RECONNECT_DELAY: Duration = Duration::from_secs(4);
+/// A camera that is starting up, or has too many viewers, can refuse a correct login.
+const FIRST_LOGIN_RETRY_DELAY: Duration = Duration::from_secs(60);
 /// Cameras lock an account for about this long after a few refused logins.
-const WRONG_PASSWORD_RETRY_DELAY: Duration = Duration::from_secs(30 * 60);
+const LOGIN_RETRY_DELAY: Duration = Duration::from_secs(30 * 60);
 const RECORDING_POLL_INTERVAL: Duration = Duration::from_secs(5);
 const HEALTH_POLL_INTERVAL: Duration = Duration::from_secs(1);
 
@@ -103,7 +105,8 @@ impl CameraRunner {
             let Err(failure) = self.pull_stream(kind, url, outputs).await else {
                 return;
             };
-            if self.health.stream_failure(kind) != Some(failure.cause) {
+            let is_new_cause = self.health.stream_failure(kind) != Some(failure.cause);
+            if is_new_cause {
                 tracing::warn!(stream = ?kind, "{failure}");
             }
             self.health.record_failure(kind, failure.cause);
@@ -111,7 +114,8 @@ impl CameraRunner {
                 backoff.reset();
             }
             let delay = match failure.cause {
-                CameraFailure::WrongPassword => WRONG_PASSWORD_RETRY_DELAY,
+                CameraFailure::WrongPassword if is_new_cause => FIRST_LOGIN_RETRY_DELAY,
+                CameraFailure::WrongPassword => LOGIN_RETRY_DELAY,
                 _ => backoff.next_delay(),
             };
             self.stop.run_until_cancelled(sleep(delay)).await;

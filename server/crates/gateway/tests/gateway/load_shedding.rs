@@ -22,12 +22,7 @@ async fn simulate_overload(priorities: &[AnalysisPriority]) -> Vec<usize> {
             sleep(DETECTION_DURATION).await;
         }
     };
-    let cameras = join_all(
-        priorities
-            .iter()
-            .enumerate()
-            .map(|camera| run_camera(camera)),
-    );
+    let cameras = join_all(priorities.iter().enumerate().map(run_camera));
     timeout(Duration::from_secs(60), cameras).await.unwrap_err();
     served_indexes.into_inner()
 }
