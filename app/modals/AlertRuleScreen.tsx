@@ -56,7 +56,7 @@ function AlertRuleEditor({ camera, rule, otherCameras }: CameraRule & { otherCam
     <Screen
       header={<DetailHeader title={camera.name} subtitle="Alert rules" />}
       footer={(isOnline || isOwner) && footer}
-      contentClassName="pt-4"
+      contentClassName="pt-3"
     >
       {isViewer && <ReadOnlyNotice />}
       <ZoneField

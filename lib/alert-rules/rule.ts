@@ -44,12 +44,6 @@ export function formatLoiterTime(totalSeconds: number): string {
   return parts.filter(Boolean).join(' ');
 }
 
-/** Says where and when a rule applies, such as "Zone · After hours only". */
-export function describeRuleScope(rule: AlertRuleInput): string {
-  const area = rule.zone ? 'Zone' : 'Whole picture';
-  return rule.afterHoursOnly ? `${area} · After hours only` : area;
-}
-
 /** Summarizes a site's rules, such as "7 cameras · 3 with zones". */
 export function summarizeRules(rules: AlertRule[]): string {
   if (rules.length === 0) return 'No cameras yet';
@@ -65,13 +59,13 @@ export function summarizeRules(rules: AlertRule[]): string {
 
 export function describePreview(preview: Schemas['RulePreview']) {
   if (preview.trackCount === 0)
-    return { title: 'Nothing to preview yet', detail: 'No activity in the last 7 days' };
+    return { title: 'Nothing to preview', detail: 'No activity in the last 7 days' };
   const alerts = formatCount(preview.alertCount, 'alert');
   const isChanged = preview.alertCount !== preview.savedRuleAlertCount;
   const savedCount = preview.savedRuleAlertCount.toLocaleString('en-US');
   const period = preview.isPartial ? 'the latest activity' : 'the last 7 days';
   return {
     title: isChanged ? `${alerts} instead of ${savedCount}` : alerts,
-    detail: `With these rules, over ${period}`,
+    detail: `Preview of ${period}`,
   };
 }

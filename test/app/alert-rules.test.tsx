@@ -80,7 +80,7 @@ it('leads from Settings to a list of what each camera alerts on', async () => {
   await pressButton('2 cameras · 1 with a zone');
 
   const card = await screen.findByRole('button', { name: /Loading Dock/ });
-  expect(card).toHaveTextContent(/Zone · After hours only.*Intruders.*Loitering/);
+  expect(card).toHaveTextContent(/Zone.*After hours only.*Intruders.*Loitering/);
   expect(card).not.toHaveTextContent(/Vehicles/);
 });
 

@@ -2,7 +2,7 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
 export function AlertRuleSkeleton() {
   return (
-    <SkeletonGroup className="gap-5 pt-4">
+    <SkeletonGroup className="gap-5 pt-3">
       <Skeleton className="aspect-video rounded-xl" />
       <Skeleton className="h-11 rounded-xl" />
       <Skeleton className="h-3 w-4/5" />

@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { CameraRule } from '@/hooks/alert-rules/useAlertRules';
-import { describeRuleScope, listEnabledToggles } from '@/lib/alert-rules/rule';
+import { listEnabledToggles } from '@/lib/alert-rules/rule';
 
 import { ZoneOverlay } from './ZoneOverlay';
 
@@ -31,7 +31,8 @@ export function CameraRuleCard({ camera, rule }: CameraRule) {
           <Text variant="heading" numberOfLines={2}>
             {camera.name}
           </Text>
-          <Text color="muted">{describeRuleScope(rule)}</Text>
+          <Text color="muted">{rule.zone ? 'Zone' : 'Whole picture'}</Text>
+          {rule.afterHoursOnly && <Text color="muted">After hours only</Text>}
         </View>
         <Icon name="chevronRight" color="muted" />
       </View>

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { RulePreviewQuery } from '@/hooks/alert-rules/useRulePreview';
@@ -51,13 +50,20 @@ function DailyBars({ days }: { days: Schemas['RulePreviewDay'][] }) {
   );
 }
 
+function PreviewAccessory({ query }: { query: RulePreviewQuery }) {
+  const { data, error } = query;
+  if (query.isFetching) return <Spinner color="info" />;
+  if (error?.fields?.zone) return null;
+  if (error) return <Button label="Retry" variant="outline" size="small" onPress={query.refetch} />;
+  return data && data.trackCount > 0 ? <DailyBars days={data.days} /> : null;
+}
+
 export function RulePreviewCard({ query }: { query: RulePreviewQuery }) {
-  const { data, error, isFetching } = query;
+  const { data } = query;
   const { title, detail } = describeState(query);
   useAnnouncement(data && data.alertCount !== data.savedRuleAlertCount ? title : undefined);
   return (
     <Card tone="info" className="min-h-16 flex-row items-center gap-2.5 rounded-xl px-3 py-2">
-      {isFetching ? <Spinner color="info" /> : <Icon name="history" color="info" />}
       <View accessible className="flex-1">
         <Text variant="heading" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
@@ -66,10 +72,7 @@ export function RulePreviewCard({ query }: { query: RulePreviewQuery }) {
           {detail}
         </Text>
       </View>
-      {error && !error.fields?.zone && (
-        <Button label="Retry" variant="outline" size="small" onPress={() => query.refetch()} />
-      )}
-      {!error && data && data.trackCount > 0 && <DailyBars days={data.days} />}
+      <PreviewAccessory query={query} />
     </Card>
   );
 }

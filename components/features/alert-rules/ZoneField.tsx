@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -29,7 +30,7 @@ function getHint(hasZone: boolean, isReadOnly: boolean): string {
   if (isReadOnly)
     return hasZone ? 'Only activity in the zone counts.' : 'Activity anywhere in view counts.';
   return hasZone
-    ? 'Drag the points around the ground to watch. Feet and wheels inside it count.'
+    ? 'Drag the points to outline the ground to watch. Tap + to add one.'
     : 'Choose Zone to leave out a street or a sidewalk.';
 }
 
@@ -48,7 +49,7 @@ export function ZoneField({ camera, control, previewError, isReadOnly }: ZoneFie
   }
 
   return (
-    <View>
+    <Card className="p-2.5 pb-1.5">
       <ZoneCanvas
         camera={camera}
         zone={zone}
@@ -66,7 +67,7 @@ export function ZoneField({ camera, control, previewError, isReadOnly }: ZoneFie
         onChange={chooseArea}
         className="mt-5"
       />
-      <View className="mt-1 min-h-12 flex-row items-center gap-2">
+      <View className="mt-1.5 min-h-12 flex-row items-center gap-2 pl-1.5">
         <View className="flex-1">
           <FieldError message={error} />
           {!error && <Text color="muted">{getHint(zone !== null, isReadOnly)}</Text>}
@@ -84,6 +85,6 @@ export function ZoneField({ camera, control, previewError, isReadOnly }: ZoneFie
           />
         )}
       </View>
-    </View>
+    </Card>
   );
 }
