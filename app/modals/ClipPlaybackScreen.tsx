@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { AlertDetailSkeleton } from '@/components/features/alerts/AlertDetailSkeleton';
 import { EventSummary } from '@/components/features/alerts/EventSummary';
+import { EventTimeline } from '@/components/features/alerts/EventTimeline';
 import { SaveEventClipButton } from '@/components/features/export/SaveEventClipButton';
 import { EventClipPlayer } from '@/components/features/video/EventClipPlayer';
 import { EventVideoLinks } from '@/components/features/video/EventVideoLinks';
@@ -60,6 +61,7 @@ export function ClipPlaybackScreen({
                 contentContainerClassName="gap-3 px-4 pb-12 pt-3"
               >
                 <EventSummary event={event} site={site} />
+                <EventTimeline event={event} timeZone={site.timeZone} />
                 <EventVideoLinks event={event} />
                 <ListRow
                   icon="bell"

@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
 
 import type { Camera } from '@/lib/api/types';
 import { SECOND_MS } from '@/lib/time/durations';
@@ -27,41 +28,52 @@ export function useCameraPlayback(camera: Camera, initialTime: number | undefine
   const playhead = useSharedValue(startTime);
   // A write to a shared value reaches the UI thread later, so this thread keeps its own copy.
   const timeRef = useRef(startTime);
+  /** `isScrubbing` on the UI thread, which learns of a drag before this thread does. */
+  const isPlayheadDragged = useSharedValue(false);
+
+  const setTime = useCallback(
+    (time: number) => {
+      timeRef.current = time;
+      scheduleOnUI(() => {
+        'worklet';
+        if (!isPlayheadDragged.get()) playhead.set(time);
+      });
+    },
+    [isPlayheadDragged, playhead],
+  );
 
   useEffect(() => {
     if (!isLive || isScrubbing || !isScreenVisible) return;
-    function followLiveTime() {
-      timeRef.current = Date.now() - liveDelayMs;
-      playhead.set(timeRef.current);
-    }
+    const followLiveTime = () => setTime(Date.now() - liveDelayMs);
     followLiveTime();
     const timer = setInterval(followLiveTime, POSITION_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isLive, isScrubbing, isScreenVisible, liveDelayMs, playhead]);
+  }, [isLive, isScrubbing, isScreenVisible, liveDelayMs, setTime]);
 
-  function setTime(time: number) {
-    timeRef.current = time;
-    playhead.set(time);
+  function endScrubbing() {
+    isPlayheadDragged.set(false);
+    setIsScrubbing(false);
   }
 
   function goLive() {
+    endScrubbing();
     setIsLive(true);
     setIsPaused(false);
-    setIsScrubbing(false);
   }
 
   function seekTo(requestedTime: number) {
     const time = Math.max(requestedTime, Date.now() - RETENTION_MS);
     if (time > Date.now() - liveDelayMs - LIVE_MARGIN_MS) return goLive();
+    endScrubbing();
     setTime(time);
     setIsLive(false);
-    setIsScrubbing(false);
     if (!recording?.trySeekTo(time)) setRecordingKey((key) => key + 1);
   }
 
   return {
     /** The time shown, in epoch milliseconds. */
     playhead,
+    isPlayheadDragged,
     startTime,
     isLive,
     isPaused,
@@ -70,9 +82,7 @@ export function useCameraPlayback(camera: Camera, initialTime: number | undefine
     setRecording,
     getTime: () => timeRef.current,
     /** Takes the time that the recording has reached. */
-    reportTime(time: number) {
-      if (!isScrubbing) setTime(time);
-    },
+    reportTime: setTime,
     goLive,
     seekTo,
     seekBy: (offsetMs: number) => seekTo(timeRef.current + offsetMs),

@@ -44,7 +44,7 @@ function clampZoom(msPerPoint: number): number {
 
 /** Pans with inertia and pinches on the UI thread, within the last 90 days. */
 export function useTimelineViewport(playback: CameraPlayback) {
-  const { playhead, startScrubbing, seekTo } = playback;
+  const { playhead, isPlayheadDragged, startScrubbing, seekTo } = playback;
   const msPerPoint = useSharedValue(DEFAULT_MS_PER_POINT);
   const levelIndex =
     useSharedValueState(useDerivedValue(() => getZoomLevelIndex(msPerPoint.get()))) ??
@@ -62,6 +62,7 @@ export function useTimelineViewport(playback: CameraPlayback) {
     .failOffsetY([-16, 16])
     .onStart(() => {
       cancelAnimation(playhead);
+      isPlayheadDragged.set(true);
       scheduleOnRN(startScrubbing);
     })
     .onChange(({ changeX }) => {

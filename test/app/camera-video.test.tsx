@@ -149,6 +149,14 @@ describe('live video', () => {
     expect(await loadPlayer(LIVE_URI)).toBe(player);
   });
 
+  test('low quality plays the substream', async () => {
+    await renderCameraView();
+
+    await pressButton('Switch to low quality');
+
+    await waitFor(() => expect(listPlayerUris()).toEqual(['live/camera-1/sub']));
+  });
+
   test('a long keyframe interval shows the delay and the setting to change', async () => {
     mockApi('get', '/sites/{siteId}/cameras', [
       buildCamera({ keyframeIntervalSeconds: 10, hasLongKeyframeInterval: true }),

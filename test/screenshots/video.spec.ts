@@ -53,6 +53,7 @@ test('cameras, timeline and clips', async ({ page, context, org, openApp, captur
   await expect(page.getByRole('button', { name: /^Intrusion, \d/ }).nth(1)).toBeVisible({
     timeout: 120_000,
   });
+  await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
   await captureScreen('camera-live');
   await findButton(page, 'Previous event').click();
   for (let count = 0; count < 3; count += 1)

@@ -15,6 +15,10 @@ import { CameraTile } from './CameraTile';
 /** A tile that only scrolls past starts no stream. */
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 150 };
 
+function getRowClasses(row: unknown[]): string {
+  return `w-full flex-row gap-2 ${row.length === 1 ? 'aspect-video' : 'aspect-[3/1]'}`;
+}
+
 export function CameraGrid({
   cameras,
   onRefresh,
@@ -54,7 +58,7 @@ export function CameraGrid({
         </View>
       }
       renderItem={({ item: row }) => (
-        <View className="flex-row gap-2">
+        <View className={getRowClasses(row)}>
           {row.map((camera) => (
             <CameraTile
               key={camera.id}
@@ -72,9 +76,9 @@ export function CameraGridSkeleton() {
   return (
     <SkeletonGroup className="gap-2 px-4">
       {arrangeTileRows([1, 2, 3, 4, 5, 6, 7]).map((row) => (
-        <View key={row[0]} className="flex-row gap-2">
+        <View key={row[0]} className={getRowClasses(row)}>
           {row.map((tile) => (
-            <Skeleton key={tile} className="aspect-video flex-1 rounded-xl" />
+            <Skeleton key={tile} className="flex-1 rounded-xl" />
           ))}
         </View>
       ))}

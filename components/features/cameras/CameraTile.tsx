@@ -40,7 +40,7 @@ export function CameraTile({ camera, isStreaming }: { camera: Camera; isStreamin
     <Pressable
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('CameraView', { cameraId: camera.id })}
-      className="aspect-video flex-1 overflow-hidden rounded-xl bg-muted"
+      className="flex-1 overflow-hidden rounded-xl bg-muted"
     >
       {lastSeen ? (
         <View className="flex-1 items-center justify-center px-2">

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Camera } from '@/lib/api/types';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { createClipRange } from '@/lib/video/clip-range';
@@ -20,15 +22,22 @@ export function SaveRangeButton({
 }) {
   const { isGatewayOnline } = useCurrentSite();
   const [range, setRange] = useState<TimeRange | null>(null);
+  const isNarrow = useIsNarrowLayout();
+  const buttonProps = {
+    icon: 'scissors',
+    label: 'Save clip',
+    onPress: () => setRange(createClipRange(getStartTime(), MINUTE_MS, Date.now())),
+  } as const;
   return (
     <>
-      <Button
-        variant="outline"
-        icon="scissors"
-        label="Save clip"
-        className="shrink"
-        onPress={() => setRange(createClipRange(getStartTime(), MINUTE_MS, Date.now()))}
-      />
+      {isNarrow ? (
+        <IconButton
+          {...buttonProps}
+          className="h-auto w-14 rounded-xl border border-border bg-card"
+        />
+      ) : (
+        <Button {...buttonProps} variant="outline" />
+      )}
       <ExportSheet
         source={range && { cameraId: camera.id, range }}
         cameraName={camera.name}

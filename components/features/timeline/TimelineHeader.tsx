@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { CameraPlayback } from '@/hooks/video/useCameraPlayback';
 import { usePlayheadTime } from '@/hooks/video/usePlayheadTime';
 import { SECOND_MS } from '@/lib/time/durations';
@@ -21,15 +22,16 @@ export function TimelineHeader({ playback }: { playback: CameraPlayback }) {
   const { timeZone } = useCurrentSite();
   const time = usePlayheadTime(playback, SECOND_MS);
   const [jumpTime, setJumpTime] = useState<number | null>(null);
+  const isNarrow = useIsNarrowLayout();
   const day = formatSiteDay(time, timeZone);
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-1 px-4">
-      <View className="grow basis-20 items-start">
+    <View className="flex-row items-center gap-1 px-4">
+      <View className="flex-1 items-start">
         <Button
           variant="outline"
           size="small"
-          icon="calendar"
+          icon={isNarrow ? undefined : 'calendar'}
           label={day === 'Today' ? day : formatInTimeZone(time, timeZone, 'MMM d')}
           accessibilityLabel={`${day}. Jump to date and time`}
           className="px-2.5"
@@ -37,14 +39,14 @@ export function TimelineHeader({ playback }: { playback: CameraPlayback }) {
         />
       </View>
       <View accessible role="timer" className="items-center">
-        <Text variant="title" isTabular maxFontSizeMultiplier={1.2}>
+        <Text variant={isNarrow ? 'heading' : 'title'} isTabular maxFontSizeMultiplier={1.2}>
           {formatSiteTimeWithSeconds(time, timeZone)}
         </Text>
         <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
           {formatZoneAbbreviation(time, timeZone)}
         </Text>
       </View>
-      <View className="grow basis-20 items-end">
+      <View className="flex-1 items-end">
         {!playback.isLive && (
           <Button
             variant="outline"

@@ -108,7 +108,7 @@ function PageBars({ cameraId, page }: { cameraId: string; page: TimeRange }) {
   // The server lists the most urgent type last, so it is drawn on top.
   const types = [...new Set(events.map(({ type }) => type))];
   return (
-    <View style={styles.bars}>
+    <View style={[styles.bars, { backgroundColor: colors.muted }]}>
       {renderBars(recordedRanges, applyOpacity(colors.neutral, 0.35))}
       {types.flatMap((type) => {
         const ranges = events
@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
     width: MIN_LABEL_SPACING,
     textAlign: 'center',
   },
-  bars: { position: 'absolute', left: 0, right: 0, top: 44, height: 34, overflow: 'hidden' },
+  // Reaches under the next page, so that rounding leaves no line between the two.
+  bars: { position: 'absolute', left: 0, right: -1, top: 44, height: 34, overflow: 'hidden' },
   bar: { position: 'absolute', top: 0, bottom: 0, minWidth: 4, borderRadius: 4 },
 });

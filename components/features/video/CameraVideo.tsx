@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { CameraSnapshot } from '@/components/features/cameras/CameraSnapshot';
 import { Badge } from '@/components/ui/Badge';
-import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useConnectivity } from '@/hooks/useConnectivity';
@@ -12,7 +11,7 @@ import type { FullScreen } from '@/hooks/video/useFullScreen';
 import { useIsScreenVisible } from '@/hooks/video/useIsScreenVisible';
 import { usePlayheadTime } from '@/hooks/video/usePlayheadTime';
 import type { TimelineViewport } from '@/hooks/video/useTimelineViewport';
-import type { Camera } from '@/lib/api/types';
+import type { Camera, Schemas } from '@/lib/api/types';
 import { SECOND_MS } from '@/lib/time/durations';
 import {
   formatSiteDay,
@@ -24,6 +23,7 @@ import { describeCameraOutage, describePlaybackError } from '@/lib/video/video-p
 
 import { LiveBadge } from './LiveBadge';
 import { LiveVideo } from './LiveVideo';
+import { OverlayTextButton } from './OverlayTextButton';
 import { PreviewFrame } from './PreviewFrame';
 import { RecordedVideo } from './RecordedVideo';
 import { StepControls } from './StepControls';
@@ -46,6 +46,7 @@ export function CameraVideo({ camera, playback, viewport, fullScreen }: CameraVi
   const isScreenVisible = useIsScreenVisible();
   const [status, setStatus] = useState<PlayerStatus>('loading');
   const [error, setError] = useState<Error | null>(null);
+  const [stream, setStream] = useState<Schemas['StreamKind']>('main');
   const { isLive, isScrubbing } = playback;
 
   const offlineReason = getOfflineReason(isLive ? 'Live video' : 'Recorded video');
@@ -58,7 +59,12 @@ export function CameraVideo({ camera, playback, viewport, fullScreen }: CameraVi
   const problem =
     outage ?? (error && status === 'loading' && !isScrubbing ? describePlaybackError(error) : null);
   const canPlay = isScreenVisible && !outage;
-  const playerProps = { cameraId: camera.id, onStatusChange: setStatus, onErrorChange: setError };
+  const playerProps = {
+    cameraId: camera.id,
+    stream,
+    onStatusChange: setStatus,
+    onErrorChange: setError,
+  };
 
   return (
     <VideoFrame isFullScreen={fullScreen.isFullScreen}>
@@ -70,9 +76,13 @@ export function CameraVideo({ camera, playback, viewport, fullScreen }: CameraVi
             className="absolute inset-0 bg-black"
           />
         )}
-        {canPlay && isLive && <LiveVideo {...playerProps} stream="main" />}
+        {canPlay && isLive && <LiveVideo key={stream} {...playerProps} />}
         {canPlay && !isLive && (
-          <RecordedVideo key={playback.recordingKey} {...playerProps} playback={playback} />
+          <RecordedVideo
+            key={`${stream} ${playback.recordingKey}`}
+            {...playerProps}
+            playback={playback}
+          />
         )}
         {canPlay && (isScrubbing || (!isLive && status === 'loading' && !problem)) && (
           <PreviewFrame cameraId={camera.id} viewport={viewport} />
@@ -86,9 +96,18 @@ export function CameraVideo({ camera, playback, viewport, fullScreen }: CameraVi
         )}
         {isLive && !isScrubbing && status === 'ready' && <LiveBadge camera={camera} />}
       </VideoBadges>
-      {(!problem || fullScreen.isFullScreen) && (
+      {(!outage || fullScreen.isFullScreen) && (
         <VideoControlBar fullScreen={fullScreen}>
           {fullScreen.isFullScreen && <FullScreenControls playback={playback} />}
+          {camera.hasSubstream && (
+            <OverlayTextButton
+              label={stream === 'main' ? 'HD' : 'SD'}
+              accessibilityLabel={
+                stream === 'main' ? 'Switch to low quality' : 'Switch to high quality'
+              }
+              onPress={() => setStream(stream === 'main' ? 'sub' : 'main')}
+            />
+          )}
         </VideoControlBar>
       )}
     </VideoFrame>
@@ -107,17 +126,7 @@ function FullScreenControls({ playback }: { playback: CameraPlayback }) {
           {formatZoneAbbreviation(time, timeZone)}
         </Text>
       </View>
-      {!playback.isLive && (
-        <Pressable
-          aria-label="Go live"
-          onPress={playback.goLive}
-          className="h-11 justify-center px-3"
-        >
-          <Text variant="label" color="white">
-            Go live
-          </Text>
-        </Pressable>
-      )}
+      {!playback.isLive && <OverlayTextButton label="Go live" onPress={playback.goLive} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useApi } from '@/hooks/useApi';
 import type { CameraPlayback } from '@/hooks/video/useCameraPlayback';
 import { usePlaybackSource } from '@/hooks/video/usePlaybackSource';
 import { readBody } from '@/lib/api/client';
+import type { Schemas } from '@/lib/api/types';
 import { showToast } from '@/lib/stores/toast-store';
 import { formatDuration, SECOND_MS } from '@/lib/time/durations';
 import type { PlayerHandle, PlayerStatus } from '@/lib/video/player';
@@ -15,6 +16,7 @@ const MIN_ANNOUNCED_GAP_MS = 5 * SECOND_MS;
 
 interface RecordedVideoProps {
   cameraId: string;
+  stream: Schemas['StreamKind'];
   playback: CameraPlayback;
   onStatusChange: (status: PlayerStatus) => void;
   onErrorChange: (error: Error | null) => void;
@@ -23,6 +25,7 @@ interface RecordedVideoProps {
 /** Plays one playlist, from the playback's time or else from the end of the gap there. */
 export function RecordedVideo({
   cameraId,
+  stream,
   playback,
   onStatusChange,
   onErrorChange,
@@ -32,7 +35,7 @@ export function RecordedVideo({
 
   const { source, reportFailure } = usePlaybackSource(async (signal) => {
     const time = playback.getTime();
-    const params = { path: { cameraId }, query: { from: serializeTime(time) } };
+    const params = { path: { cameraId }, query: { stream, from: serializeTime(time) } };
     const { url, startedAt, endedAt } = await readBody(
       client.GET('/cameras/{cameraId}/recording', { params, signal }),
     );

@@ -8,7 +8,7 @@ export function VideoScrim({ height }: { height: number }) {
   const { black } = useThemeColors();
   return (
     <LinearGradient
-      colors={[applyOpacity(black, 0), applyOpacity(black, 0.8)]}
+      colors={[applyOpacity(black, 0), applyOpacity(black, 0.7)]}
       style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height, pointerEvents: 'none' }}
     />
   );

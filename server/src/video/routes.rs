@@ -69,6 +69,8 @@ async fn get_live_playback(
 #[garde(allow_unvalidated)]
 #[into_params(parameter_in = Query)]
 struct RecordingQuery {
+    /// Defaults to the main stream.
+    stream: Option<StreamKind>,
     from: Timestamp,
 }
 
@@ -99,7 +101,8 @@ async fn get_recorded_playback(
         site_id: site.id,
         camera_id: camera.id,
     };
-    let segments = fetch_recorded_segments(&state, source, StreamKind::Main, query.from).await?;
+    let stream = query.stream.unwrap_or(StreamKind::Main);
+    let segments = fetch_recorded_segments(&state, source, stream, query.from).await?;
     let (first, last) = segments
         .first()
         .zip(segments.last())
