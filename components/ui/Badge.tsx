@@ -6,7 +6,7 @@ import { mergeClasses } from '@/lib/theme/merge-classes';
 import { TONE_CLASSES } from '@/lib/theme/tones';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 export interface BadgeProps {
   label: string;
@@ -33,7 +33,12 @@ export function Badge({ label, tone = 'neutral', icon, variant = 'tint', classNa
       )}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="caption" color={color} className="shrink font-semibold">
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={variant === 'overlay' ? 1.3 : MAX_FONT_SCALE}
+        className="shrink font-semibold"
+      >
         {label}
       </Text>
     </View>

@@ -19,9 +19,7 @@ function OfflineNotice({ kind }: { kind: keyof typeof OFFLINE_KINDS }) {
   const now = useNow(30_000);
   useAnnouncement(title);
   const message =
-    cachedAt === null
-      ? 'Reconnecting automatically.'
-      : `Showing what was saved ${formatAge(cachedAt, now)}.`;
+    cachedAt === null ? 'Reconnecting automatically.' : `Last updated ${formatAge(cachedAt, now)}.`;
   return (
     <View className="px-4 pb-3">
       <Banner tone="warning" icon={icon} title={title} message={message} />

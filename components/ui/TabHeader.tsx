@@ -26,7 +26,7 @@ export function TabHeader({ title, children, trailing }: TabHeaderProps) {
         <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        <View className="min-h-9 max-w-full shrink flex-row items-center gap-2">{trailing}</View>
+        <View className="max-w-full shrink flex-row items-center gap-2">{trailing}</View>
       </View>
       <View className="-mt-1 gap-2">{children}</View>
     </View>

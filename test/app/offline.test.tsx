@@ -95,7 +95,7 @@ describe('after a cold start in airplane mode', () => {
     await renderApp({ routes, fakeServices, isOffline: true });
 
     await findAlertRow().finally(() => clock.mockRestore());
-    expect(await screen.findByText('Showing what was saved 3 hours ago.')).toBeOnTheScreen();
+    expect(await screen.findByText('Last updated 3 hours ago.')).toBeOnTheScreen();
   });
 
   it('shows a cached thumbnail without its signed URL', async () => {
