@@ -194,6 +194,7 @@ describe('the activity log', () => {
 
     await renderApp({ routes: [{ name: 'ActivityLog' }] });
 
-    expect(await screen.findByText(/^Operator Dana · .*2:14.AM CDT$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/2:14.AM CDT$/)).toBeOnTheScreen();
+    expect(screen.getByText('By operator Dana')).toBeOnTheScreen();
   });
 });

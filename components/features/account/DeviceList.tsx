@@ -26,7 +26,7 @@ function DeviceRow({ session, isOnline }: { session: Session; isOnline: boolean 
         icon="device"
         title={name}
         subtitle={alertStatus}
-        trailing={<Badge tone="info" label="This phone" />}
+        trailing={<Badge tone="info" label="This phone" className="self-center" />}
       />
     );
   }

@@ -28,13 +28,17 @@ function ActivityRow({ entry }: { entry: Schemas['ActivityEntry'] }) {
     <View accessible className="flex-row gap-3 border-b border-border py-3">
       <IconDisc icon={icon} tone={tone} size={36} />
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{label}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label">{label}</Text>
+          <Text variant="caption" color="muted" isTabular>
+            {timeZone
+              ? formatSiteDateTime(entry.createdAt, timeZone, now)
+              : formatAge(entry.createdAt, now)}
+          </Text>
+        </View>
         {details !== '' && <Text color="neutral">{details}</Text>}
-        <Text variant="caption" color="muted" isTabular>
-          {entry.actorKind === 'operator' ? `Operator ${entry.actorName}` : entry.actorName} ·{' '}
-          {timeZone
-            ? formatSiteDateTime(entry.createdAt, timeZone, now)
-            : formatAge(entry.createdAt, now)}
+        <Text variant="caption" color="muted">
+          {entry.actorKind === 'operator' ? 'By operator' : 'By'} {entry.actorName}
         </Text>
       </View>
     </View>

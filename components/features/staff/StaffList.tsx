@@ -34,7 +34,9 @@ function StaffRow({ member }: { member: StaffMember }) {
       <Card onPress={() => setIsOpen(true)} className="flex-row items-center gap-3 py-3">
         <Avatar name={member.email} />
         <View className="flex-1 gap-1">
-          <Text variant="heading">{member.email}</Text>
+          <Text variant="heading" numberOfLines={1}>
+            {member.email}
+          </Text>
           <View className="flex-row flex-wrap gap-1.5">
             <Badge label={isCurrentUser ? `${roleLabel} (you)` : roleLabel} />
             <MemberStatusBadge member={member} />
