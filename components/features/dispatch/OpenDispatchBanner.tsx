@@ -6,7 +6,7 @@ import { useDispatches } from '@/hooks/dispatch/useDispatches';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useNow } from '@/hooks/useNow';
 import type { Dispatch } from '@/lib/api/types';
-import { selectCurrentDispatches } from '@/lib/dispatch/dispatch-status';
+import { describeDispatch, selectCurrentDispatches } from '@/lib/dispatch/dispatch-status';
 import { formatCount } from '@/lib/format-count';
 import { MINUTE_MS } from '@/lib/time/durations';
 

@@ -28,7 +28,7 @@ export function RequestHelpButton({ leading, ...target }: RequestHelpButtonProps
           variant={isAvailable ? 'danger' : 'secondary'}
           isDisabled={!isAvailable}
           onPress={openSheet}
-          className="shrink grow"
+          className="shrink grow px-2"
         />
       </View>
       {!isAvailable && (
