@@ -23,6 +23,9 @@ pub struct Config {
         default_value = "127.0.0.1:4000"
     )]
     pub listen_address: SocketAddr,
+    /// The IP address and port of GET /metrics, which takes no token [default: no metrics]
+    #[arg(long, env = "YARDLIGHT_METRICS_LISTEN_ADDRESS")]
+    pub metrics_listen_address: Option<SocketAddr>,
     /// The address at which phones and gateways reach the API
     #[arg(long, env = "YARDLIGHT_PUBLIC_URL", value_parser = parse_http_url)]
     pub public_url: Url,
@@ -66,9 +69,16 @@ pub struct Config {
 
 #[derive(Clone, Args)]
 pub struct DatabaseConfig {
-    /// The SQLite file, which is created and migrated if necessary
+    /// The SQLite file
     #[arg(long, env = "YARDLIGHT_DATABASE_PATH")]
     pub database_path: PathBuf,
+}
+
+impl DatabaseConfig {
+    pub(crate) fn describe_open_failure(&self) -> String {
+        let path = self.database_path.display();
+        format!("cannot open YARDLIGHT_DATABASE_PATH {path}")
+    }
 }
 
 #[derive(Clone, Copy, ValueEnum)]

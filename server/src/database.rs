@@ -1,10 +1,12 @@
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, bail};
 use sqlx::SqlitePool;
+use sqlx::migrate::MigrateError;
 use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
 
 use crate::config::DatabaseConfig;
+use crate::database_lock::DatabaseLock;
 use crate::jobs::{self, JobSignals};
 use crate::realtime::Realtime;
 use crate::transaction::Transaction;
@@ -26,23 +28,17 @@ pub struct Database {
 impl Database {
     /// Creates the file if it is missing, and applies the pending migrations.
     pub async fn open(config: &DatabaseConfig, realtime: Realtime) -> anyhow::Result<Self> {
-        let path = &config.database_path;
-        let options = SqliteConnectOptions::new()
-            .filename(path)
-            .busy_timeout(BUSY_TIMEOUT);
+        let _migration_lock = DatabaseLock::acquire_for_migration(config).await?;
+        let options = build_connect_options(config);
         let write_options = options
             .clone()
-            .create_if_missing(true)
             .journal_mode(SqliteJournalMode::Wal)
             .synchronous(SqliteSynchronous::Full);
         let writer = connect_pool(write_options, 1)
             .await
-            .with_context(|| format!("cannot open YARDLIGHT_DATABASE_PATH {}", path.display()))?;
+            .with_context(|| config.describe_open_failure())?;
         jobs::migrate_job_tables(&writer).await?;
-        sqlx::migrate!()
-            .run(&writer)
-            .await
-            .context("cannot migrate the database")?;
+        migrate_tables(&writer).await?;
         let reader = connect_pool(options.read_only(true), READ_CONNECTION_COUNT).await?;
         Ok(Self {
             reader,
@@ -66,6 +62,21 @@ impl Database {
     pub async fn close(&self) {
         self.reader.close().await;
         self.writer.close().await;
+    }
+}
+
+pub(crate) fn build_connect_options(config: &DatabaseConfig) -> SqliteConnectOptions {
+    SqliteConnectOptions::new()
+        .filename(&config.database_path)
+        .busy_timeout(BUSY_TIMEOUT)
+}
+
+async fn migrate_tables(writer: &SqlitePool) -> anyhow::Result<()> {
+    match sqlx::migrate!().run(writer).await {
+        Err(MigrateError::VersionMissing(version)) => {
+            bail!("the database has migration {version}, which needs a newer yardlight-server")
+        }
+        result => result.context("cannot migrate the database"),
     }
 }
 

@@ -1,7 +1,7 @@
 use std::time::Instant;
 
 use axum::Router;
-use axum::extract::{DefaultBodyLimit, MatchedPath, Request};
+use axum::extract::{DefaultBodyLimit, MatchedPath, Request, State};
 use axum::middleware::{self, Next};
 use axum::response::{IntoResponse, Response};
 use tracing::Instrument;
@@ -28,6 +28,7 @@ pub fn collect_routes() -> OpenApiRouter<AppState> {
         .merge(crate::gateways::create_router())
         .merge(crate::insights::create_router())
         .merge(crate::monitoring::create_router())
+        .merge(crate::operations::create_router())
         .merge(crate::operator::create_router())
         .merge(crate::passkeys::create_router())
         .merge(crate::plan::create_router())
@@ -51,21 +52,30 @@ pub fn build_router(state: AppState) -> Router {
             )
         })
         .layer(DefaultBodyLimit::max(MAX_JSON_BODY_BYTES))
-        .layer(middleware::from_fn(log_request))
+        .layer(middleware::from_fn_with_state(state.clone(), log_request))
         .with_state(state)
 }
 
 /// Logs the route's pattern and not the URL, which can hold a token.
-async fn log_request(route: Option<MatchedPath>, request: Request, next: Next) -> Response {
+async fn log_request(
+    State(state): State<AppState>,
+    route: Option<MatchedPath>,
+    request: Request,
+    next: Next,
+) -> Response {
     let request_id = Uuid::now_v7().to_string();
     let route = route.as_ref().map(MatchedPath::as_str);
     let span = tracing::info_span!("request", request_id, method = %request.method(), route);
     let started_at = Instant::now();
     let response = next.run(request).instrument(span.clone()).await;
+    let duration = started_at.elapsed();
+    state
+        .metrics
+        .record_request(route, response.status(), duration);
     tracing::info!(
         parent: &span,
         status = response.status().as_u16(),
-        duration_ms = started_at.elapsed().as_secs_f64() * 1000.0,
+        duration_ms = duration.as_secs_f64() * 1000.0,
         "responded"
     );
     ([("x-request-id", request_id)], response).into_response()

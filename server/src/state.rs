@@ -13,6 +13,7 @@ use crate::config::Config;
 use crate::database::Database;
 use crate::gateways::{GatewayHub, GatewayLimits};
 use crate::health::HealthMonitor;
+use crate::operations::Metrics;
 use crate::passkeys::PasskeyState;
 use crate::push::PushProviders;
 use crate::rate_limit::RateLimit;
@@ -34,6 +35,7 @@ pub struct ServerState {
     pub invitation_limit: RateLimit,
     pub health: HealthMonitor,
     pub mailer: Mailer,
+    pub metrics: Metrics,
     pub monitoring_center: Option<MonitoringCenter>,
     pub passkeys: PasskeyState,
     pub push: PushProviders,
@@ -59,6 +61,7 @@ impl ServerState {
             invitation_limit: crate::staff::create_invitation_limit(),
             health: HealthMonitor::default(),
             mailer: Mailer::new(&config.mail)?,
+            metrics: Metrics::default(),
             monitoring_center: MonitoringCenter::new(&config.monitoring_center)?,
             passkeys: PasskeyState::new(&config)?,
             push: PushProviders::new(&config)?,

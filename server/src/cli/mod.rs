@@ -4,10 +4,13 @@ mod org;
 mod serve;
 mod set_plan;
 
+use std::path::PathBuf;
+
 use clap::{Parser, Subcommand};
 
-use crate::config::Config;
+use crate::config::{Config, DatabaseConfig};
 use crate::openapi::build_openapi;
+use crate::operations::write_backup;
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -20,6 +23,14 @@ pub struct Cli {
 enum Command {
     /// Serve the API and run background jobs
     Serve(Box<Config>),
+    /// Copy the database to a new file, also while the server runs
+    Backup {
+        #[command(flatten)]
+        database: DatabaseConfig,
+        /// The file to create
+        #[arg(value_name = "FILE")]
+        output_path: PathBuf,
+    },
     /// Print the OpenAPI document
     ExportOpenapi,
     /// Manage customer organizations
@@ -32,6 +43,10 @@ impl Cli {
     pub async fn run(self) -> anyhow::Result<()> {
         match self.command {
             Command::Serve(config) => serve::run_server(*config).await,
+            Command::Backup {
+                database,
+                output_path,
+            } => write_backup(&database, &output_path).await,
             Command::ExportOpenapi => {
                 println!("{}", build_openapi().to_pretty_json()?);
                 Ok(())

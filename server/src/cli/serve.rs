@@ -1,4 +1,5 @@
 use std::io::IsTerminal;
+use std::net::SocketAddr;
 use std::sync::Arc;
 
 use anyhow::Context;
@@ -8,6 +9,7 @@ use tracing_subscriber::EnvFilter;
 
 use crate::clock::SystemClock;
 use crate::config::{Config, LogFormat};
+use crate::operations::build_metrics_router;
 use crate::server::Server;
 
 /// Serves until SIGINT or SIGTERM, then finishes the running requests and jobs.
@@ -16,13 +18,15 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let mut interrupt = signal(SignalKind::interrupt())?;
     let mut terminate = signal(SignalKind::terminate())?;
 
-    let address = config.listen_address;
-    let listener = TcpListener::bind(address)
-        .await
-        .with_context(|| format!("cannot listen on YARDLIGHT_LISTEN_ADDRESS {address}"))?;
-    let server = Server::start(config, Arc::new(SystemClock), listener).await?;
+    let (address, metrics_address) = (config.listen_address, config.metrics_listen_address);
+    let mut server = Server::open(config, Arc::new(SystemClock)).await?;
     server.state.detectors.preload_detector().await?;
-    tracing::info!(%address, "listening");
+    if let Some(address) = metrics_address {
+        let listener = bind_listener("YARDLIGHT_METRICS_LISTEN_ADDRESS", address).await?;
+        server.serve_routes(listener, build_metrics_router(server.state.clone()));
+    }
+    server.start(bind_listener("YARDLIGHT_LISTEN_ADDRESS", address).await?);
+    tracing::info!(%address, version = env!("CARGO_PKG_VERSION"), "listening");
 
     tokio::select! {
         _ = interrupt.recv() => {}
@@ -31,6 +35,12 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
     tracing::info!("shutting down");
     server.shut_down().await;
     Ok(())
+}
+
+async fn bind_listener(setting_name: &str, address: SocketAddr) -> anyhow::Result<TcpListener> {
+    TcpListener::bind(address)
+        .await
+        .with_context(|| format!("cannot listen on {setting_name} {address}"))
 }
 
 fn initialize_logging(config: &Config) -> anyhow::Result<()> {

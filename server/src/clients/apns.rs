@@ -18,8 +18,6 @@ use crate::config::parse_http_url;
 use crate::push::{PushError, PushMessage, Urgency};
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(10);
-/// A ping finds a dead connection before an alert has to wait on it.
-const KEEP_ALIVE_INTERVAL: Duration = Duration::from_mins(1);
 /// APNs refuses a token that is renewed within 20 minutes, or is older than 60.
 const PROVIDER_TOKEN_LIFETIME: Duration = Duration::from_mins(40);
 
@@ -68,8 +66,6 @@ impl ApnsClient {
         let client = Self {
             http: create_client_builder(&config.apns_url)
                 .http2_prior_knowledge()
-                .http2_keep_alive_interval(KEEP_ALIVE_INTERVAL)
-                .http2_keep_alive_while_idle(true)
                 .pool_idle_timeout(None)
                 .timeout(REQUEST_TIMEOUT)
                 .build()?,

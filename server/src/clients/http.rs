@@ -7,10 +7,18 @@ use reqwest::header::{HeaderMap, RETRY_AFTER};
 use reqwest::redirect::Policy;
 use url::Url;
 
+/// A request's timeout leaves its HTTP/2 connection in use. One that is silent for this long during
+/// a request gets a ping, and is replaced if that has no answer in as long again.
+const HTTP2_PING_TIMEOUT: Duration = Duration::from_secs(5);
+
 /// A client that connects only to the address that it is given: it ignores redirects and proxy
 /// variables. It loads the system's certificates only if `url` uses TLS.
 pub fn create_client_builder(url: &Url) -> ClientBuilder {
-    let builder = ClientBuilder::new().redirect(Policy::none()).no_proxy();
+    let builder = ClientBuilder::new()
+        .redirect(Policy::none())
+        .no_proxy()
+        .http2_keep_alive_interval(HTTP2_PING_TIMEOUT)
+        .http2_keep_alive_timeout(HTTP2_PING_TIMEOUT);
     match url.scheme() {
         "https" => builder,
         _ => builder.tls_certs_only([]),

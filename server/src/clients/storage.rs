@@ -2,6 +2,7 @@
 
 use std::time::Duration;
 
+use anyhow::anyhow;
 use aws_sdk_s3::Client;
 use aws_sdk_s3::config::timeout::TimeoutConfig;
 use aws_sdk_s3::config::{
@@ -19,7 +20,9 @@ use crate::error::{ApiError, ErrorCode};
 
 pub const SIGNED_URL_LIFETIME: Duration = Duration::from_mins(5);
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
-const OPERATION_TIMEOUT: Duration = Duration::from_mins(10);
+/// Short, because a site uploads one clip at a time and a hung request delays the others.
+const RESPONSE_TIMEOUT: Duration = Duration::from_secs(15);
+const MIN_UPLOAD_BYTES_PER_SECOND: u64 = 250_000;
 const DELETE_CONCURRENCY: usize = 16;
 
 #[derive(Clone, Args)]
@@ -91,41 +94,26 @@ impl Storage {
         content_type: &str,
         body: ByteStream,
     ) -> Result<(), StorageError> {
+        let transfer_time = Duration::from_secs(body.size_hint().0 / MIN_UPLOAD_BYTES_PER_SECOND);
         let request = self.client.put_object().bucket(&self.bucket).key(key);
-        let response = request.content_type(content_type).body(body).send().await;
-        response
-            .map(drop)
-            .map_err(|error| StorageError::new("put", key, error))
+        let response = request.content_type(content_type).body(body).send();
+        await_response("put", key, RESPONSE_TIMEOUT + transfer_time, response).await?;
+        Ok(())
     }
 
     pub async fn get_object(&self, key: &str) -> Result<Bytes, StorageError> {
         let download = async {
-            let response = self
-                .client
-                .get_object()
-                .bucket(&self.bucket)
-                .key(key)
-                .send()
-                .await?;
-            anyhow::Ok(response.body.collect().await?.into_bytes())
+            let request = self.client.get_object().bucket(&self.bucket).key(key);
+            anyhow::Ok(request.send().await?.body.collect().await?.into_bytes())
         };
-        download
-            .await
-            .map_err(|error| StorageError::new("get", key, error))
+        await_response("get", key, RESPONSE_TIMEOUT, download).await
     }
 
     /// Succeeds for a key that does not exist.
     pub async fn delete_object(&self, key: &str) -> Result<(), StorageError> {
-        let response = self
-            .client
-            .delete_object()
-            .bucket(&self.bucket)
-            .key(key)
-            .send()
-            .await;
-        response
-            .map(drop)
-            .map_err(|error| StorageError::new("delete", key, error))
+        let request = self.client.delete_object().bucket(&self.bucket).key(key);
+        await_response("delete", key, RESPONSE_TIMEOUT, request.send()).await?;
+        Ok(())
     }
 
     /// Sends one request per key, because several stores refuse the SDK's `DeleteObjects` checksum.
@@ -155,6 +143,19 @@ impl Storage {
     }
 }
 
+async fn await_response<T, E: Into<anyhow::Error>>(
+    operation: &'static str,
+    key: &str,
+    timeout: Duration,
+    response: impl Future<Output = Result<T, E>>,
+) -> Result<T, StorageError> {
+    let result = match tokio::time::timeout(timeout, response).await {
+        Ok(result) => result.map_err(Into::into),
+        Err(_) => Err(anyhow!("no response within {timeout:?}")),
+    };
+    result.map_err(|cause: anyhow::Error| StorageError::new(operation, key, cause))
+}
+
 fn create_client(config: &StorageConfig, endpoint: Option<&Url>) -> Client {
     let credentials = Credentials::new(
         &config.s3_access_key_id,
@@ -165,7 +166,6 @@ fn create_client(config: &StorageConfig, endpoint: Option<&Url>) -> Client {
     );
     let timeouts = TimeoutConfig::builder()
         .connect_timeout(CONNECT_TIMEOUT)
-        .operation_timeout(OPERATION_TIMEOUT)
         .build();
     let mut builder = aws_sdk_s3::Config::builder()
         .region(Region::new(config.s3_region.clone()))

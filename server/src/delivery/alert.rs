@@ -4,7 +4,7 @@ use super::DeliveryReason;
 use super::summary::request_summary;
 use crate::events::{AiVerdict, CameraContext, EventState, EventType, MAX_REPORT_DELAY};
 use crate::monitoring::{ForwardableEvent, forward_event};
-use crate::push::{Notification, NotificationTarget, notify_org};
+use crate::push::{Notification, NotificationTarget, PushMessage, enqueue_message};
 use crate::tracks::{Track, ZoneVisit};
 use crate::transaction::Transaction;
 
@@ -33,8 +33,11 @@ pub async fn deliver_event(
         return request_summary(transaction, context.site.id, event.id).await;
     }
 
-    let notification = compose_notification(context, event, track, &note, now);
-    let recipient_count = notify_org(transaction, context.site.org_id, notification).await?;
+    let message = PushMessage {
+        detected_at: Some(event.started_at.max(track.summary.started_at)),
+        ..compose_notification(context, event, track, &note, now).into()
+    };
+    let recipient_count = enqueue_message(transaction, context.site.org_id, &message).await?;
     sqlx::query!(
         "UPDATE events SET recipient_count = ? WHERE id = ?",
         i64::try_from(recipient_count)?,

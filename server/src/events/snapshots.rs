@@ -17,7 +17,6 @@ use crate::transaction::Transaction;
 
 /// An open track can start another event at any time, also after its gateway's outage.
 const OPEN_TRACK_FRAME_LIFETIME: Duration = Duration::from_hours(24);
-const UPLOAD_TIMEOUT: Duration = Duration::from_secs(30);
 
 /// Keeps `frame` as the track's best one, and lets it expire when the track closes.
 pub async fn store_frame(
@@ -155,11 +154,11 @@ impl StoreSnapshot {
         let thumb_key = format!("events/{}/thumbnail.jpg", self.event_id);
         let snapshot_key = format!("events/{}/snapshot.jpg", self.event_id);
         let storage = &state.storage;
-        let uploads = futures_util::future::try_join(
+        futures_util::future::try_join(
             storage.put_object(&thumb_key, "image/jpeg", thumbnail_jpeg.into()),
             storage.put_object(&snapshot_key, "image/jpeg", snapshot.jpeg.clone().into()),
-        );
-        tokio::time::timeout(UPLOAD_TIMEOUT, uploads).await??;
+        )
+        .await?;
 
         let mut transaction = state.database.begin().await?;
         let update = sqlx::query!(

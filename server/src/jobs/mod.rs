@@ -12,7 +12,9 @@ use serde::de::DeserializeOwned;
 
 pub use periodic::PeriodicTask;
 pub(crate) use signals::JobSignals;
-pub(crate) use storage::{delete_finished_jobs, insert_job, migrate_job_tables};
+pub(crate) use storage::{
+    count_waiting_jobs, delete_finished_jobs, has_recent_heartbeat, insert_job, migrate_job_tables,
+};
 pub use worker::JobWorker;
 
 use crate::state::AppState;

@@ -56,6 +56,26 @@ pub async fn delete_finished_jobs(state: AppState) -> anyhow::Result<()> {
     Ok(())
 }
 
+/// Counts the jobs that are due, running or waiting for a retry, and not those scheduled for later.
+pub async fn count_waiting_jobs(reader: &SqlitePool, queue: &str) -> sqlx::Result<i64> {
+    sqlx::query_scalar(
+        "SELECT count(*) FROM Jobs
+         WHERE job_type = ? AND status IN ('Pending', 'Queued', 'Running', 'Failed')
+             AND (status != 'Pending' OR run_at <= unixepoch())
+             AND (status != 'Failed' OR attempts < max_attempts)",
+    )
+    .bind(queue)
+    .fetch_one(reader)
+    .await
+}
+
+pub async fn has_recent_heartbeat(reader: &SqlitePool, max_age: Duration) -> sqlx::Result<bool> {
+    sqlx::query_scalar("SELECT EXISTS (SELECT 1 FROM Workers WHERE last_seen >= unixepoch() - ?)")
+        .bind(max_age.as_secs_f64())
+        .fetch_one(reader)
+        .await
+}
+
 /// `run_at` is in whole Unix seconds. A delayed job's value is rounded up, so it never runs early.
 fn compute_run_at(delay: Duration) -> anyhow::Result<u32> {
     let due = SystemTime::now()

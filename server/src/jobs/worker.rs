@@ -21,7 +21,7 @@ const RESTART_DELAY: Duration = Duration::from_secs(1);
 /// Runs the jobs of one queue.
 #[derive(Clone, Copy)]
 pub struct JobWorker {
-    queue: &'static str,
+    pub queue: &'static str,
     concurrency: usize,
     max_retry_delay: Duration,
     /// Takes untyped JSON, because a payload that apalis fails to decode ends its worker.
@@ -93,7 +93,11 @@ impl JobWorker {
     ) -> Result<(), BoxDynError> {
         // A separate task turns a panic into an error, which would otherwise end the worker.
         let outcome = tokio::spawn((self.handler)(payload, state.clone())).await;
-        let (delay, error) = match outcome.unwrap_or_else(|panic| Err(panic.into())) {
+        let outcome = outcome.unwrap_or_else(|panic| Err(panic.into()));
+        if outcome.is_err() {
+            state.metrics.record_job_failure(self.queue);
+        }
+        let (delay, error) = match outcome {
             Ok(()) => return Ok(()),
             Err(JobError::Retry(error)) => (self.compute_backoff(attempt_number), error),
             Err(JobError::RetryAfter(delay, error)) => (delay, error),

@@ -93,6 +93,8 @@ pub struct PushMessage {
     pub replacement_key: String,
     pub urgency: Urgency,
     pub expires_at: Timestamp,
+    /// For an alert, when the camera first saw its cause.
+    pub detected_at: Option<Timestamp>,
 }
 
 store_as_json!(PushMessage);
@@ -106,6 +108,7 @@ impl From<Notification> for PushMessage {
             replacement_key: notification.replacement_key,
             urgency: notification.target.get_default_urgency(),
             expires_at: notification.created_at + TIME_TO_LIVE,
+            detected_at: None,
         }
     }
 }

@@ -30,7 +30,7 @@ pub async fn notify_org(
     enqueue_message(transaction, org_id, &notification.into()).await
 }
 
-/// `notify_org` for a caller that chooses the urgency.
+/// `notify_org` for a caller that sets `urgency` or `detected_at`.
 pub async fn enqueue_message(
     transaction: &mut Transaction,
     org_id: OrgId,
@@ -164,7 +164,14 @@ async fn attempt_delivery(
     message: &PushMessage,
 ) -> JobResult {
     match send_to_device(state, device, message).await {
-        Ok(()) | Err(PushError::Unregistered { .. }) => Ok(()),
+        Ok(()) => {
+            if let Some(detected_at) = message.detected_at {
+                let latency = state.now().duration_since(detected_at);
+                state.metrics.record_alert_latency(latency);
+            }
+            Ok(())
+        }
+        Err(PushError::Unregistered { .. }) => Ok(()),
         Err(PushError::Rejected(cause)) => {
             tracing::error!(session_id = %device.session_id, "a push was rejected: {cause:#}");
             Ok(())

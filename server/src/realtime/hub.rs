@@ -50,6 +50,14 @@ impl Realtime {
         self.send_broadcast(org_id, Broadcast::Revalidate);
     }
 
+    pub fn count_sockets(&self) -> usize {
+        let channels = self.0.lock().expect("the lock is not poisoned");
+        channels
+            .values()
+            .map(|channel| channel.sender.receiver_count())
+            .sum()
+    }
+
     pub(super) fn subscribe(&self, user: &CurrentUser) -> ApiResult<Subscription> {
         let mut channels = self.0.lock().expect("the lock is not poisoned");
         let channel = channels.entry(user.org_id).or_insert_with(|| OrgChannel {

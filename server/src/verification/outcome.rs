@@ -1,10 +1,14 @@
+use strum::{EnumIter, IntoStaticStr};
 use yardlight_vision::Verdict;
 
 use crate::events::AiVerdict;
 
 /// The result of one attempt to verify a track. A track keeps the latest in this order.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, sqlx::Type)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, EnumIter, IntoStaticStr, sqlx::Type,
+)]
 #[sqlx(rename_all = "snake_case")]
+#[strum(serialize_all = "snake_case")]
 pub enum VerificationOutcome {
     TimedOut,
     /// The detector failed, or an image was unreadable.

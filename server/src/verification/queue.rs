@@ -89,5 +89,7 @@ pub async fn record_outcome(
         frame: None,
     };
     track.summary.apply_outcome(outcome);
+    let metrics = state.metrics.clone();
+    transaction.run_after_commit(move || metrics.record_verdict(outcome));
     apply_track_change(state, transaction, context, track, change).await
 }

@@ -13,6 +13,7 @@ mod gateways;
 mod health;
 mod insights;
 mod jobs;
+mod operations;
 mod passkeys;
 mod push;
 mod realtime;

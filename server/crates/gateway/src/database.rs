@@ -29,12 +29,16 @@ pub async fn open_database(data_directory: &Path) -> anyhow::Result<SqlitePool> 
     Ok(pool)
 }
 
-/// The database holds the token and camera passwords. SQLite gives its journal the same mode.
-fn create_private_file(directory: &Path, path: &Path) -> std::io::Result<()> {
+pub fn create_private_directory(directory: &Path) -> std::io::Result<()> {
     DirBuilder::new()
         .recursive(true)
         .mode(0o700)
-        .create(directory)?;
+        .create(directory)
+}
+
+/// The database holds the token and camera passwords. SQLite gives its journal the same mode.
+fn create_private_file(directory: &Path, path: &Path) -> std::io::Result<()> {
+    create_private_directory(directory)?;
     OpenOptions::new()
         .write(true)
         .create_new(true)

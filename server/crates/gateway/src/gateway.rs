@@ -14,7 +14,7 @@ use crate::cameras::{CameraManager, CameraServices, CameraSetup, run_relocation}
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::control::ControlClient;
-use crate::database::open_database;
+use crate::database::{create_private_directory, open_database};
 use crate::identity::{load_identity, save_clock_checkpoint};
 use crate::onvif::Discovery;
 use crate::recording::{Recorder, RecorderSettings};
@@ -29,8 +29,8 @@ const CLOCK_CHECKPOINT_INTERVAL: Duration = Duration::from_secs(60);
 pub async fn run_gateway(config: Config, shutdown: CancellationToken) -> anyhow::Result<()> {
     let ffmpeg = Ffmpeg::inspect(&config.ffmpeg_path).await?;
     let detectors = load_detectors(&config)?;
-    let database = open_database(&config.data_directory).await?;
     let _directory_lock = lock_directory(&config.data_directory)?;
+    let database = open_database(&config.data_directory).await?;
     let identity = load_identity(&database).await?;
 
     let clock = Clock::starting_at(estimate_start_time(
@@ -134,7 +134,9 @@ fn load_detectors(config: &Config) -> anyhow::Result<DetectorPool> {
 
 /// The lock lasts until the returned file is closed.
 fn lock_directory(directory: &Path) -> anyhow::Result<File> {
-    let file = File::open(directory)?;
+    let file = create_private_directory(directory)
+        .and_then(|()| File::open(directory))
+        .with_context(|| format!("cannot open `data_directory` {}", directory.display()))?;
     file.try_lock().with_context(|| {
         format!(
             "another gateway uses `data_directory` {}",

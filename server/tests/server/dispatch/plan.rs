@@ -1,24 +1,16 @@
 use std::process::Output;
 
 use serde_json::json;
-use tokio::process::Command;
 use yardlight_protocol::OrgId;
 use yardlight_server::orgs::PlanStatus;
 
 use super::fixture::Fixture;
+use crate::support::command::run_subcommand;
 
 /// Runs the admin command as its own process, beside the running server.
 async fn run_set_plan(fixture: &Fixture, org: &str, arguments: &[&str]) -> Output {
-    Command::new(env!("CARGO_BIN_EXE_yardlight-server"))
-        .args(["org", "set-plan", "--org", org])
-        .args(arguments)
-        .env(
-            "YARDLIGHT_DATABASE_PATH",
-            &fixture.app.state.config.database.database_path,
-        )
-        .output()
-        .await
-        .unwrap()
+    let arguments = [&["org", "set-plan", "--org", org], arguments].concat();
+    run_subcommand(&fixture.app.state.config.database.database_path, &arguments).await
 }
 
 async fn set_plan(fixture: &Fixture, arguments: &[&str]) {

@@ -70,9 +70,8 @@ impl TestApp {
             .try_init()
             .ok();
         let clock = Arc::new(TestClock::default());
-        let server = Server::start(config, clock.clone(), listener)
-            .await
-            .unwrap();
+        let mut server = Server::open(config, clock.clone()).await.unwrap();
+        server.start(listener);
         Self {
             state: server.state.clone(),
             anonymous: TestClient::new(format!("http://{address}")),
@@ -89,9 +88,8 @@ impl TestApp {
         let config = self.state.config.clone();
         self.server.shut_down().await;
         let listener = TcpListener::bind(config.listen_address).await.unwrap();
-        let server = Server::start(config, self.clock.clone(), listener)
-            .await
-            .unwrap();
+        let mut server = Server::open(config, self.clock.clone()).await.unwrap();
+        server.start(listener);
         Self {
             state: server.state.clone(),
             server,
@@ -117,6 +115,14 @@ impl TestApp {
             .execute(&mut *transaction)
             .await
             .unwrap();
+        transaction.commit().await.unwrap();
+    }
+
+    /// Runs one or more statements in a transaction.
+    pub async fn execute_sql(&self, statements: &'static str) {
+        let mut transaction = self.state.database.begin().await.unwrap();
+        let query = sqlx::raw_sql(statements);
+        query.execute(&mut *transaction).await.unwrap();
         transaction.commit().await.unwrap();
     }
 

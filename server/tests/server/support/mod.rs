@@ -1,6 +1,7 @@
 pub mod app;
 pub mod client;
 pub mod clock;
+pub mod command;
 pub mod gateway;
 pub mod mail;
 pub mod monitoring_center;

@@ -1,0 +1,5 @@
+mod backup;
+mod database_access;
+mod metrics;
+mod probes;
+mod settings;
