@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AlertsScreen } from '@/app/tabs/AlertsScreen';
 import { CamerasScreen } from '@/app/tabs/CamerasScreen';
+import { InsightsScreen } from '@/app/tabs/InsightsScreen';
+import { SearchScreen } from '@/app/tabs/SearchScreen';
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
 import { Icon } from '@/components/ui/Icon';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
@@ -67,6 +69,8 @@ export function SiteTabs() {
         options={{ tabBarBadge: formatBadgeCount(site.unreadAlertCount) }}
       />
       <Tabs.Screen name="Cameras" component={CamerasScreen} />
+      <Tabs.Screen name="Search" component={SearchScreen} />
+      <Tabs.Screen name="Insights" component={InsightsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
