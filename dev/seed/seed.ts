@@ -5,6 +5,7 @@ import { armDemoSite } from './arm-demo-site';
 import { saveDemoContacts } from './demo-contacts';
 import { addDemoExceptions } from './demo-exceptions';
 import type { DemoGateways } from './demo-gateways';
+import { seedHistory } from './history/seed-history';
 import { TEST_LOGINS } from './test-logins';
 
 const ORGS: OrgOptions[] = [
@@ -46,6 +47,9 @@ export async function seedDemoData(stack: Stack, gateways: DemoGateways) {
 
   const pastDueOwner = await signIn(stack, TEST_LOGINS.pastDue.email);
   await createSite(pastDueOwner, GARDEN_CENTER, gateways.gardenCenter);
+
+  // Last, because it restarts the server, and pairing needs the gateways connected.
+  await seedHistory(stack, owner, site);
 
   return { owner, viewer, pastDueOwner, site };
 }
