@@ -89,7 +89,7 @@ function RangeBound({ bound, range, now, previewUrl, onChange }: RangeBoundProps
     <View className="flex-1 gap-2">
       <SectionLabel label={label} />
       <View className="aspect-video items-center justify-center overflow-hidden rounded-xl bg-muted">
-        <Icon name="cameraOff" color="muted" />
+        <Icon name="image" color="muted" />
         <Image
           source={previewUrl && `${previewUrl}?at=${serializeTime(time)}`}
           recyclingKey={String(time)}
