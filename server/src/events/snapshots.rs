@@ -9,6 +9,7 @@ use yardlight_protocol::{BoundingBox, SnapshotMetadata, Timestamp, TrackId};
 use yardlight_vision::crop_thumbnail;
 
 use super::{EventId, EventState, publish_change};
+use crate::clips::DeleteObjects;
 use crate::delivery::DeliveryReason;
 use crate::jobs::{Job, JobResult};
 use crate::state::AppState;
@@ -112,6 +113,11 @@ struct PendingSnapshot {
     jpeg: Vec<u8>,
 }
 
+struct ImageKeys {
+    thumbnail: String,
+    snapshot: String,
+}
+
 impl Job for StoreSnapshot {
     const QUEUE: &'static str = "store_snapshot";
     /// About a month at `MAX_RETRY_DELAY`.
@@ -135,61 +141,82 @@ impl Job for StoreSnapshot {
         };
 
         let (jpeg, bounding_box) = (snapshot.jpeg.clone(), snapshot.bounding_box.0);
-        match tokio::task::spawn_blocking(move || crop_thumbnail(&jpeg, bounding_box)).await? {
-            Ok(thumbnail_jpeg) => self.store_images(&state, &snapshot, thumbnail_jpeg).await?,
-            Err(error) => tracing::warn!(event_id = %self.event_id, "unusable frame: {error}"),
+        let cropping = tokio::task::spawn_blocking(move || crop_thumbnail(&jpeg, bounding_box));
+        let keys = match cropping.await? {
+            Ok(thumbnail_jpeg) => Some(
+                self.upload_images(&state, &snapshot, thumbnail_jpeg)
+                    .await?,
+            ),
+            Err(error) => {
+                tracing::warn!(event_id = %self.event_id, "unusable frame: {error}");
+                None
+            }
+        };
+
+        let mut transaction = state.database.begin().await?;
+        if let Some(keys) = keys {
+            self.save_keys(&state, &mut transaction, &snapshot, keys)
+                .await?;
         }
-        Ok(self.complete_request(&state, &snapshot).await?)
+        self.complete_request(&mut transaction, &snapshot).await?;
+        Ok(transaction.commit().await?)
     }
 }
 
 impl StoreSnapshot {
     /// A better view overwrites the objects of an earlier one, so none is left unreferenced.
-    async fn store_images(
+    async fn upload_images(
         &self,
         state: &AppState,
         snapshot: &PendingSnapshot,
         thumbnail_jpeg: Vec<u8>,
-    ) -> anyhow::Result<()> {
-        let thumb_key = format!("events/{}/thumbnail.jpg", self.event_id);
-        let snapshot_key = format!("events/{}/snapshot.jpg", self.event_id);
+    ) -> anyhow::Result<ImageKeys> {
+        let keys = ImageKeys {
+            thumbnail: format!("events/{}/thumbnail.jpg", self.event_id),
+            snapshot: format!("events/{}/snapshot.jpg", self.event_id),
+        };
         let storage = &state.storage;
         futures_util::future::try_join(
-            storage.put_object(&thumb_key, "image/jpeg", thumbnail_jpeg.into()),
-            storage.put_object(&snapshot_key, "image/jpeg", snapshot.jpeg.clone().into()),
+            storage.put_object(&keys.thumbnail, "image/jpeg", thumbnail_jpeg.into()),
+            storage.put_object(&keys.snapshot, "image/jpeg", snapshot.jpeg.clone().into()),
         )
         .await?;
+        Ok(keys)
+    }
 
-        let mut transaction = state.database.begin().await?;
+    async fn save_keys(
+        &self,
+        state: &AppState,
+        transaction: &mut Transaction,
+        snapshot: &PendingSnapshot,
+        keys: ImageKeys,
+    ) -> anyhow::Result<()> {
         let update = sqlx::query!(
             "UPDATE events SET thumb_key = ?, snapshot_key = ?, snapshot_at = ?, snapshot_box = ?
              WHERE id = ? AND NOT clip_expired",
-            thumb_key,
-            snapshot_key,
+            keys.thumbnail,
+            keys.snapshot,
             snapshot.captured_at,
             snapshot.bounding_box,
             self.event_id
         )
-        .execute(&mut *transaction)
+        .execute(&mut **transaction)
         .await?;
         if update.rows_affected() == 0 {
             // Retention has passed this event and will not return to it.
-            drop(transaction);
-            return Ok(storage
-                .delete_objects(vec![thumb_key, snapshot_key])
-                .await?);
+            let keys = vec![keys.thumbnail, keys.snapshot];
+            return transaction.enqueue_job(&DeleteObjects { keys }).await;
         }
-        publish_change(state, &mut transaction, self.event_id).await?;
-        transaction.commit().await
+        publish_change(state, transaction, self.event_id).await?;
+        Ok(())
     }
 
     /// Runs the job again if a better view arrived during the upload.
     async fn complete_request(
         &self,
-        state: &AppState,
+        transaction: &mut Transaction,
         snapshot: &PendingSnapshot,
     ) -> anyhow::Result<()> {
-        let mut transaction = state.database.begin().await?;
         let deletion = sqlx::query!(
             "DELETE FROM pending_snapshots
              WHERE event_id = ?1 AND track_id = ?2
@@ -198,11 +225,11 @@ impl StoreSnapshot {
             snapshot.track_id,
             snapshot.captured_at
         )
-        .execute(&mut *transaction)
+        .execute(&mut **transaction)
         .await?;
         if deletion.rows_affected() == 0 {
             transaction.enqueue_job(self).await?;
         }
-        transaction.commit().await
+        Ok(())
     }
 }

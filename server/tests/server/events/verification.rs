@@ -2,6 +2,9 @@ use std::time::Duration;
 
 use serde_json::{Value, json};
 use yardlight_protocol::Timestamp;
+use yardlight_server::events::AiVerdict;
+use yardlight_server::verification::VerificationOutcome;
+use yardlight_vision::Verdict;
 
 use super::{INTRUSION_PUSH, NO_PUSHES};
 use crate::support::scene::{NIGHT, Scene};
@@ -168,6 +171,13 @@ async fn unreadable_image_gives_an_unverified_alert() {
         .await;
 
     assert_eq!(scene.list_push_titles(), [UNVERIFIED_PUSH]);
+}
+
+#[test]
+fn borderline_score_gives_unverified() {
+    let outcome = VerificationOutcome::from(Verdict::Unverified);
+
+    assert_eq!(outcome.to_verdict(), AiVerdict::Unverified);
 }
 
 #[tokio::test]
