@@ -5,6 +5,8 @@ import { type ApiClient, requireData } from '../stack/api-client';
 import { waitFor } from '../stack/wait';
 import type { ProviderFailure, PushInbox } from './inbox';
 
+export type Phone = Awaited<ReturnType<typeof registerPhone>>;
+
 /** Registers a new device token for the session of `api`, and gives access to its pushes. */
 export async function registerPhone(
   inbox: PushInbox,
@@ -18,6 +20,11 @@ export async function registerPhone(
   return {
     token,
     listPushes,
+    listPushedEventIds: () =>
+      listPushes().flatMap(({ data }) => {
+        const target = data as Schemas['NotificationTarget'];
+        return target.kind === 'event' ? [target.eventId] : [];
+      }),
     /** Returns the oldest push whose title matches `titlePattern`. */
     waitForPush: (titlePattern = /./) =>
       waitFor(`a push with the title ${titlePattern}`, () =>

@@ -15,14 +15,18 @@ const CORS_HEADERS = {
  * A reverse proxy that adds what only a browser needs: CORS, and a bearer token for the WebSocket
  * handshake, which a browser can send only as the subprotocols `bearer, TOKEN`.
  */
-export function startApiProxy(serverPort: number, port: number, listenAddress: string) {
+export function createApiProxy(serverPort: number) {
   const proxy = http.createServer((request, response) =>
     forwardRequest(serverPort, request, response),
   );
   proxy.on('upgrade', (request, socket) => forwardUpgrade(serverPort, request, socket));
   // Closing idle connections would race with a client that is about to reuse one.
   proxy.keepAliveTimeout = 0;
-  return startListener(proxy, port, listenAddress);
+  return proxy;
+}
+
+export function startApiProxy(serverPort: number, port: number, listenAddress: string) {
+  return startListener(createApiProxy(serverPort), port, listenAddress);
 }
 
 function createUpstreamRequest(
@@ -55,6 +59,7 @@ function forwardRequest(
     pipeline(upstreamResponse, response, () => {});
   });
   upstream.on('error', () => response.headersSent || response.destroy());
+  request.on('error', () => upstream.destroy());
   request.pipe(upstream);
 }
 

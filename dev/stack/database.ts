@@ -2,23 +2,28 @@ import { Database, type SQLiteValue } from 'node-sqlite3-wasm';
 
 import type { Stack } from './stack';
 
-/**
- * Runs `edit` in one transaction, for data that no API can create, such as past events. The server
- * is stopped meanwhile, because this SQLite build cannot share a database with another process.
- */
+/** Runs `action` in one transaction. This SQLite build cannot share a file with another process. */
+export function withDatabaseFile<Result>(filePath: string, action: (database: Database) => Result) {
+  const database = new Database(filePath, { fileMustExist: true });
+  try {
+    database.exec('PRAGMA locking_mode = EXCLUSIVE; BEGIN');
+    const result = action(database);
+    database.exec('COMMIT');
+    return result;
+  } finally {
+    database.close();
+  }
+}
+
+/** Stops the server while `edit` writes data that no API can create, such as past events. */
 export async function editDatabase<Result>(
   { server }: Stack,
   edit: (database: Database) => Result,
 ) {
   await server.process.stop();
-  const database = new Database(server.databasePath, { fileMustExist: true });
   try {
-    database.exec('PRAGMA locking_mode = EXCLUSIVE; BEGIN');
-    const result = edit(database);
-    database.exec('COMMIT');
-    return result;
+    return withDatabaseFile(server.databasePath, edit);
   } finally {
-    database.close();
     await server.process.start();
   }
 }

@@ -77,6 +77,7 @@ export async function startGateway(
   return {
     name,
     dataDirectory,
+    databasePath: path.join(dataDirectory, 'gateway.db'),
     demoCameras,
     process,
     /** Returns undefined before the gateway has registered and after it is paired. */

@@ -46,6 +46,11 @@ export function isPortOpen(port: number, host = LOOPBACK_ADDRESS) {
   });
 }
 
+export async function isUrlOk(url: string) {
+  const response = await fetch(url, { method: 'HEAD' }).catch(() => undefined);
+  return response?.ok === true;
+}
+
 /** Chooses a port for a child process to listen on. */
 export async function findFreePort(): Promise<number> {
   const port = randomInt(CHOSEN_PORT_RANGE.start, CHOSEN_PORT_RANGE.end);

@@ -3,7 +3,7 @@ import { closeSync, mkdirSync, openSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { isPortOpen } from './network';
+import { isPortOpen, isUrlOk } from './network';
 import { waitFor } from './wait';
 
 const runningChildren = new Set<ChildProcess>();
@@ -19,12 +19,14 @@ interface ProcessOptions {
   logPath: string;
   /** `start` resolves once the process accepts connections on this loopback port. */
   port?: number;
+  /** `start` resolves once this URL answers with a 2xx status. */
+  readinessUrl?: string;
 }
 
 /** A child process that can be stopped and started again. It ends with this process. */
 export class ManagedProcess {
   private child?: ChildProcess;
-  private exit: Promise<unknown> = Promise.resolve();
+  private exit = Promise.resolve<number | null>(null);
 
   constructor(private readonly options: ProcessOptions) {}
 
@@ -33,7 +35,7 @@ export class ManagedProcess {
   }
 
   async start() {
-    const { command, args, environment, logPath, port } = this.options;
+    const { command, args, environment, logPath, port, readinessUrl } = this.options;
     mkdirSync(path.dirname(logPath), { recursive: true });
     const logDescriptor = openSync(logPath, 'a');
     const child = spawn(command, args, {
@@ -48,11 +50,13 @@ export class ManagedProcess {
     this.exit = new Promise((resolve) => child.on('exit', resolve));
     child.on('exit', () => runningChildren.delete(child));
     if (port) await this.waitWhileRunning(`port ${port}`, () => isPortOpen(port));
+    if (readinessUrl) await this.waitWhileRunning('the readiness', () => isUrlOk(readinessUrl));
   }
 
-  async stop(signal: NodeJS.Signals = 'SIGTERM') {
+  /** Returns the exit code, or null if a signal ended the process. */
+  stop(signal: NodeJS.Signals = 'SIGTERM') {
     this.child?.kill(signal);
-    await this.exit;
+    return this.exit;
   }
 
   readLog() {

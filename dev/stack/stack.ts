@@ -33,7 +33,7 @@ export interface StackOptions {
 }
 
 interface Stoppable {
-  stop: () => Promise<void>;
+  stop: () => Promise<unknown>;
 }
 
 export type Stack = Awaited<ReturnType<typeof startStack>>;
