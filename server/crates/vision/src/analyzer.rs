@@ -5,8 +5,9 @@ use std::time::Duration;
 
 use yardlight_protocol::Timestamp;
 
+use crate::appearance::Appearance;
 use crate::confirmation::REFERENCE_FRAME_AGE;
-use crate::crops::plan_crops;
+use crate::crops::CropPlanner;
 use crate::detections::detect_in_crops;
 use crate::detector::Detector;
 use crate::error::VisionError;
@@ -68,18 +69,19 @@ impl CameraAnalyzer {
                 previous_scene.insert(Scene::new(frame, at))
             }
         };
+        let is_due = |region| scene.crop_planner.is_search_due(region, at);
         let regions = scene.motion.regions();
-        let has_new_motion = regions
-            .iter()
-            .any(|region| region.is_new && !self.tracker.is_tracking(&region.bounding_box, at));
+        let has_new_motion = regions.iter().any(|region| {
+            region.is_new && is_due(region) && !self.tracker.is_tracking(&region.bounding_box, at)
+        });
         if has_new_motion || self.tracker.has_unconfirmed_tracks() {
             AnalysisPriority::NewMotion
         } else if self.tracker.has_tracks() || !self.pending_updates.is_empty() {
             AnalysisPriority::OpenTrack
-        } else if regions.is_empty() {
-            AnalysisPriority::Idle
-        } else {
+        } else if regions.iter().any(is_due) {
             AnalysisPriority::PersistentMotion
+        } else {
+            AnalysisPriority::Idle
         }
     }
 
@@ -92,13 +94,15 @@ impl CameraAnalyzer {
     ) -> Result<Vec<TrackUpdate>, VisionError> {
         let scene = self
             .scene
-            .as_ref()
+            .as_mut()
             .filter(|scene| scene.size == frame.size());
         let scene = scene.ok_or(VisionError::UnexpectedFrame)?;
         let at = scene.latest_frame_at;
 
         let track_boxes = self.tracker.take_search_boxes(at);
-        let crops = plan_crops(&track_boxes, scene.motion.regions(), scene.size);
+        let crops = scene
+            .crop_planner
+            .plan_crops(&track_boxes, scene.motion.regions(), at);
         let observations: Vec<Observation> = detect_in_crops(detector, frame, &crops)?
             .into_iter()
             .map(|detection| Observation {
@@ -106,6 +110,7 @@ impl CameraAnalyzer {
                 moving_fraction: scene
                     .motion
                     .measure_moving_fraction(&detection.bounding_box),
+                appearance: Appearance::measure(frame, &detection.bounding_box),
                 frame: frame.clone(),
                 at,
             })
@@ -114,7 +119,7 @@ impl CameraAnalyzer {
         let mut updates = std::mem::take(&mut self.pending_updates);
         updates.extend(
             self.tracker
-                .update(&observations, scene.reference_frame(), at),
+                .update(observations, scene.reference_frame(), at),
         );
         Ok(updates)
     }
@@ -131,6 +136,7 @@ struct Scene {
     size: FrameSize,
     latest_frame_at: Timestamp,
     motion: MotionDetector,
+    crop_planner: CropPlanner,
     /// Never empty. Only the first frame can be older than `REFERENCE_FRAME_AGE`.
     history: VecDeque<(Timestamp, Frame)>,
 }
@@ -141,6 +147,7 @@ impl Scene {
             size: frame.size(),
             latest_frame_at: at,
             motion: MotionDetector::new(frame),
+            crop_planner: CropPlanner::new(frame.size()),
             history: VecDeque::from([(at, frame.clone())]),
         }
     }

@@ -2,7 +2,7 @@
 
 use std::time::Duration;
 
-use yardlight_protocol::{BoundingBox, ObjectKind};
+use yardlight_protocol::BoundingBox;
 
 use crate::correlation::correlate_gradients;
 use crate::detections::find_touched_edges;
@@ -14,18 +14,43 @@ use crate::track::Observation;
 pub const REFERENCE_FRAME_AGE: Duration = Duration::from_secs(2);
 /// A box has changed when it correlates with the reference frame by no more than this.
 const MAX_CHANGED_CORRELATION: f32 = 0.7;
+/// From this correlation on, the object is where it was in the reference frame.
+const MIN_RESTING_CORRELATION: f32 = 0.8;
 /// Displacements are in box sizes: the square root of the smaller box's area.
 const MIN_VEHICLE_DISPLACEMENT: f32 = 0.25;
-/// This displacement passes without a change, as behind a fence whose edges dominate the box.
-const CONCLUSIVE_DISPLACEMENT: f32 = 1.0;
-const REQUIRED_PASS_COUNT: u32 = 2;
+/// The smallest displacement that is more than the detector's jitter.
+const MIN_DISPLACEMENT: f32 = 0.08;
+/// Jitter does not shrink with the box, so a vehicle's shift and size have minimums, in pixels.
+const MIN_VEHICLE_SHIFT: f32 = 5.0;
+const MIN_VEHICLE_SIZE: f32 = 40.0;
+/// Behind a fence, whose edges dominate the box, an object does not count as changed. It shows
+/// movement once it has been displaced in this many successive steps, and this far in all.
+const MIN_TRAVEL_STEP_COUNT: u32 = 3;
+const MIN_TRAVEL_DISPLACEMENT: f32 = 1.0;
+
+/// Evidence is the sum of the scores of successive detections that show movement. It takes
+/// two confident detections, or more doubtful ones.
+const REQUIRED_EVIDENCE: f32 = 1.0;
+/// The detector scores vehicles lower than people.
+const VEHICLE_EVIDENCE_BONUS: f32 = 0.1;
+const MAX_EVIDENCE_PER_DETECTION: f32 = 0.9;
+/// This much evidence confirms a creeping vehicle before `MIN_VEHICLE_DISPLACEMENT`, if its box
+/// has changed more than a passer-by would change it.
+const CREEPING_VEHICLE_EVIDENCE: f32 = 2.0;
+const MAX_CREEPING_CORRELATION: f32 = 0.45;
+const MIN_CREEPING_DISPLACEMENT: f32 = 0.11;
+/// A box that overlaps the track's first box by less than this is in another place.
+const MAX_OTHER_PLACE_IOU: f32 = 0.3;
 
 pub struct Confirmation {
     reference_frame: Frame,
     first_box: BoundingBox,
-    /// The latest box that had not changed, or else the first.
+    /// The latest box of the object at rest, or else the first.
     resting_box: BoundingBox,
-    successive_pass_count: u32,
+    evidence: f32,
+    previous_box: BoundingBox,
+    travel_step_count: u32,
+    is_confirmed: bool,
 }
 
 impl Confirmation {
@@ -34,64 +59,102 @@ impl Confirmation {
             reference_frame,
             first_box,
             resting_box: first_box,
-            successive_pass_count: 0,
+            evidence: 0.0,
+            previous_box: first_box,
+            travel_step_count: 0,
+            is_confirmed: false,
         }
     }
 
     pub fn is_confirmed(&self) -> bool {
-        self.successive_pass_count >= REQUIRED_PASS_COUNT
+        self.is_confirmed
     }
 
-    /// Whether the observed box shows something that was not there before the track began.
-    pub fn has_changed(&self, observation: &Observation) -> bool {
-        let area = &observation.detection.bounding_box;
-        correlate_gradients(&observation.frame, &self.reference_frame, area)
-            <= MAX_CHANGED_CORRELATION
+    /// Whether the observation is a fixed object that the tracked one only passes.
+    pub fn is_background(&self, observation: &Observation) -> bool {
+        let overlap = self
+            .first_box
+            .intersection_over_union(&observation.detection.bounding_box);
+        overlap < MAX_OTHER_PLACE_IOU
+            && self.correlate_with_reference(observation) > MAX_CHANGED_CORRELATION
     }
 
     pub fn add_observation(&mut self, observation: &Observation) {
-        if self.is_confirmed() {
+        if self.is_confirmed {
             return;
         }
-        let has_changed = self.has_changed(observation);
-        if !has_changed {
-            self.resting_box = observation.detection.bounding_box;
+        let current_box = observation.detection.bounding_box;
+        let correlation = self.correlate_with_reference(observation);
+        let has_changed = correlation <= MAX_CHANGED_CORRELATION;
+        if correlation >= MIN_RESTING_CORRELATION {
+            self.resting_box = current_box;
         }
-        if observation.is_moving() && self.has_moved(observation, has_changed) {
-            self.successive_pass_count += 1;
+        let is_traveling = self.update_travel(current_box);
+        let displacement = self.measure_displacement_from_rest(observation);
+
+        let is_vehicle = observation.is_vehicle();
+        let has_moved = has_changed && (!is_vehicle || displacement >= MIN_DISPLACEMENT);
+        if observation.is_moving() && (has_moved || is_traveling) {
+            let bonus = if is_vehicle {
+                VEHICLE_EVIDENCE_BONUS
+            } else {
+                0.0
+            };
+            self.evidence += (observation.detection.score + bonus).min(MAX_EVIDENCE_PER_DETECTION);
         } else {
-            self.successive_pass_count = 0;
+            self.evidence = 0.0;
         }
+        let is_displaced = is_traveling || displacement >= MIN_VEHICLE_DISPLACEMENT;
+        let is_creeping = self.evidence >= CREEPING_VEHICLE_EVIDENCE
+            && correlation <= MAX_CREEPING_CORRELATION
+            && displacement >= MIN_CREEPING_DISPLACEMENT;
+        self.is_confirmed =
+            self.evidence >= REQUIRED_EVIDENCE && (!is_vehicle || is_displaced || is_creeping);
     }
 
-    fn has_moved(&self, observation: &Observation, has_changed: bool) -> bool {
+    /// Returns whether the object is traveling steadily.
+    fn update_travel(&mut self, current_box: BoundingBox) -> bool {
+        let has_stepped =
+            measure_displacement(&self.previous_box, &current_box) >= MIN_DISPLACEMENT;
+        self.travel_step_count = if has_stepped {
+            self.travel_step_count + 1
+        } else {
+            0
+        };
+        self.previous_box = current_box;
+        self.travel_step_count >= MIN_TRAVEL_STEP_COUNT
+            && measure_displacement(&self.first_box, &current_box) >= MIN_TRAVEL_DISPLACEMENT
+    }
+
+    fn measure_displacement_from_rest(&self, observation: &Observation) -> f32 {
         let current_box = &observation.detection.bounding_box;
-        if measure_displacement(&self.first_box, current_box) >= CONCLUSIVE_DISPLACEMENT {
-            return true;
+        let edges_on_border =
+            find_touched_edges(current_box, Window::covering(observation.frame.size()));
+        let shift = measure_shift(&self.resting_box, current_box, edges_on_border);
+        if shift < MIN_VEHICLE_SHIFT {
+            return 0.0;
         }
-        if observation.detection.class.kind() != ObjectKind::Vehicle {
-            return has_changed;
-        }
-        let frame_window = Window::covering(observation.frame.size());
-        let edges_on_border = find_touched_edges(current_box, frame_window);
-        has_changed
-            && measure_edge_displacement(&self.resting_box, current_box, edges_on_border)
-                >= MIN_VEHICLE_DISPLACEMENT
+        shift / measure_box_size(&self.resting_box, current_box).max(MIN_VEHICLE_SIZE)
+    }
+
+    fn correlate_with_reference(&self, observation: &Observation) -> f32 {
+        let area = &observation.detection.bounding_box;
+        correlate_gradients(&observation.frame, &self.reference_frame, area)
     }
 }
 
 /// Measures, in box sizes, the shift that opposite edges share. A box that only grows or shrinks,
 /// as when something passes in front of the object, has no displacement.
 pub fn measure_displacement(from: &BoundingBox, to: &BoundingBox) -> f32 {
-    measure_edge_displacement(from, to, [false; 4])
+    measure_shift(from, to, [false; 4]) / measure_box_size(from, to)
+}
+
+fn measure_box_size(from: &BoundingBox, to: &BoundingBox) -> f32 {
+    from.area().min(to.area()).sqrt()
 }
 
 /// An edge on the frame's border cannot shift, so the opposite edge's shift counts alone.
-fn measure_edge_displacement(
-    from: &BoundingBox,
-    to: &BoundingBox,
-    edges_on_border: [bool; 4],
-) -> f32 {
+fn measure_shift(from: &BoundingBox, to: &BoundingBox, edges_on_border: [bool; 4]) -> f32 {
     let shifts = [
         to.x - from.x,
         to.y - from.y,
@@ -107,5 +170,5 @@ fn measure_edge_displacement(
                 _ => 0.0,
             },
         );
-    x_shift.hypot(y_shift) / from.area().min(to.area()).sqrt()
+    x_shift.hypot(y_shift)
 }

@@ -1,19 +1,29 @@
 //! Runs the detector on a frame's crops, and merges the results.
 
-use yardlight_protocol::BoundingBox;
+use yardlight_protocol::{BoundingBox, ObjectKind};
 
 use crate::crops::CropPlan;
 use crate::detector::Detector;
+use crate::enhancement::prepare_crop;
 use crate::error::VisionError;
 use crate::frame::{Frame, FrameSize};
-use crate::images::{Window, brighten_image, scale_image};
+use crate::images::Window;
 use crate::model::Detection;
 
-const MIN_DETECTION_SCORE: f32 = 0.4;
+/// Low, because confirmation asks for more detections when their scores are low.
+const MIN_DETECTION_SCORE: f32 = 0.3;
+/// The model often takes a whole crop for one object, with a low score.
+const MIN_ARTIFACT_AREA_FRACTION: f32 = 0.45;
+const MAX_ARTIFACT_SCORE: f32 = 0.55;
+/// Among parked cars, the model takes a distant person for one more car. No vehicle in full view
+/// is both this narrow, in frame pixels, and this much taller than wide.
+const MAX_PERSON_SHAPE_WIDTH: f32 = 32.0;
+const MIN_PERSON_SHAPE_RATIO: f32 = 1.5;
 /// Two boxes of one kind are one object when they overlap by more than this.
 const DUPLICATE_IOU: f32 = 0.5;
-/// A box that a crop's edge cuts is part of another box that contains this fraction of it.
-const MIN_CUT_BOX_OVERLAP: f32 = 0.6;
+/// A doubtful box, or one that its crop's edge cuts, is a duplicate from this overlap on.
+const MIN_FRAGMENT_OVERLAP: f32 = 0.6;
+const MIN_CONFIDENT_SCORE: f32 = 0.5;
 /// A box within this many frame pixels of an edge touches it.
 const EDGE_MARGIN: f32 = 2.0;
 
@@ -30,17 +40,34 @@ pub fn detect_in_crops(
 ) -> Result<Vec<Detection>, VisionError> {
     let mut candidates = Vec::new();
     for crop in crops {
-        let mut image = frame.crop_to_rgb(crop.window);
-        brighten_image(&mut image);
-        for mut detection in
-            detector.detect(&scale_image(&image, crop.scale), MIN_DETECTION_SCORE)?
-        {
+        let image = prepare_crop(frame, crop.window, crop.scale);
+        for mut detection in detector.detect(&image, MIN_DETECTION_SCORE)? {
+            if is_whole_crop_artifact(&detection) {
+                continue;
+            }
             detection.bounding_box = crop.window.to_pixels(&detection.bounding_box);
+            if is_person_shaped_vehicle(&detection, frame.size()) {
+                continue;
+            }
             let is_cut = is_cut_by_window(&detection.bounding_box, crop.window, frame.size());
             candidates.push(CropDetection { detection, is_cut });
         }
     }
     Ok(merge_duplicates(candidates))
+}
+
+/// The box of `detection` is in fractions of its crop.
+fn is_whole_crop_artifact(detection: &Detection) -> bool {
+    detection.bounding_box.area() >= MIN_ARTIFACT_AREA_FRACTION
+        && detection.score <= MAX_ARTIFACT_SCORE
+}
+
+fn is_person_shaped_vehicle(detection: &Detection, frame_size: FrameSize) -> bool {
+    let bounding_box = &detection.bounding_box;
+    detection.class.kind() == ObjectKind::Vehicle
+        && bounding_box.width <= MAX_PERSON_SHAPE_WIDTH
+        && bounding_box.height >= bounding_box.width * MIN_PERSON_SHAPE_RATIO
+        && !find_touched_edges(bounding_box, Window::covering(frame_size)).contains(&true)
 }
 
 /// Whether the box touches the window's left, top, right and bottom edges.
@@ -60,6 +87,11 @@ fn is_cut_by_window(bounding_box: &BoundingBox, window: Window, frame_size: Fram
         != find_touched_edges(bounding_box, Window::covering(frame_size))
 }
 
+/// The fraction of the smaller box that lies inside the larger one.
+pub fn measure_overlap(left: &BoundingBox, right: &BoundingBox) -> f32 {
+    left.fraction_inside(right).max(right.fraction_inside(left))
+}
+
 /// Prefers a whole box to a cut one, then the higher score.
 fn merge_duplicates(mut candidates: Vec<CropDetection>) -> Vec<Detection> {
     candidates.sort_by(|left, right| {
@@ -69,12 +101,14 @@ fn merge_duplicates(mut candidates: Vec<CropDetection>) -> Vec<Detection> {
     let mut detections: Vec<Detection> = Vec::new();
     for CropDetection { detection, is_cut } in candidates {
         let own_box = detection.bounding_box;
+        let may_be_fragment = is_cut || detection.score < MIN_CONFIDENT_SCORE;
         let is_duplicate = detections
             .iter()
             .filter(|kept| kept.class.kind() == detection.class.kind())
             .any(|kept| {
                 own_box.intersection_over_union(&kept.bounding_box) > DUPLICATE_IOU
-                    || (is_cut && own_box.fraction_inside(&kept.bounding_box) > MIN_CUT_BOX_OVERLAP)
+                    || (may_be_fragment
+                        && measure_overlap(&own_box, &kept.bounding_box) > MIN_FRAGMENT_OVERLAP)
             });
         if !is_duplicate {
             detections.push(detection);

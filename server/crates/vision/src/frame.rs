@@ -10,6 +10,7 @@ use crate::jpeg::MAX_JPEG_SIDE;
 
 /// The frame rate for which the pipeline is tuned. A lower rate works, with later alerts.
 pub const ANALYSIS_FPS: u32 = 5;
+/// A stream is scaled to this many pixels on its long side for analysis.
 pub const ANALYSIS_LONG_SIDE: u32 = 640;
 pub const MIN_FRAME_SIDE: u32 = 16;
 
@@ -25,16 +26,6 @@ pub struct FrameSize {
 }
 
 impl FrameSize {
-    /// The size to which a stream is scaled for analysis: 640 pixels on the long side.
-    pub fn for_analysis(source_width: u32, source_height: u32) -> Self {
-        let scale = ANALYSIS_LONG_SIDE as f32 / source_width.max(source_height).max(1) as f32;
-        let scale_side = |side: u32| (side as f32 * scale / 2.0).round() as u32 * 2;
-        Self {
-            width: scale_side(source_width).max(MIN_FRAME_SIDE),
-            height: scale_side(source_height).max(MIN_FRAME_SIDE),
-        }
-    }
-
     /// The length of a yuv420p frame of this size.
     pub fn byte_count(self) -> usize {
         self.pixel_count() * 3 / 2
@@ -106,6 +97,16 @@ impl Frame {
     pub(crate) fn chroma(&self) -> (&[u8], &[u8]) {
         let pixel_count = self.size.pixel_count();
         self.data[pixel_count..].split_at(pixel_count / 4)
+    }
+
+    /// Returns a gray image of the unexpanded luma, which keeps the values below the black level.
+    pub(crate) fn crop_luma_to_rgb(&self, window: Window) -> RgbImage {
+        let mut image = RgbImage::new(window.size.width, window.size.height);
+        let luma = window.select_rows(self.luma(), self.size.width).flatten();
+        for (pixel, &luma) in image.pixels_mut().zip(luma) {
+            *pixel = Rgb([luma; 3]);
+        }
+        image
     }
 
     pub(crate) fn crop_to_rgb(&self, window: Window) -> RgbImage {

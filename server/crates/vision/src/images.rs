@@ -1,4 +1,4 @@
-//! Cropping, resizing and brightening of RGB images.
+//! Cropping and resizing of RGB images.
 
 use image::{RgbImage, imageops};
 use resize::{Pixel, Type};
@@ -6,10 +6,6 @@ use rgb::FromSlice;
 use yardlight_protocol::{BoundingBox, Point};
 
 use crate::frame::FrameSize;
-
-/// An image with a lower mean is brightened before detection.
-const TARGET_MEAN_BRIGHTNESS: f32 = 100.0;
-const MAX_BRIGHTNESS_GAIN: f32 = 4.0;
 
 /// A non-empty rectangle of whole pixels inside an image.
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -44,6 +40,15 @@ impl Window {
         Self::fit(&BoundingBox::from_center(center, side, side), image_size)
     }
 
+    /// This window's part of each row of `plane`, whose rows have `plane_width` values.
+    pub fn select_rows<T>(self, plane: &[T], plane_width: u32) -> impl Iterator<Item = &[T]> {
+        plane
+            .chunks_exact(plane_width as usize)
+            .skip(self.top as usize)
+            .take(self.size.height as usize)
+            .map(move |row| &row[self.left as usize..][..self.size.width as usize])
+    }
+
     pub fn to_bounding_box(self) -> BoundingBox {
         BoundingBox {
             x: self.left as f32,
@@ -71,7 +76,10 @@ pub fn crop_image(image: &RgbImage, window: Window) -> RgbImage {
     imageops::crop_imm(image, window.left, window.top, width, height).to_image()
 }
 
-pub fn scale_image(image: &RgbImage, scale: f32) -> RgbImage {
+pub fn scale_image(image: RgbImage, scale: f32) -> RgbImage {
+    if scale == 1.0 {
+        return image;
+    }
     let scale_side = |side: usize| ((side as f32 * scale).round() as usize).max(1);
     let (source_width, source_height) = (image.width() as usize, image.height() as usize);
     let (width, height) = (scale_side(source_width), scale_side(source_height));
@@ -87,21 +95,4 @@ pub fn scale_image(image: &RgbImage, scale: f32) -> RgbImage {
     .and_then(|mut resizer| resizer.resize(image.as_rgb(), output.as_rgb_mut()))
     .expect("both images have pixels, and buffers that match their sizes");
     output
-}
-
-/// Raises the shadows of a dark image with a curve that leaves white unchanged.
-pub fn brighten_image(image: &mut RgbImage) {
-    let total: u64 = image.iter().map(|&value| u64::from(value)).sum();
-    let mean = total as f32 / image.len() as f32;
-    if mean >= TARGET_MEAN_BRIGHTNESS {
-        return;
-    }
-    let gain = (TARGET_MEAN_BRIGHTNESS / mean).min(MAX_BRIGHTNESS_GAIN);
-    let curve: [u8; 256] = std::array::from_fn(|value| {
-        let value = value as f32;
-        (gain * value / (1.0 + (gain - 1.0) * value / 255.0)).round() as u8
-    });
-    for value in image.iter_mut() {
-        *value = curve[usize::from(*value)];
-    }
 }

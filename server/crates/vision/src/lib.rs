@@ -5,18 +5,22 @@
 //! [`verify_crops`]. Boxes are in pixels inside this crate, and in fractions in reports.
 
 mod analyzer;
+mod appearance;
 mod attributes;
 mod color;
 mod confirmation;
 mod correlation;
 mod covered_lens;
 mod crops;
+mod denoise;
 mod detections;
 mod detector;
+mod enhancement;
 mod error;
 mod frame;
 mod images;
 mod jpeg;
+mod matching;
 mod model;
 mod motion;
 mod reporting;
@@ -24,6 +28,7 @@ mod snapshots;
 mod statistics;
 mod track;
 mod tracker;
+mod trajectory;
 mod verification;
 
 pub use analyzer::{AnalysisPriority, CameraAnalyzer};

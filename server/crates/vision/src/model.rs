@@ -16,7 +16,7 @@ pub const HEADS: [(&str, usize); 3] = [
     ("head_stride_32", 32),
 ];
 
-const INPUT_SIDE_MULTIPLE: usize = 32;
+pub const INPUT_SIDE_MULTIPLE: usize = 32;
 const BGR_MEANS: [f32; 3] = [103.53, 116.28, 123.675];
 const BGR_STANDARD_DEVIATIONS: [f32; 3] = [57.375, 57.12, 58.395];
 
@@ -36,13 +36,17 @@ enum Label {
     CellPhone,
 }
 
-const LABELS_BY_CLASS_INDEX: [(usize, Label); 17] = [
+const LABELS_BY_CLASS_INDEX: [(usize, Label); 20] = [
     (0, Label::Object(ObjectClass::Person)),
     (1, Label::Bicycle),
     (2, Label::Object(ObjectClass::Car)),
     (3, Label::Object(ObjectClass::Motorcycle)),
     (5, Label::Object(ObjectClass::Bus)),
     (7, Label::Object(ObjectClass::Truck)),
+    // On a commercial site, a moving airplane, train or boat is a road vehicle at an unusual angle.
+    (4, Label::Object(ObjectClass::Car)),
+    (6, Label::Object(ObjectClass::Truck)),
+    (8, Label::Object(ObjectClass::Car)),
     (14, Label::Object(ObjectClass::Animal)), // bird
     (15, Label::Object(ObjectClass::Animal)), // cat
     (16, Label::Object(ObjectClass::Animal)), // dog

@@ -3,12 +3,14 @@
 use std::collections::VecDeque;
 use std::time::Duration;
 
-use yardlight_protocol::{SnapshotMetadata, Timestamp, TrackId, TrackPoint, TrackReport};
+use yardlight_protocol::{
+    BoundingBox, SnapshotMetadata, Timestamp, TrackId, TrackPoint, TrackReport,
+};
 
 use crate::attributes::AttributeVotes;
-use crate::crops::CROP_CONTEXT;
 use crate::detections::find_touched_edges;
-use crate::images::{Window, brighten_image, scale_image};
+use crate::enhancement::prepare_crop;
+use crate::images::Window;
 use crate::jpeg::encode_jpeg;
 use crate::snapshots::encode_snapshot;
 use crate::track::Observation;
@@ -18,11 +20,15 @@ pub const CROPS_PER_REPORT: usize = 2;
 const REPORT_INTERVAL: Duration = Duration::from_secs(1);
 /// A track that takes long to confirm keeps only this many of its latest points.
 const MAX_POINTS_PER_REPORT: usize = 25;
+/// A box with a lower score is imprecise, and is reported only to show that the object is there.
+const MIN_POINT_SCORE: f32 = 0.4;
 
 /// This many reports are sent as soon as they have fresh crops. After them, the interval between
 /// reports with crops doubles from `REPORT_INTERVAL` to `MAX_CROP_INTERVAL`.
 const IMMEDIATE_CROP_REPORT_COUNT: u32 = 5;
 const MAX_CROP_INTERVAL: Duration = Duration::from_secs(16);
+/// A crop's side, as a multiple of its subject's longer side.
+const CROP_CONTEXT: f32 = 2.0;
 const CROP_QUALITY: u8 = 90;
 /// Verification needs no more pixels than this.
 const MAX_CROP_SIDE: f32 = 224.0;
@@ -72,15 +78,17 @@ impl TrackReporter {
         }
     }
 
-    pub fn add_observation(&mut self, observation: &Observation) {
-        self.points.push_back(TrackPoint {
-            at: observation.at,
-            bounding_box: observation
-                .frame
-                .size()
-                .to_fractions(&observation.detection.bounding_box),
-            score: observation.detection.score,
-        });
+    /// `smoothed_box` is the object's estimated extent, including any part of it that is hidden.
+    pub fn add_observation(&mut self, observation: &Observation, smoothed_box: &BoundingBox) {
+        let score = observation.detection.score;
+        let bounding_box = observation.frame.size().to_fractions(smoothed_box);
+        if score >= MIN_POINT_SCORE || self.points.is_empty() {
+            self.points.push_back(TrackPoint {
+                at: observation.at,
+                bounding_box,
+                score,
+            });
+        }
         if self.points.len() > MAX_POINTS_PER_REPORT {
             self.points.pop_front();
         }
@@ -178,10 +186,8 @@ fn encode_crop(observation: &Observation) -> (SnapshotMetadata, Vec<u8>) {
     let subject = &observation.detection.bounding_box;
     let side = subject.longer_side() * CROP_CONTEXT;
     let window = Window::fit_square(subject.center(), side, observation.frame.size());
-    let mut image = observation.frame.crop_to_rgb(window);
-    // JPEG quantization would erase the faint edges of a dark crop.
-    brighten_image(&mut image);
-    let image = scale_image(&image, (MAX_CROP_SIDE / side).min(1.0));
+    // The crop is enhanced here, since JPEG quantization would erase the faint edges of a dark one.
+    let image = prepare_crop(&observation.frame, window, (MAX_CROP_SIDE / side).min(1.0));
     (
         describe_snapshot(observation, window),
         encode_jpeg(&image, CROP_QUALITY),

@@ -36,7 +36,8 @@ pub fn crop_thumbnail(
     let width = (width / 4.0).floor() * 4.0;
     let area = BoundingBox::from_center(subject.center(), width, width / THUMBNAIL_ASPECT_RATIO);
     let crop = crop_image(&image, Window::fit(&area, FrameSize::of_image(&image)));
-    let thumbnail = scale_image(&crop, THUMBNAIL_WIDTH / crop.width() as f32);
+    let scale = THUMBNAIL_WIDTH / crop.width() as f32;
+    let thumbnail = scale_image(crop, scale);
     Ok(encode_jpeg(&thumbnail, THUMBNAIL_QUALITY))
 }
 

@@ -2,19 +2,19 @@
 
 use std::time::Duration;
 
-use yardlight_protocol::{BoundingBox, ObjectKind, Point, Timestamp};
+use yardlight_protocol::{BoundingBox, ObjectKind, Timestamp};
 
+use crate::appearance::Appearance;
 use crate::attributes::AttributeVotes;
 use crate::confirmation::{Confirmation, measure_displacement};
 use crate::frame::Frame;
 use crate::model::Detection;
 use crate::reporting::{TrackReporter, TrackUpdate};
+use crate::trajectory::Trajectory;
 
 /// A box moves when this fraction of its pixels do.
-const MIN_MOVING_FRACTION: f32 = 0.1;
-/// The weight of the latest step in the velocity.
-const VELOCITY_SAMPLE_WEIGHT: f32 = 0.5;
-const MAX_EXTRAPOLATION: Duration = Duration::from_secs(1);
+const MIN_PERSON_MOVING_FRACTION: f32 = 0.05;
+const MIN_VEHICLE_MOVING_FRACTION: f32 = 0.2;
 
 /// A stopped vehicle, or a track that is unseen for this long, is detected at this interval.
 const SPARSE_DETECTION_INTERVAL: Duration = Duration::from_secs(1);
@@ -24,19 +24,26 @@ const UNCONFIRMED_TRACK_TIMEOUT: Duration = Duration::from_secs(1);
 /// track closes, so that its event ends and its departure is a new track.
 const PARKING_DURATION: Duration = Duration::from_secs(30);
 const MAX_STOPPED_DISPLACEMENT: f32 = 0.25;
+const MAX_DRIVING_PAUSE: Duration = Duration::from_secs(1);
 
 /// A detection together with the frame in which it was made.
 #[derive(Clone)]
 pub struct Observation {
     pub detection: Detection,
     pub moving_fraction: f32,
+    pub appearance: Appearance,
     pub frame: Frame,
     pub at: Timestamp,
 }
 
 impl Observation {
     pub fn is_moving(&self) -> bool {
-        self.moving_fraction >= MIN_MOVING_FRACTION
+        let min_fraction = if self.is_vehicle() {
+            MIN_VEHICLE_MOVING_FRACTION
+        } else {
+            MIN_PERSON_MOVING_FRACTION
+        };
+        self.moving_fraction >= min_fraction
     }
 
     pub fn is_vehicle(&self) -> bool {
@@ -48,12 +55,10 @@ pub struct Track {
     /// People and animals share tracks, since the detector confuses them; vehicles have their own.
     pub is_vehicle: bool,
     pub confirmation: Confirmation,
+    pub trajectory: Trajectory,
+    pub appearance: Appearance,
     attributes: AttributeVotes,
     reporter: TrackReporter,
-    last_box: BoundingBox,
-    /// In pixels per second; `None` until the second detection.
-    velocity: Option<Point>,
-    last_seen_at: Timestamp,
     last_moving_at: Timestamp,
     last_searched_at: Timestamp,
     /// Where and since when the object has stayed in one place.
@@ -67,11 +72,10 @@ impl Track {
         let mut track = Self {
             is_vehicle: observation.is_vehicle(),
             confirmation: Confirmation::new(reference_frame, bounding_box),
+            trajectory: Trajectory::new(bounding_box, at),
+            appearance: observation.appearance,
             attributes: AttributeVotes::default(),
             reporter: TrackReporter::new(observation),
-            last_box: bounding_box,
-            velocity: None,
-            last_seen_at: at,
             last_moving_at: at,
             last_searched_at: at,
             stopped_box: bounding_box,
@@ -83,9 +87,8 @@ impl Track {
 
     pub fn add_observation(&mut self, observation: &Observation) {
         let (bounding_box, at) = (observation.detection.bounding_box, observation.at);
-        self.update_velocity(&bounding_box, at);
-        self.last_box = bounding_box;
-        self.last_seen_at = at;
+        self.trajectory.add_box(&bounding_box, at);
+        self.appearance.blend(&observation.appearance);
         if observation.is_moving() {
             self.last_moving_at = at;
         }
@@ -94,40 +97,8 @@ impl Track {
         }
         self.confirmation.add_observation(observation);
         self.attributes.add_observation(observation);
-        self.reporter.add_observation(observation);
-    }
-
-    fn update_velocity(&mut self, bounding_box: &BoundingBox, at: Timestamp) {
-        let elapsed_seconds = at.duration_since(self.last_seen_at).as_secs_f32();
-        if elapsed_seconds == 0.0 {
-            return;
-        }
-        let (from, to) = (self.last_box.center(), bounding_box.center());
-        let sample = Point {
-            x: (to.x - from.x) / elapsed_seconds,
-            y: (to.y - from.y) / elapsed_seconds,
-        };
-        let previous = self.velocity.unwrap_or(sample);
-        self.velocity = Some(Point {
-            x: previous.x + (sample.x - previous.x) * VELOCITY_SAMPLE_WEIGHT,
-            y: previous.y + (sample.y - previous.y) * VELOCITY_SAMPLE_WEIGHT,
-        });
-    }
-
-    pub fn has_velocity(&self) -> bool {
-        self.velocity.is_some()
-    }
-
-    pub fn predict_box(&self, at: Timestamp) -> BoundingBox {
-        let Some(velocity) = self.velocity else {
-            return self.last_box;
-        };
-        let seconds = at
-            .duration_since(self.last_seen_at)
-            .min(MAX_EXTRAPOLATION)
-            .as_secs_f32();
-        self.last_box
-            .translate(velocity.x * seconds, velocity.y * seconds)
+        self.reporter
+            .add_observation(observation, &self.trajectory.predict_box(at));
     }
 
     /// Returns where to run the detector for this track, unless it can skip the frame at `at`.
@@ -135,14 +106,20 @@ impl Track {
         let last_active_at = if self.is_vehicle {
             self.last_moving_at
         } else {
-            self.last_seen_at
+            self.trajectory.last_seen_at
         };
         let is_due = at.duration_since(last_active_at) <= SPARSE_DETECTION_INTERVAL
             || at.duration_since(self.last_searched_at) >= SPARSE_DETECTION_INTERVAL;
         is_due.then(|| {
             self.last_searched_at = at;
-            self.predict_box(at)
+            self.trajectory.predict_box(at)
         })
+    }
+
+    pub fn is_driving(&self, at: Timestamp) -> bool {
+        self.is_vehicle
+            && self.confirmation.is_confirmed()
+            && at.duration_since(self.stopped_at) <= MAX_DRIVING_PAUSE
     }
 
     pub fn has_ended(&self, at: Timestamp) -> bool {
@@ -150,7 +127,7 @@ impl Track {
             return at.duration_since(self.last_moving_at) > UNCONFIRMED_TRACK_TIMEOUT;
         }
         let has_parked = self.is_vehicle && at.duration_since(self.stopped_at) >= PARKING_DURATION;
-        has_parked || at.duration_since(self.last_seen_at) > CONFIRMED_TRACK_TIMEOUT
+        has_parked || at.duration_since(self.trajectory.last_seen_at) > CONFIRMED_TRACK_TIMEOUT
     }
 
     pub fn take_due_update(&mut self, at: Timestamp) -> Option<TrackUpdate> {
@@ -161,6 +138,9 @@ impl Track {
     /// Returns the last update of a confirmed track. An unconfirmed track is never reported.
     pub fn close(self) -> Option<TrackUpdate> {
         let is_confirmed = self.confirmation.is_confirmed();
-        is_confirmed.then(|| self.reporter.close(&self.attributes, self.last_seen_at))
+        is_confirmed.then(|| {
+            self.reporter
+                .close(&self.attributes, self.trajectory.last_seen_at)
+        })
     }
 }

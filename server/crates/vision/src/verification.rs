@@ -6,7 +6,7 @@ use yardlight_protocol::{BoundingBox, ObjectKind};
 use crate::detector::Detector;
 use crate::error::VisionError;
 use crate::frame::FrameSize;
-use crate::images::{Window, brighten_image, crop_image, scale_image};
+use crate::images::{Window, crop_image, scale_image};
 use crate::snapshots::decode_snapshot;
 use crate::statistics::compute_mean;
 
@@ -118,8 +118,7 @@ fn score_view(
 ) -> Result<f32, VisionError> {
     let side = (subject.longer_side() * view.context).ceil();
     let window = Window::fit_square(subject.center(), side, FrameSize::of_image(image));
-    let mut input = scale_image(&crop_image(image, window), view.input_side / side);
-    brighten_image(&mut input);
+    let mut input = scale_image(crop_image(image, window), view.input_side / side);
     let mut expected_box = window.to_fractions(subject);
     if view.is_mirrored {
         imageops::flip_horizontal_in_place(&mut input);

@@ -10,10 +10,15 @@ const NOISE_TIME_CONSTANT: Duration = Duration::from_secs(10);
 const FLOOR_PER_STANDARD_DEVIATION: f32 = 0.2;
 const MIN_DIFFERENCE_FLOOR: f32 = 3.0;
 const MAX_DIFFERENCE_FLOOR: f32 = 10.0;
+/// In a shadow, the floor is at most this fraction of the pixel's brightness.
+const FLOOR_PER_BRIGHTNESS: f32 = 0.25;
 /// A pixel moves when its difference exceeds the floor plus this multiple of its noise.
 const MOTION_NOISE_FACTOR: f32 = 3.0;
 /// Caps a noise sample in the same way, so that a passing object barely raises the noise.
 const SAMPLE_CAP_NOISE_FACTOR: f32 = 2.0;
+/// Caps a sample of the mean, so that a passing object leaves no trail of motion behind it.
+const MAX_MEAN_STEP_IN_THRESHOLDS: f32 = 2.0;
+
 /// Keeps the noise of a static pixel from decaying to subnormal floats, which are very slow.
 const MIN_NOISE_SAMPLE: f32 = 0.001;
 
@@ -37,7 +42,7 @@ impl BackgroundModel {
     /// Writes to `mask` which of `pixels` move, then blends them into the model.
     pub fn update(&mut self, pixels: &[f32], elapsed: Duration, mask: &mut [bool]) {
         let exposure_ratio = self.measure_exposure_ratio(pixels);
-        let floor = compute_difference_floor(pixels);
+        let frame_floor = compute_difference_floor(pixels);
         let mean_weight = compute_sample_weight(elapsed, BACKGROUND_TIME_CONSTANT);
         let noise_weight = compute_sample_weight(elapsed, NOISE_TIME_CONSTANT);
 
@@ -45,10 +50,15 @@ impl BackgroundModel {
         for (((mean, noise), pixel), is_moving) in model.zip(pixels).zip(mask) {
             let expected = *mean * exposure_ratio;
             let difference = (pixel - expected).abs();
-            *is_moving = difference > floor + MOTION_NOISE_FACTOR * *noise;
+            let floor = (expected * FLOOR_PER_BRIGHTNESS)
+                .max(MIN_DIFFERENCE_FLOOR)
+                .min(frame_floor);
+            let threshold = floor + MOTION_NOISE_FACTOR * *noise;
+            *is_moving = difference > threshold;
             let noise_sample = difference.min(floor + SAMPLE_CAP_NOISE_FACTOR * *noise);
             *noise += (noise_sample + MIN_NOISE_SAMPLE - *noise) * noise_weight;
-            *mean = expected + (pixel - expected) * mean_weight;
+            let step = difference.min(threshold * MAX_MEAN_STEP_IN_THRESHOLDS);
+            *mean = expected + step.copysign(pixel - expected) * mean_weight;
         }
     }
 

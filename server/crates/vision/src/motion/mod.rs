@@ -58,14 +58,10 @@ impl MotionDetector {
     pub fn measure_moving_fraction(&self, bounding_box: &BoundingBox) -> f32 {
         let scale = 1.0 / DOWNSCALE_FACTOR as f32;
         let window = Window::fit(&bounding_box.scale(scale, scale), self.mask_size);
-        let moving_count = self
-            .mask
-            .chunks_exact(self.mask_size.width as usize)
-            .skip(window.top as usize)
-            .take(window.size.height as usize)
-            .flat_map(|row| &row[window.left as usize..][..window.size.width as usize])
-            .filter(|&&is_moving| is_moving)
-            .count();
+        let pixels = window
+            .select_rows(&self.mask, self.mask_size.width)
+            .flatten();
+        let moving_count = pixels.filter(|&&is_moving| is_moving).count();
         moving_count as f32 / window.size.pixel_count() as f32
     }
 }

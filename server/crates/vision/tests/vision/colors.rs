@@ -1,7 +1,7 @@
 use yardlight_protocol::{Color, ObjectKind};
 use yardlight_vision::Frame;
 
-use crate::support::{find_alerts, read_clip};
+use crate::support::{find_alerts, read_clip, read_filtered_clip};
 
 fn find_colors(frames: Vec<Frame>, kind: ObjectKind) -> Vec<Option<Color>> {
     find_alerts(frames, kind)
@@ -23,6 +23,12 @@ fn white_car_is_white() {
 fn red_car_among_parked_cars_is_red() {
     let frames = read_clip("north-lot-red-car", 4.0..16.0);
     assert_eq!(find_colors(frames, ObjectKind::Vehicle), [Some(Color::Red)]);
+}
+
+#[test]
+fn color_is_unknown_under_tinted_infrared() {
+    let frames = read_filtered_clip("north-lot-red-car", 5.0..10.0, "lutyuv=u=140:v=136");
+    assert_eq!(find_colors(frames, ObjectKind::Vehicle), [None]);
 }
 
 #[test]

@@ -1,5 +1,8 @@
+mod analyzer;
 mod colors;
+mod covered_lens;
 mod detector;
+mod nuisances;
 mod reporting;
 mod snapshots;
 mod support;

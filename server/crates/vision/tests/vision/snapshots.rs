@@ -1,8 +1,6 @@
 use jpeg_encoder::{ColorType, Encoder};
 use yardlight_protocol::BoundingBox;
-use yardlight_vision::{
-    Frame, FrameSize, VisionError, crop_thumbnail, encode_snapshot, read_jpeg_size,
-};
+use yardlight_vision::{Frame, VisionError, crop_thumbnail, encode_snapshot, read_jpeg_size};
 
 use crate::support::{FRAME_SIZE, read_frame};
 
@@ -13,13 +11,6 @@ fn encode_gray_jpeg(width: u16, height: u16) -> Vec<u8> {
         .encode(&pixels, width, height, ColorType::Luma)
         .unwrap();
     jpeg
-}
-
-#[test]
-fn analysis_size_is_even_and_keeps_the_aspect_ratio() {
-    assert_eq!(FrameSize::for_analysis(1920, 1080).to_string(), "640x360");
-    assert_eq!(FrameSize::for_analysis(1080, 1920).to_string(), "360x640");
-    assert_eq!(FrameSize::for_analysis(352, 288).to_string(), "640x524");
 }
 
 #[test]

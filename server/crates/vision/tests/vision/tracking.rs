@@ -1,18 +1,7 @@
 use yardlight_protocol::{ObjectKind, Timestamp};
-use yardlight_vision::{AnalysisPriority, CameraAnalyzer, Verdict};
+use yardlight_vision::Verdict;
 
-use crate::support::{find_alerts, get_frame_time, read_clip};
-
-#[test]
-fn empty_lot_never_needs_the_detector() {
-    let mut analyzer = CameraAnalyzer::default();
-    for (index, frame) in read_clip("north-lot-empty", 0.0..10.0).iter().enumerate() {
-        assert_eq!(
-            analyzer.detect_motion(frame, get_frame_time(index)),
-            AnalysisPriority::Idle
-        );
-    }
-}
+use crate::support::{find_alerts, read_clip};
 
 #[test]
 fn two_people_at_night_are_two_verified_tracks() {
@@ -20,6 +9,14 @@ fn two_people_at_night_are_two_verified_tracks() {
     let tracks = find_alerts(frames, ObjectKind::Person);
     let verdicts: Vec<Verdict> = tracks.iter().map(|track| track.verdict).collect();
     assert_eq!(verdicts, [Verdict::Verified; 2]);
+}
+
+#[test]
+fn car_that_leaves_a_minute_after_parking_is_a_new_track() {
+    let arrival = read_clip("north-lot-red-car", 5.0..10.2);
+    let rest = vec![arrival.last().unwrap().clone(); 300];
+    let frames = [arrival, rest, read_clip("north-lot-red-car", 10.2..13.0)].concat();
+    assert_eq!(find_alerts(frames, ObjectKind::Vehicle).len(), 2);
 }
 
 #[test]

@@ -2,6 +2,7 @@
 
 mod pipeline;
 
+use std::ops::Range;
 use std::path::{Path, PathBuf};
 use std::process::Command;
 
@@ -15,19 +16,42 @@ pub const FRAME_SIZE: FrameSize = FrameSize {
     height: 360,
 };
 
+/// Gray at 30% brightness, with sensor noise.
+pub const DARKNESS: &str = "hue=s=0,lutyuv=y=16+(val-16)*0.3,noise=c0s=6:c0f=t";
+
 /// The frames of a demo clip between two times in seconds.
-pub fn read_clip(name: &str, seconds: std::ops::Range<f32>) -> Vec<Frame> {
+pub fn read_clip(name: &str, seconds: Range<f32>) -> Vec<Frame> {
+    read_filtered_clip(name, seconds, "null")
+}
+
+/// Like `read_clip`, after the ffmpeg `filters`.
+pub fn read_filtered_clip(name: &str, seconds: Range<f32>, filters: &str) -> Vec<Frame> {
+    render_scene(
+        &[(name, seconds)],
+        &format!("fps={ANALYSIS_FPS},scale={FRAME_SIZE},{filters}"),
+    )
+}
+
+/// Runs parts of demo clips through an ffmpeg filter graph that outputs analysis frames.
+pub fn render_scene(inputs: &[(&str, Range<f32>)], filter_graph: &str) -> Vec<Frame> {
     let mut command = Command::new("ffmpeg");
-    command
-        .args([
+    for (name, seconds) in inputs {
+        command.args([
             "-ss",
             &seconds.start.to_string(),
             "-to",
             &seconds.end.to_string(),
-        ])
-        .args(["-threads", "1", "-i"])
-        .arg(get_clip_path(name))
-        .args(["-vf", &format!("fps={ANALYSIS_FPS},scale={FRAME_SIZE}")]);
+        ]);
+        command
+            .args(["-threads", "1", "-i"])
+            .arg(get_clip_path(name));
+    }
+    command.args([
+        "-filter_complex_threads",
+        "1",
+        "-filter_complex",
+        filter_graph,
+    ]);
     read_frames(command, FRAME_SIZE).collect()
 }
 

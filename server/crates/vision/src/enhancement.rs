@@ -1,0 +1,99 @@
+//! Prepares a part of a frame for the detector, which was trained on well-exposed photographs.
+
+use image::{Rgb, RgbImage};
+use yardlight_protocol::BoundingBox;
+
+use crate::denoise::denoise_plane;
+use crate::frame::{Frame, FrameSize, expand_luma};
+use crate::images::{Window, crop_image, scale_image};
+use crate::statistics::select_quantile;
+
+/// This fraction of a crop's pixels may be clipped to black, and as many to white.
+const CLIPPED_FRACTION: f32 = 0.01;
+const MAX_CONTRAST_GAIN: f32 = 8.0;
+/// A lit crop has enough contrast, and more gain would distort its colors.
+const MAX_COLOR_CONTRAST_GAIN: f32 = 2.0;
+/// A crop whose highlights are below this brightness, of 255, is dark. Its color is mostly noise.
+const MAX_DARK_HIGHLIGHT: f32 = 90.0;
+/// The part of a crop in which its subject is, in fractions of the crop.
+const METERED_AREA: BoundingBox = BoundingBox {
+    x: 0.375,
+    y: 0.3,
+    width: 0.25,
+    height: 0.4,
+};
+/// The shadows are raised when the metered area has a lower mean, as with dark clothes.
+const TARGET_MEAN_BRIGHTNESS: f32 = 100.0;
+const MAX_SHADOW_GAIN: f32 = 4.0;
+const LEVEL_SAMPLES_PER_SIDE: u32 = 40;
+
+/// Returns `window` resized by `scale`, with full contrast. A dark crop becomes gray and is denoised.
+pub fn prepare_crop(frame: &Frame, window: Window, scale: f32) -> RgbImage {
+    // Working at the smaller of the two sizes is faster.
+    let (reduction, enlargement) = (scale.min(1.0), scale.max(1.0));
+    let (shadow_luma, highlight_luma) = measure_luma_range(frame, window);
+    let mut image;
+    if expand_luma(highlight_luma) < MAX_DARK_HIGHLIGHT {
+        image = scale_image(frame.crop_luma_to_rgb(window), reduction);
+        let gain = compute_gain(highlight_luma - shadow_luma, MAX_CONTRAST_GAIN);
+        let luma: Vec<f32> = image.pixels().map(|pixel| f32::from(pixel[0])).collect();
+        let denoised_luma = denoise_plane(&luma, image.width() as usize);
+        for (pixel, luma) in image.pixels_mut().zip(denoised_luma) {
+            *pixel = Rgb([((luma - shadow_luma) * gain) as u8; 3]);
+        }
+    } else {
+        image = scale_image(frame.crop_to_rgb(window), reduction);
+        stretch_contrast(
+            &mut image,
+            expand_luma(shadow_luma),
+            expand_luma(highlight_luma),
+        );
+    }
+    raise_shadows(&mut image);
+    scale_image(image, enlargement)
+}
+
+fn measure_luma_range(frame: &Frame, window: Window) -> (f32, f32) {
+    let step =
+        (window.size.width.max(window.size.height)).div_ceil(LEVEL_SAMPLES_PER_SIDE) as usize;
+    let rows = window
+        .select_rows(frame.luma(), frame.size().width)
+        .step_by(step);
+    let mut samples: Vec<f32> = rows
+        .flat_map(|row| row.iter().step_by(step))
+        .map(|&luma| f32::from(luma))
+        .collect();
+    (
+        select_quantile(&mut samples, CLIPPED_FRACTION),
+        select_quantile(&mut samples, 1.0 - CLIPPED_FRACTION),
+    )
+}
+
+fn compute_gain(range: f32, max_gain: f32) -> f32 {
+    (255.0 / range).clamp(1.0, max_gain)
+}
+
+fn stretch_contrast(image: &mut RgbImage, shadow: f32, highlight: f32) {
+    let gain = compute_gain(highlight - shadow, MAX_COLOR_CONTRAST_GAIN);
+    let midpoint = f32::midpoint(shadow, highlight);
+    apply_curve(image, |value| (value - midpoint) * gain + 255.0 / 2.0);
+}
+
+/// Applies a curve that leaves black and white unchanged.
+fn raise_shadows(image: &mut RgbImage) {
+    let center = Window::covering(FrameSize::of_image(image)).to_pixels(&METERED_AREA);
+    let subject = crop_image(image, Window::fit(&center, FrameSize::of_image(image)));
+    let total: u64 = subject.iter().map(|&value| u64::from(value)).sum();
+    let mean = total as f32 / subject.len() as f32;
+    let gain = (TARGET_MEAN_BRIGHTNESS / mean).clamp(1.0, MAX_SHADOW_GAIN);
+    apply_curve(image, |value| {
+        gain * value / (1.0 + (gain - 1.0) * value / 255.0)
+    });
+}
+
+fn apply_curve(image: &mut RgbImage, curve: impl Fn(f32) -> f32) {
+    let table: [u8; 256] = std::array::from_fn(|value| curve(value as f32).round() as u8);
+    for value in image.iter_mut() {
+        *value = table[usize::from(*value)];
+    }
+}
