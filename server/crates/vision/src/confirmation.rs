@@ -14,12 +14,10 @@ use crate::track::Observation;
 pub const REFERENCE_FRAME_AGE: Duration = Duration::from_secs(2);
 /// A box has changed when it correlates with the reference frame by no more than this.
 const MAX_CHANGED_CORRELATION: f32 = 0.7;
-/// From this correlation on, the object is where it was in the reference frame.
-const MIN_RESTING_CORRELATION: f32 = 0.8;
 /// Displacements are in box sizes: the square root of the smaller box's area.
 const MIN_VEHICLE_DISPLACEMENT: f32 = 0.25;
 /// The smallest displacement that is more than the detector's jitter.
-const MIN_DISPLACEMENT: f32 = 0.08;
+const MIN_DISPLACEMENT: f32 = 0.05;
 /// Jitter does not shrink with the box, so a vehicle's shift and size have minimums, in pixels.
 const MIN_VEHICLE_SHIFT: f32 = 5.0;
 const MIN_VEHICLE_SIZE: f32 = 40.0;
@@ -34,6 +32,10 @@ const REQUIRED_EVIDENCE: f32 = 1.0;
 /// The detector scores vehicles lower than people.
 const VEHICLE_EVIDENCE_BONUS: f32 = 0.1;
 const MAX_EVIDENCE_PER_DETECTION: f32 = 0.9;
+/// A vehicle with a lower score is evidence only if this fraction of its box moves. Otherwise it is
+/// usually a piece of a parked vehicle with a person beside it.
+const MIN_CONFIDENT_VEHICLE_SCORE: f32 = 0.4;
+const MIN_DOUBTFUL_VEHICLE_MOVING_FRACTION: f32 = 0.5;
 /// This much evidence confirms a creeping vehicle before `MIN_VEHICLE_DISPLACEMENT`, if its box
 /// has changed more than a passer-by would change it.
 const CREEPING_VEHICLE_EVIDENCE: f32 = 2.0;
@@ -45,7 +47,7 @@ const MAX_OTHER_PLACE_IOU: f32 = 0.3;
 pub struct Confirmation {
     reference_frame: Frame,
     first_box: BoundingBox,
-    /// The latest box of the object at rest, or else the first.
+    /// The latest box that had not changed, or else the first.
     resting_box: BoundingBox,
     evidence: f32,
     previous_box: BoundingBox,
@@ -86,7 +88,7 @@ impl Confirmation {
         let current_box = observation.detection.bounding_box;
         let correlation = self.correlate_with_reference(observation);
         let has_changed = correlation <= MAX_CHANGED_CORRELATION;
-        if correlation >= MIN_RESTING_CORRELATION {
+        if !has_changed {
             self.resting_box = current_box;
         }
         let is_traveling = self.update_travel(current_box);
@@ -94,7 +96,7 @@ impl Confirmation {
 
         let is_vehicle = observation.is_vehicle();
         let has_moved = has_changed && (!is_vehicle || displacement >= MIN_DISPLACEMENT);
-        if observation.is_moving() && (has_moved || is_traveling) {
+        if is_credible(observation) && (has_moved || is_traveling) {
             let bonus = if is_vehicle {
                 VEHICLE_EVIDENCE_BONUS
             } else {
@@ -141,6 +143,13 @@ impl Confirmation {
         let area = &observation.detection.bounding_box;
         correlate_gradients(&observation.frame, &self.reference_frame, area)
     }
+}
+
+fn is_credible(observation: &Observation) -> bool {
+    if observation.is_vehicle() && observation.detection.score < MIN_CONFIDENT_VEHICLE_SCORE {
+        return observation.moving_fraction >= MIN_DOUBTFUL_VEHICLE_MOVING_FRACTION;
+    }
+    observation.is_moving()
 }
 
 /// Measures, in box sizes, the shift that opposite edges share. A box that only grows or shrinks,

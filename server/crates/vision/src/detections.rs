@@ -19,6 +19,8 @@ const MAX_ARTIFACT_SCORE: f32 = 0.55;
 /// is both this narrow, in frame pixels, and this much taller than wide.
 const MAX_PERSON_SHAPE_WIDTH: f32 = 32.0;
 const MIN_PERSON_SHAPE_RATIO: f32 = 1.5;
+/// A person this wide, in frame pixels, is easy to detect. With a low score it is a patch of light.
+const MIN_LARGE_PERSON_WIDTH: f32 = 120.0;
 /// Two boxes of one kind are one object when they overlap by more than this.
 const DUPLICATE_IOU: f32 = 0.5;
 /// A doubtful box, or one that its crop's edge cuts, is a duplicate from this overlap on.
@@ -46,7 +48,9 @@ pub fn detect_in_crops(
                 continue;
             }
             detection.bounding_box = crop.window.to_pixels(&detection.bounding_box);
-            if is_person_shaped_vehicle(&detection, frame.size()) {
+            if is_person_shaped_vehicle(&detection, frame.size())
+                || is_large_doubtful_person(&detection)
+            {
                 continue;
             }
             let is_cut = is_cut_by_window(&detection.bounding_box, crop.window, frame.size());
@@ -68,6 +72,12 @@ fn is_person_shaped_vehicle(detection: &Detection, frame_size: FrameSize) -> boo
         && bounding_box.width <= MAX_PERSON_SHAPE_WIDTH
         && bounding_box.height >= bounding_box.width * MIN_PERSON_SHAPE_RATIO
         && !find_touched_edges(bounding_box, Window::covering(frame_size)).contains(&true)
+}
+
+fn is_large_doubtful_person(detection: &Detection) -> bool {
+    detection.class.kind() == ObjectKind::Person
+        && detection.bounding_box.width >= MIN_LARGE_PERSON_WIDTH
+        && detection.score < MIN_CONFIDENT_SCORE
 }
 
 /// Whether the box touches the window's left, top, right and bottom edges.

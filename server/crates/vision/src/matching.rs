@@ -14,6 +14,8 @@ const MIN_STILL_MATCH_IOU: f32 = 0.3;
 const APPEARANCE_COST_WEIGHT: f32 = 1.5;
 const SIZE_COST_WEIGHT: f32 = 0.3;
 const SCORE_COST_WEIGHT: f32 = 1.0;
+/// Lets a confirmed track take its object back from a duplicate, as after passing a post.
+const UNCONFIRMED_TRACK_COST: f32 = 0.3;
 
 /// Matches greedily, cheapest pair first. Returns the track index for each observation.
 pub fn match_observations(tracks: &[Track], observations: &[Observation]) -> Vec<Option<usize>> {
@@ -67,6 +69,7 @@ fn measure_cost(track: &Track, observation: &Observation) -> Option<f32> {
     Some(
         distance
             + APPEARANCE_COST_WEIGHT * appearance_difference
+            + UNCONFIRMED_TRACK_COST * f32::from(!track.confirmation.is_confirmed())
             + SIZE_COST_WEIGHT * size_change
             + SCORE_COST_WEIGHT * (1.0 - observation.detection.score),
     )
