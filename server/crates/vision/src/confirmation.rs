@@ -40,7 +40,7 @@ const MIN_DOUBTFUL_VEHICLE_MOVING_FRACTION: f32 = 0.5;
 /// has changed more than a passer-by would change it.
 const CREEPING_VEHICLE_EVIDENCE: f32 = 2.0;
 const MAX_CREEPING_CORRELATION: f32 = 0.45;
-const MIN_CREEPING_DISPLACEMENT: f32 = 0.11;
+const MIN_CREEPING_DISPLACEMENT: f32 = 0.08;
 /// A box that overlaps the track's first box by less than this is in another place.
 const MAX_OTHER_PLACE_IOU: f32 = 0.3;
 
