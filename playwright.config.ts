@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
   testMatch: '*.spec.ts',
   // Each worker runs a server, gateways and ffmpeg, which fill two cores.
-  workers: 1,
+  workers: '50%',
   timeout: 240_000,
   expect: { timeout: 30_000 },
   forbidOnly: true,
