@@ -7,7 +7,8 @@ import { startDemoGateways } from '../seed/demo-gateways';
 import { seedDemoData } from '../seed/seed';
 import { PROJECT_DIRECTORY } from '../stack/paths';
 import { startStack } from '../stack/stack';
-import { buildBinaries, runExpo } from './commands';
+import { buildBinaries } from './commands';
+import { fillBundlerCache, runExpo } from './expo';
 import { parseOptions } from './options';
 import { checkPortsAreFree, checkPrerequisites } from './prerequisites';
 import { formatSummary } from './summary';
@@ -21,10 +22,13 @@ async function runDevelopmentEnvironment() {
   checkPrerequisites();
   await checkPortsAreFree(PORTS);
 
-  console.log('Building the server and the gateway. The first build takes several minutes.');
-  await buildBinaries();
-
   const shouldSeed = shouldReset || !existsSync(SEED_MARKER_PATH);
+  console.log(
+    'Building the server, the gateway and the app. The first build takes several minutes.',
+  );
+  // Expo reports a bundling error itself, when the page is loaded.
+  await Promise.all([buildBinaries(), shouldSeed && fillBundlerCache().catch(() => {})]);
+
   if (shouldSeed) await rm(DATA_DIRECTORY, { recursive: true, force: true });
   const stack = await startStack({
     directory: DATA_DIRECTORY,
