@@ -52,7 +52,7 @@ pub fn render_scene(inputs: &[(&str, Range<f32>)], filter_graph: &str) -> Vec<Fr
         "-filter_complex",
         filter_graph,
     ]);
-    read_frames(command, FRAME_SIZE).collect()
+    read_frames(command, FRAME_SIZE)
 }
 
 pub fn read_frame(name: &str, seconds: f32) -> Frame {

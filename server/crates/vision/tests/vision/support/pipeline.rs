@@ -1,8 +1,7 @@
 //! Plays the parts of gateway and server around the vision crate. The benchmark uses it too.
 
-use std::io::{ErrorKind, Read};
 use std::path::Path;
-use std::process::{Command, Stdio};
+use std::process::Command;
 
 use yardlight_protocol::{Timestamp, TrackPoint, TrackReport};
 use yardlight_vision::{
@@ -16,32 +15,22 @@ pub fn load_detector() -> Detector {
     Detector::load(model_path, onnx_runtime_path).expect("`npm ci` writes the model")
 }
 
-/// Starts an ffmpeg `command` that lacks only its output, and yields its frames.
-pub fn read_frames(mut command: Command, size: FrameSize) -> impl Iterator<Item = Frame> {
-    let mut process = command
-        .args([
-            "-nostdin",
-            "-v",
-            "error",
-            "-filter_threads",
-            "1",
-            "-threads",
-            "1",
-        ])
+/// Runs an ffmpeg `command` that lacks only its output, and returns its frames.
+pub fn read_frames(mut command: Command, size: FrameSize) -> Vec<Frame> {
+    let output = command
+        .args(["-nostdin", "-v", "error"])
+        .args(["-filter_threads", "1", "-threads", "1"])
         .args(["-pix_fmt", "yuv420p", "-f", "rawvideo", "pipe:1"])
-        .stdout(Stdio::piped())
-        .spawn()
+        .output()
         .expect("ffmpeg is on the PATH");
-    let mut stdout = process.stdout.take().unwrap();
-    std::iter::from_fn(move || {
-        let mut data = vec![0; size.byte_count()];
-        if let Err(error) = stdout.read_exact(&mut data) {
-            assert_eq!(error.kind(), ErrorKind::UnexpectedEof);
-            assert!(process.wait().unwrap().success(), "{command:?} failed");
-            return None;
-        }
-        Some(Frame::from_yuv420p(size, data).unwrap())
-    })
+    let errors = String::from_utf8_lossy(&output.stderr);
+    assert!(output.status.success(), "{command:?} failed: {errors}");
+    let create_frame = |data: &[u8]| Frame::from_yuv420p(size, data.to_vec()).unwrap();
+    output
+        .stdout
+        .chunks(size.byte_count())
+        .map(create_frame)
+        .collect()
 }
 
 /// Video time starts at the Unix epoch.
