@@ -1,8 +1,7 @@
-import { useColorScheme } from 'react-native';
-
 import { THEMES, type ThemeColors } from '@/lib/theme/colors';
+import { useThemeStore } from '@/lib/stores/theme-store';
 
 /** Returns the current theme's hex colors, for props that take no class name. */
 export function useThemeColors(): ThemeColors {
-  return useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
+  return useThemeStore(({ isDark }) => (isDark ? THEMES.dark : THEMES.light));
 }
