@@ -5,7 +5,6 @@ const HAPTIC_EFFECTS = {
   medium: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
   selection: () => Haptics.selectionAsync(),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
-  warning: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 

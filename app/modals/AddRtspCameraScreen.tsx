@@ -16,12 +16,12 @@ const FLOW_SCREEN_COUNT = 2;
 export function AddRtspCameraScreen({
   navigation,
 }: StackScreenProps<RootStackParams, 'AddRtspCamera'>) {
-  const { addCamera, confirmChange } = useCameraRequests();
+  const { addCamera, reportChange } = useCameraRequests();
   const form = useCameraForm({
     schema: newRtspCameraSchema,
     defaultValues: { name: '', source: EMPTY_RTSP_SOURCE, login: EMPTY_LOGIN },
     sendRequest: addCamera,
-    onSuccess: (camera) => confirmChange(`${camera.name} added`),
+    onSuccess: (camera) => reportChange(`${camera.name} added`),
   });
   return (
     <CameraFormScreen form={form} title="Add by RTSP address" submitLabel="Test and add">

@@ -1,6 +1,6 @@
 import { PairingCodeField } from '@/components/features/sites/PairingCodeField';
 import { SiteFields } from '@/components/features/sites/SiteFields';
-import { SiteFormFooter } from '@/components/features/sites/SiteFormFooter';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
@@ -14,7 +14,7 @@ export function AddSiteScreen() {
   return (
     <Screen
       header={<DetailHeader title="Add site" />}
-      footer={<SiteFormFooter form={form} submitLabel="Pair and add site" />}
+      footer={<FormFooter form={form} submitLabel="Pair and add site" />}
       contentClassName="gap-4 pt-1"
     >
       <PairingCodeField

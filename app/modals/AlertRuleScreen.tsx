@@ -6,7 +6,7 @@ import { RulePreviewCard } from '@/components/features/alert-rules/RulePreviewCa
 import { RuleSwitches } from '@/components/features/alert-rules/RuleSwitches';
 import { ZoneField } from '@/components/features/alert-rules/ZoneField';
 import { RemovedCameraState } from '@/components/features/cameras/RemovedCameraState';
-import { SiteFormFooter } from '@/components/features/sites/SiteFormFooter';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { QueryState } from '@/components/ui/QueryState';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
@@ -49,7 +49,7 @@ function AlertRuleEditor({ camera, rule, otherCameras }: CameraRule & { otherCam
   const footer = (
     <>
       {isOnline && <RulePreviewCard query={previewQuery} />}
-      {isOwner && <SiteFormFooter form={form} submitLabel="Save" />}
+      {isOwner && <FormFooter form={form} submitLabel="Save" />}
     </>
   );
   return (

@@ -2,11 +2,8 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import { useState } from 'react';
 
 import { ExceptionFields } from '@/components/features/arming/ExceptionFields';
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DetailHeader } from '@/components/ui/DetailHeader';
-import { DisabledReason } from '@/components/ui/DisabledReason';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
@@ -15,12 +12,13 @@ import { useExceptionForm } from '@/hooks/arming/useExceptionForm';
 import { usePermissions } from '@/hooks/auth/usePermissions';
 import type { RootStackParams } from '@/lib/navigation/params';
 import { showToast } from '@/lib/stores/toast-store';
+import { FormFooter } from '@/components/ui/FormFooter';
 
 export function ArmingExceptionScreen({
   route,
 }: StackScreenProps<RootStackParams, 'ArmingException'>) {
   const { exception } = route.params;
-  const { canEdit, editDisabledReason } = usePermissions();
+  const { canEdit } = usePermissions();
   const form = useExceptionForm(exception);
   const deletion = useDeleteException();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -43,18 +41,7 @@ export function ArmingExceptionScreen({
         />
       }
       contentClassName="gap-4 pt-1"
-      footer={
-        <>
-          <ErrorBanner message={form.errors.root?.message} />
-          <DisabledReason reason={editDisabledReason} />
-          <Button
-            label="Save exception"
-            isDisabled={!canEdit}
-            isLoading={form.isSaving}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={<FormFooter form={form} submitLabel="Save exception" />}
     >
       <ExceptionFields form={form} />
       {exception && (

@@ -1,7 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import { CameraConnectionForm } from '@/components/features/camera-setup/CameraConnectionForm';
-import { CameraLoader } from '@/components/features/camera-setup/CameraLoader';
+import { CameraLoader } from '@/components/features/cameras/CameraLoader';
 import type { RootStackParams } from '@/lib/navigation/params';
 
 export function CameraConnectionScreen({

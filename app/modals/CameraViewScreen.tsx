@@ -5,7 +5,6 @@ import { ScrollView, View } from 'react-native';
 
 import { CameraNotices } from '@/components/features/cameras/CameraNotices';
 import { CameraViewSkeleton } from '@/components/features/cameras/CameraViewSkeleton';
-import { RemovedCameraState } from '@/components/features/cameras/RemovedCameraState';
 import { SaveRangeButton } from '@/components/features/export/SaveRangeButton';
 import { ActivityStrip } from '@/components/features/timeline/ActivityStrip';
 import { TimelineFooter } from '@/components/features/timeline/TimelineFooter';
@@ -15,40 +14,28 @@ import { TransportControls } from '@/components/features/timeline/TransportContr
 import { CameraVideo } from '@/components/features/video/CameraVideo';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { IconButton } from '@/components/ui/IconButton';
-import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { usePermissions } from '@/hooks/auth/usePermissions';
-import { useCameras } from '@/hooks/cameras/useCameras';
-import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useCameraPlayback } from '@/hooks/video/useCameraPlayback';
 import { useEventNavigation } from '@/hooks/video/useEventNavigation';
 import { useFullScreen } from '@/hooks/video/useFullScreen';
 import { useTimelineViewport } from '@/hooks/video/useTimelineViewport';
 import type { Camera } from '@/lib/api/types';
 import type { RootStackParams } from '@/lib/navigation/params';
+import { CameraLoader } from '@/components/features/cameras/CameraLoader';
 
 export function CameraViewScreen({ route }: StackScreenProps<RootStackParams, 'CameraView'>) {
   const { cameraId, at } = route.params;
-  const camerasQuery = useCameras(useCurrentSite().id);
-  const camera = camerasQuery.data?.find(({ id }) => id === cameraId);
-  if (camera)
-    return (
-      <CameraView
-        key={`${cameraId} ${at}`}
-        camera={camera}
-        initialTime={at ? Date.parse(at) : undefined}
-      />
-    );
   return (
-    <Screen header={<DetailHeader title="Camera" />} contentClassName="px-0">
-      <QueryState
-        query={camerasQuery}
-        skeleton={<CameraViewSkeleton />}
-        errorTitle="This camera didn’t load"
-      >
-        {() => <RemovedCameraState />}
-      </QueryState>
-    </Screen>
+    <CameraLoader cameraId={cameraId} title="Camera" skeleton={<CameraViewSkeleton />}>
+      {(camera) => (
+        <CameraView
+          key={`${cameraId} ${at}`}
+          camera={camera}
+          initialTime={at ? Date.parse(at) : undefined}
+        />
+      )}
+    </CameraLoader>
   );
 }
 

@@ -2,7 +2,7 @@ import { SiteContactsRow } from '@/components/features/dispatch/SiteContactsRow'
 import { GatewayStatusRow } from '@/components/features/sites/GatewayStatusRow';
 import { PairingCodeField } from '@/components/features/sites/PairingCodeField';
 import { SiteFields } from '@/components/features/sites/SiteFields';
-import { SiteFormFooter } from '@/components/features/sites/SiteFormFooter';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -22,7 +22,7 @@ export function EditSiteScreen() {
   return (
     <Screen
       header={<DetailHeader title="Site details" />}
-      footer={isOwner && <SiteFormFooter form={form} submitLabel="Save" />}
+      footer={isOwner && <FormFooter form={form} submitLabel="Save" />}
       contentClassName="gap-4 pt-1"
     >
       {isViewer && <ReadOnlyNotice />}

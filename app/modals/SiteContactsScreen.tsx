@@ -2,7 +2,7 @@ import {
   SiteContactsFields,
   SiteContactsSkeleton,
 } from '@/components/features/dispatch/SiteContactsFields';
-import { SiteFormFooter } from '@/components/features/sites/SiteFormFooter';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { QueryState } from '@/components/ui/QueryState';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
@@ -22,7 +22,7 @@ export function SiteContactsScreen() {
   return (
     <Screen
       header={<DetailHeader title="Emergency contacts" subtitle={site.name} />}
-      footer={isOwner && contactsQuery.data && <SiteFormFooter form={form} submitLabel="Save" />}
+      footer={isOwner && contactsQuery.data && <FormFooter form={form} submitLabel="Save" />}
     >
       {isViewer && <ReadOnlyNotice />}
       <Text color="muted">The monitoring center gets these details with every help request.</Text>

@@ -1,5 +1,3 @@
-import type { ReactNode } from 'react';
-
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
 import { Sheet } from './Sheet';
@@ -17,7 +15,6 @@ interface ConfirmSheetProps {
   isDestructive?: boolean;
   isLoading?: boolean;
   errorMessage?: string;
-  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -31,7 +28,6 @@ export function ConfirmSheet({
   isDestructive = false,
   isLoading,
   errorMessage,
-  children,
 }: ConfirmSheetProps) {
   return (
     <Sheet
@@ -53,7 +49,7 @@ export function ConfirmSheet({
       <Text variant="bodyLarge" color="muted">
         {message}
       </Text>
-      {children}
+
       <ErrorBanner message={errorMessage} />
     </Sheet>
   );

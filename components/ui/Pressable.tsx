@@ -15,7 +15,7 @@ const PRESSED_SCALE_REDUCTION = 0.025;
 const PRESSED_OPACITY_REDUCTION = 0.2;
 const DISABLED_OPACITY = 0.45;
 
-export interface PressableProps extends Omit<NativePressableProps, 'style'> {
+interface PressableProps extends Omit<NativePressableProps, 'style'> {
   haptic?: HapticEffect;
   /** False keeps a disabled control readable, for one that shows a value or progress. */
   isDimmed?: boolean;

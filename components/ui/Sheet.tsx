@@ -9,7 +9,7 @@ import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { ToastViewport } from './ToastViewport';
 
-export interface SheetProps {
+interface SheetProps {
   isOpen: boolean;
   /** Called for the close button, the backdrop, a downward drag and Android's back button. */
   onClose: () => void;

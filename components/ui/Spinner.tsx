@@ -6,12 +6,9 @@ import { CONTENT_COLOR_NAMES, type ContentColor } from '@/lib/theme/tones';
 interface SpinnerProps {
   label?: string;
   color?: ContentColor;
-  size?: 'small' | 'large';
 }
 
-export function Spinner({ label = 'Loading', color = 'muted', size = 'small' }: SpinnerProps) {
+export function Spinner({ label = 'Loading', color = 'muted' }: SpinnerProps) {
   const colors = useThemeColors();
-  return (
-    <ActivityIndicator aria-label={label} size={size} color={colors[CONTENT_COLOR_NAMES[color]]} />
-  );
+  return <ActivityIndicator aria-label={label} color={colors[CONTENT_COLOR_NAMES[color]]} />;
 }

@@ -29,7 +29,7 @@ const COLOR_CLASSES: Record<ContentColor, string> = {
   neutral: 'text-neutral-text',
 };
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   /** Use `neutral` instead of `muted` on a filled or tinted surface. */
   color?: ContentColor;

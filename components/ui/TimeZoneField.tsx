@@ -41,7 +41,7 @@ function TimeZoneSearch({ value, onChange }: TimeZoneSelection) {
           <OptionRow
             key={option.name}
             title={option.label}
-            subtitle={option.places}
+            subtitle={option.locationText}
             isSelected={option.aliases.includes(value)}
             onPress={() => onChange(option.name)}
           />

@@ -3,7 +3,6 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { ArmingException } from '@/lib/api/types';
-import { ALL_DAY } from '@/lib/arming/weekly-periods';
 import { applyServerErrors } from '@/lib/forms/apply-server-errors';
 import { showToast } from '@/lib/stores/toast-store';
 import {
@@ -12,6 +11,7 @@ import {
 } from '@/lib/validation/arming-exception';
 
 import { useSaveException } from './useArmingMutations';
+import { ALL_DAY } from '@/lib/time/time-of-day-range';
 
 const NEW_EXCEPTION_VALUES: ArmingExceptionValues = {
   armed: true,
@@ -52,6 +52,7 @@ export function useExceptionForm(exception: ArmingException | undefined) {
     control: form.control,
     values,
     errors: form.formState.errors,
+    formError: form.formState.errors.root?.message,
     hasChanges: form.formState.isDirty,
     isSaving: mutation.isPending,
     isSaved: mutation.isSuccess,

@@ -29,7 +29,7 @@ export function useCameraRequests() {
     removeGateway: () => client.DELETE('/sites/{siteId}/gateway', { params: siteParams }),
 
     /** Refetches what a change affects, and then shows `message`. */
-    async confirmChange(message: string) {
+    async reportChange(message: string) {
       // A search of the network takes seconds, so nothing waits for it.
       void invalidatePaths(queryClient, '/sites/{siteId}/devices');
       await invalidatePaths(queryClient, '/sites', '/sites/{siteId}/cameras');

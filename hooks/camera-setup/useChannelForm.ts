@@ -16,7 +16,7 @@ export type ChannelProgress = { state: 'adding' | 'added' } | { state: 'failed';
 
 /** Adds the selected channels one by one. A channel that fails does not stop the others. */
 export function useChannelForm({ address, login, channels }: DeviceSession) {
-  const { addCamera, confirmChange } = useCameraRequests();
+  const { addCamera, reportChange } = useCameraRequests();
   const [progressByIndex, setProgressByIndex] = useState<Record<number, ChannelProgress>>({});
   const setProgress = (index: number, progress: ChannelProgress) =>
     setProgressByIndex((previous) => ({ ...previous, [index]: progress }));
@@ -57,7 +57,7 @@ export function useChannelForm({ address, login, channels }: DeviceSession) {
       return values.channels.filter(({ isSelected }) => isSelected).length;
     },
     onSuccess: (addedCount) =>
-      addedCount > 0 && confirmChange(`${formatCount(addedCount, 'camera')} added`),
+      addedCount > 0 && reportChange(`${formatCount(addedCount, 'camera')} added`),
   });
   return { ...form, progressByIndex };
 }

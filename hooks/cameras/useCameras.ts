@@ -1,5 +1,5 @@
 import { useApi } from '@/hooks/useApi';
-import { useIsScreenVisible } from '@/hooks/video/useIsScreenVisible';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { MINUTE_MS } from '@/lib/time/durations';
 
 /** A site's cameras. `site:update` refetches them on a change, and the interval renews snapshots. */

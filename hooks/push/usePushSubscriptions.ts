@@ -10,7 +10,7 @@ import { usePushRegistration } from './usePushRegistration';
 export function usePushSubscriptions(): void {
   const { push } = useServices();
   const { permission, enablePush } = usePushPermission();
-  const { data: registeredToken, refetch: registerAgain } = usePushRegistration();
+  const { data: registeredToken, refetch: renewRegistration } = usePushRegistration();
   useNotificationTaps();
 
   const showPermissionPrompt = useEffectEvent(enablePush);
@@ -21,7 +21,7 @@ export function usePushSubscriptions(): void {
   useEffect(() => {
     if (!registeredToken) return;
     return push.subscribeToToken((token) => {
-      if (token !== registeredToken) void registerAgain({ cancelRefetch: false });
+      if (token !== registeredToken) void renewRegistration({ cancelRefetch: false });
     });
-  }, [push, registeredToken, registerAgain]);
+  }, [push, registeredToken, renewRegistration]);
 }

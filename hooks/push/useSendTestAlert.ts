@@ -29,10 +29,10 @@ const OUTCOME_TOASTS: Record<Outcome, Toast> = {
 /** Registers the phone again first, so that a test also repairs a lost registration. */
 export function useSendTestAlert() {
   const { client } = useApi();
-  const { refetch: registerAgain } = usePushRegistration();
+  const { refetch: renewRegistration } = usePushRegistration();
 
   async function sendTestAlert(): Promise<Outcome> {
-    const { error } = await registerAgain();
+    const { error } = await renewRegistration();
     if (error instanceof ApiError) throw error;
     return (await readBody(client.POST('/me/push-device/test'))).outcome;
   }

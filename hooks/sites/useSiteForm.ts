@@ -65,5 +65,3 @@ export function useSiteForm(site?: Site) {
     submitForm: form.handleSubmit((values) => mutation.mutate(values)),
   };
 }
-
-export type SiteForm = ReturnType<typeof useSiteForm>;

@@ -7,7 +7,7 @@ import { SECOND_MS } from '@/lib/time/durations';
 import { getLiveDelayMs, POSITION_INTERVAL_MS, type RecordingHandle } from '@/lib/video/player';
 import { RETENTION_MS } from '@/lib/video/time-range';
 
-import { useIsScreenVisible } from './useIsScreenVisible';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 /** A recording this close to the live picture would end at once, so live video replaces it. */
 const LIVE_MARGIN_MS = 4 * SECOND_MS;

@@ -1,6 +1,6 @@
 import { EVENT_TYPES } from '@/lib/alerts/event-types';
 import type { Schemas } from '@/lib/api/types';
-import { formatCount } from '@/lib/format-count';
+import { formatCount, formatNumber } from '@/lib/format-count';
 
 export type AlertRule = Schemas['AlertRule'];
 export type AlertRuleInput = Schemas['AlertRuleInput'];
@@ -62,7 +62,7 @@ export function describePreview(preview: Schemas['RulePreview']) {
     return { title: 'Nothing to preview', detail: 'No activity in the last 7 days' };
   const alerts = formatCount(preview.alertCount, 'alert');
   const isChanged = preview.alertCount !== preview.savedRuleAlertCount;
-  const savedCount = preview.savedRuleAlertCount.toLocaleString('en-US');
+  const savedCount = formatNumber(preview.savedRuleAlertCount);
   const period = preview.isPartial ? 'the latest activity' : 'the last 7 days';
   return {
     title: isChanged ? `${alerts} instead of ${savedCount}` : alerts,

@@ -1,5 +1,5 @@
 import type { SiteEvent } from '@/lib/api/types';
-import { getSiteDate, parseSiteDateTime } from '@/lib/time/site-time';
+import { getSiteDate, getSiteDayStart } from '@/lib/time/site-time';
 
 export interface DayHeading {
   type: 'heading';
@@ -21,7 +21,7 @@ export function insertDayHeadings(
   for (const event of events) {
     if (Date.parse(event.startedAt) < dayStart) {
       const date = getSiteDate(event.startedAt, timeZone);
-      dayStart = parseSiteDateTime(date, '00:00', timeZone);
+      dayStart = getSiteDayStart(date, timeZone);
       items.push({
         type: 'heading',
         id: date,

@@ -1,27 +1,20 @@
 import type { Schemas, SiteEvent } from '@/lib/api/types';
-import type { Tone } from '@/lib/theme/colors';
-import type { IconName } from '@/lib/theme/icons';
+import type { Appearance } from '@/lib/theme/appearance';
 
-interface StatusAppearance {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
-
-export const AI_VERDICTS: Record<Schemas['AiVerdict'], StatusAppearance> = {
+export const AI_VERDICTS: Record<Schemas['AiVerdict'], Appearance> = {
   pending: { label: 'Checking', icon: 'pending', tone: 'info' },
   verified: { label: 'Verified', icon: 'verified', tone: 'success' },
   unverified: { label: 'Unverified', icon: 'question', tone: 'warning' },
   rejected: { label: 'Filtered out', icon: 'filter', tone: 'neutral' },
 };
 
-export const USER_STATES: Record<Exclude<Schemas['UserState'], 'new'>, StatusAppearance> = {
+export const USER_STATES: Record<Exclude<Schemas['UserState'], 'new'>, Appearance> = {
   dismissed: { label: 'Dismissed', icon: 'check', tone: 'neutral' },
   confirmed: { label: 'Marked real', icon: 'flag', tone: 'danger' },
 };
 
 /** A person's decision takes precedence over the AI's verdict. */
-export function getEventStatus({ userState, aiVerdict }: SiteEvent): StatusAppearance {
+export function getEventStatus({ userState, aiVerdict }: SiteEvent): Appearance {
   return userState === 'new' ? AI_VERDICTS[aiVerdict] : USER_STATES[userState];
 }
 

@@ -5,15 +5,16 @@ import { DAY_MS } from '@/lib/time/durations';
 import { formatInTimeZone, formatZoneAbbreviation } from '@/lib/time/site-time';
 import { formatTimeOfDay } from '@/lib/time/time-of-day';
 
-import { ALL_DAY, ALWAYS_ARMED_SLOTS, formatTimeRange, isSameWeek } from './weekly-periods';
+import { ALWAYS_ARMED_SLOTS, isSameWeek } from './weekly-periods';
+import { ALL_DAY, formatTimeRange } from '@/lib/time/time-of-day-range';
 
 type ArmedState = Pick<Site, 'armed' | 'armedChangesAt'>;
 
-const ARMED_STYLE = { label: 'Armed', icon: 'armed', tone: 'success' } as const;
-const DISARMED_STYLE = { label: 'Disarmed', icon: 'disarmed', tone: 'neutral' } as const;
+const ARMED_APPEARANCE = { label: 'Armed', icon: 'armed', tone: 'success' } as const;
+const DISARMED_APPEARANCE = { label: 'Disarmed', icon: 'disarmed', tone: 'neutral' } as const;
 
-export function getArmedStyle(isArmed: boolean) {
-  return isArmed ? ARMED_STYLE : DISARMED_STYLE;
+export function getArmedAppearance(isArmed: boolean) {
+  return isArmed ? ARMED_APPEARANCE : DISARMED_APPEARANCE;
 }
 
 function getChangePatterns(remainingMs: number) {
@@ -28,7 +29,7 @@ export function describeArmedState(
   timeZone: string,
   now: number,
 ) {
-  const { label, icon, tone } = getArmedStyle(armed);
+  const { label, icon, tone } = getArmedAppearance(armed);
   if (armedChangesAt === null) {
     return { icon, tone, summary: label, title: `${label} now`, detail: 'No change is scheduled' };
   }
@@ -38,7 +39,7 @@ export function describeArmedState(
   const pastLabel = remainingMs < 0 ? `Was ${label.toLowerCase()}` : null;
   return {
     icon,
-    tone: pastLabel ? DISARMED_STYLE.tone : tone,
+    tone: pastLabel ? DISARMED_APPEARANCE.tone : tone,
     summary: `${pastLabel ?? label} until ${formatChange(patterns.short).replace(':00', '')}`,
     title: pastLabel ?? `${label} now`,
     detail: `Until ${formatChange(patterns.long)} ${formatZoneAbbreviation(armedChangesAt, timeZone)}`,

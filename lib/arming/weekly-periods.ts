@@ -1,26 +1,12 @@
 import type { Schemas } from '@/lib/api/types';
-import { WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
-import { formatTimeOfDay } from '@/lib/time/time-of-day';
+import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
+import { ALL_DAY, isAllDay, isOvernight, type TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 export type WeeklySlot = Schemas['WeeklySlot'];
 
-/** An `end` before `start` is on the next day. */
-export type TimeRange = Pick<WeeklySlot, 'start' | 'end'>;
-
 /** The same hours on several days: what the owner edits in place of single slots. */
-export interface WeeklyPeriod extends TimeRange {
+export interface WeeklyPeriod extends TimeOfDayRange {
   weekdays: number[];
-}
-
-export const MONDAY_FIRST_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
-export const ALL_DAY: TimeRange = { start: '00:00', end: '24:00' };
-
-export function isAllDay({ start, end }: TimeRange): boolean {
-  return start === ALL_DAY.start && end === ALL_DAY.end;
-}
-
-export function isOvernight({ start, end }: TimeRange): boolean {
-  return end < start && end !== ALL_DAY.start;
 }
 
 export function expandPeriods(periods: readonly WeeklyPeriod[]): WeeklySlot[] {
@@ -97,11 +83,4 @@ export function formatWeekdays(weekdays: readonly number[]): string {
   return isConsecutive && names.length > 2
     ? `${shortNames[0]} to ${shortNames.at(-1)}`
     : shortNames.join(', ');
-}
-
-/** Returns "All day" or "6:00 PM to 8:00 AM". */
-export function formatTimeRange(range: TimeRange): string {
-  return isAllDay(range)
-    ? 'All day'
-    : `${formatTimeOfDay(range.start)} to ${formatTimeOfDay(range.end)}`;
 }

@@ -2,7 +2,7 @@ import type { Camera, Schemas } from '@/lib/api/types';
 import type { Tone } from '@/lib/theme/colors';
 import type { IconName } from '@/lib/theme/icons';
 
-export interface CameraProblem {
+interface CameraProblem {
   title: string;
   advice: string;
   icon: IconName;

@@ -1,16 +1,12 @@
 import type { DispatchService } from '@/lib/api/types';
-import type { Tone } from '@/lib/theme/colors';
-import type { IconName } from '@/lib/theme/icons';
+import type { Appearance } from '@/lib/theme/appearance';
 
-interface ServiceStyle {
-  label: string;
+interface ServiceAppearance extends Appearance {
   /** The subject of a status, as in "Fire department dispatched". */
   responder: string;
-  icon: IconName;
-  tone: Tone;
 }
 
-export const DISPATCH_SERVICES: Record<DispatchService, ServiceStyle> = {
+export const DISPATCH_SERVICES: Record<DispatchService, ServiceAppearance> = {
   police: { label: 'Police', responder: 'Police', icon: 'police', tone: 'info' },
   fire: { label: 'Fire', responder: 'Fire department', icon: 'fire', tone: 'danger' },
   medical: { label: 'Medical', responder: 'Medical help', icon: 'medical', tone: 'success' },

@@ -1,16 +1,12 @@
 import type { Plan } from '@/lib/api/types';
-import type { Tone } from '@/lib/theme/colors';
-import type { IconName } from '@/lib/theme/icons';
+import type { Appearance } from '@/lib/theme/appearance';
 
-interface PlanStatusStyle {
-  label: string;
+interface PlanStatusAppearance extends Appearance {
   title: string;
   message: string;
-  icon: IconName;
-  tone: Tone;
 }
 
-export const PLAN_STATUSES: Record<Plan['planStatus'], PlanStatusStyle> = {
+export const PLAN_STATUSES: Record<Plan['planStatus'], PlanStatusAppearance> = {
   active: {
     label: 'Active',
     title: 'Your plan is active',

@@ -4,7 +4,7 @@ import type { IconName } from '@/lib/theme/icons';
 import { formatSearchRange } from './search-range';
 import type { SearchInterpretation } from './search-types';
 
-export interface CriteriaChip {
+interface CriteriaChip {
   label: string;
   icon: IconName;
 }

@@ -5,21 +5,17 @@ import {
   formatSiteTime,
   formatSiteTimeWithZone,
   getSiteDate,
-  parseSiteDateTime,
+  getSiteDayStart,
 } from '@/lib/time/site-time';
 import { RETENTION_DAYS, serializeRange } from '@/lib/video/time-range';
 
 import type { SearchInterpretation } from './search-types';
 
-function getMidnight(date: string, timeZone: string): number {
-  return parseSiteDateTime(date, '00:00', timeZone);
-}
-
 /** Converts whole days of site time to a search's `from` and `to`. */
 export function serializeDateRange({ from, to }: DateRange, timeZone: string) {
   return serializeRange({
-    from: getMidnight(from, timeZone),
-    to: getMidnight(addCalendarDays(to, 1), timeZone),
+    from: getSiteDayStart(from, timeZone),
+    to: getSiteDayStart(addCalendarDays(to, 1), timeZone),
   });
 }
 
@@ -43,7 +39,7 @@ export function formatSearchRange(
   const endsNow = endsWhenAsked && now - askedAt < 30 * MINUTE_MS;
   const endsAtMidnight = dates.to !== getSiteDate(to, timeZone);
 
-  if (from === getMidnight(dates.from, timeZone) && (endsAtMidnight || endsWhenAsked)) {
+  if (from === getSiteDayStart(dates.from, timeZone) && (endsAtMidnight || endsWhenAsked)) {
     if (dates.from === dates.to) return firstDay;
     return endsNow ? `${firstDay} to now` : formatDateRange(dates);
   }

@@ -1,8 +1,7 @@
 import type { Schemas } from '@/lib/api/types';
-import { formatTimeOfDay } from '@/lib/time/time-of-day';
+import { formatTimeRange, isAllDay, type TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 export type BusinessHours = Schemas['BusinessHours'];
-export type OpeningHours = Schemas['OpeningHours'];
 export type BusinessDay = keyof BusinessHours;
 
 export const BUSINESS_DAY_NAMES: Record<BusinessDay, string> = {
@@ -17,34 +16,34 @@ export const BUSINESS_DAY_NAMES: Record<BusinessDay, string> = {
 
 export const BUSINESS_DAYS = Object.keys(BUSINESS_DAY_NAMES) as BusinessDay[];
 
-export const DEFAULT_OPENING_HOURS: OpeningHours = { open: '08:00', close: '18:00' };
-export const ALL_DAY_HOURS: OpeningHours = { open: '00:00', close: '24:00' };
+export const DEFAULT_OPENING_RANGE: TimeOfDayRange = { start: '08:00', end: '18:00' };
 
-/** Returns `businessHours` with `hours` on each of `days`. Null means closed. */
-export function setOpeningHours(
+/** Null means closed. */
+export function getOpeningRange(
+  businessHours: BusinessHours,
+  day: BusinessDay,
+): TimeOfDayRange | null {
+  const hours = businessHours[day];
+  return hours ? { start: hours.open, end: hours.close } : null;
+}
+
+/** Returns `businessHours` with `range` on each of `days`. Null means closed. */
+export function setOpeningRange(
   businessHours: BusinessHours,
   days: readonly BusinessDay[],
-  hours: OpeningHours | null,
+  range: TimeOfDayRange | null,
 ): BusinessHours {
+  const hours = range && { open: range.start, close: range.end };
   return { ...businessHours, ...Object.fromEntries(days.map((day) => [day, hours])) };
 }
 
-export const DEFAULT_BUSINESS_HOURS = setOpeningHours(
+export const DEFAULT_BUSINESS_HOURS = setOpeningRange(
   {},
   ['mon', 'tue', 'wed', 'thu', 'fri'],
-  DEFAULT_OPENING_HOURS,
+  DEFAULT_OPENING_RANGE,
 );
 
-export function isOpenAllDay({ open, close }: OpeningHours): boolean {
-  return open === ALL_DAY_HOURS.open && close === ALL_DAY_HOURS.close;
-}
-
-export function isOvernight({ open, close }: OpeningHours): boolean {
-  return close < open && close !== '00:00';
-}
-
-export function formatOpeningHours(hours: OpeningHours | null | undefined): string {
-  if (!hours) return 'Closed';
-  if (isOpenAllDay(hours)) return 'Open 24 hours';
-  return `${formatTimeOfDay(hours.open)} to ${formatTimeOfDay(hours.close)}`;
+export function formatOpeningRange(range: TimeOfDayRange | null): string {
+  if (!range) return 'Closed';
+  return isAllDay(range) ? 'Open 24 hours' : formatTimeRange(range);
 }

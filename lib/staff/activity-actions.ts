@@ -1,14 +1,7 @@
 import type { Schemas } from '@/lib/api/types';
-import type { Tone } from '@/lib/theme/colors';
-import type { IconName } from '@/lib/theme/icons';
+import type { Appearance } from '@/lib/theme/appearance';
 
-interface ActionDisplay {
-  label: string;
-  icon: IconName;
-  tone: Tone;
-}
-
-export const ACTIVITY_ACTIONS: Record<Schemas['ActivityAction'], ActionDisplay> = {
+export const ACTIVITY_ACTIONS: Record<Schemas['ActivityAction'], Appearance> = {
   alert_rule_changed: { label: 'Changed alert rules', icon: 'rules', tone: 'warning' },
   armed: { label: 'Armed the site', icon: 'armed', tone: 'success' },
   camera_added: { label: 'Added a camera', icon: 'camera', tone: 'neutral' },

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type ConnectivityStatus = 'online' | 'phone_offline' | 'server_unreachable';
+type ConnectivityStatus = 'online' | 'phone_offline' | 'server_unreachable';
 
 interface ConnectivityState {
   /** As reported by the operating system. */

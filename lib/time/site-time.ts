@@ -84,7 +84,12 @@ export function parseSiteDateTime(date: string, time: string, timeZone: string):
   ).getTime();
 }
 
-/** Returns the wall time minus UTC at `time`, in epoch milliseconds. */
+/** Returns the start of `date` (yyyy-MM-dd) in `timeZone`, in epoch milliseconds. */
+export function getSiteDayStart(date: string, timeZone: string): number {
+  return parseSiteDateTime(date, '00:00', timeZone);
+}
+
+/** Returns the wall time minus UTC at `time`, in milliseconds. */
 export function getUtcOffsetMs(time: number, timeZone: string): number {
   return tzOffset(timeZone, new Date(time)) * MINUTE_MS;
 }

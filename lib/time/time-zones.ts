@@ -18,7 +18,7 @@ interface TimeZoneOption {
   /** Every IANA name with the same rules in the same country, including `name`. */
   aliases: string[];
   label: string;
-  places: string;
+  locationText: string;
   keywords: string;
 }
 
@@ -39,7 +39,7 @@ const TIME_ZONE_OPTIONS: TimeZoneOption[] = rawTimeZones.map((zone) => ({
   name: zone.name,
   aliases: zone.group,
   label: `${zone.alternativeName} (${getCityName(zone.name)})`,
-  places: `${zone.countryName} · ${zone.mainCities.slice(0, 2).join(', ')}`,
+  locationText: `${zone.countryName} · ${zone.mainCities.slice(0, 2).join(', ')}`,
   keywords: [
     ...zone.group,
     zone.alternativeName,

@@ -2,7 +2,7 @@ import { HOUR_MS, SECOND_MS } from '@/lib/time/durations';
 
 import { RETENTION_MS, type TimeRange } from './time-range';
 
-export const MIN_CLIP_DURATION_MS = 10 * SECOND_MS;
+const MIN_CLIP_DURATION_MS = 10 * SECOND_MS;
 export const MAX_CLIP_DURATION_MS = HOUR_MS;
 
 /** Returns `durationMs` from `from`, moved back as far as it would otherwise reach past `now`. */

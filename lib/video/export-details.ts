@@ -4,7 +4,7 @@ import { formatInTimeZone, formatZoneAbbreviation, type Instant } from '@/lib/ti
 /** Keeps a file name under 255 bytes with two names of three-byte characters. */
 const MAX_NAME_LENGTH = 32;
 
-export interface ExportSubject {
+interface ExportSubject {
   site: Site;
   cameraName: string;
 }
@@ -44,11 +44,4 @@ export function listExportDetails({ site, cameraName }: ExportSubject, file: Sch
     { label: 'Universal time', value: formatTimes('UTC') },
     { label: 'SHA-256', value: file.sha256 },
   ];
-}
-
-export function formatFileSize(byteCount: number): string {
-  const megabytes = byteCount / 1e6;
-  return megabytes >= 1000
-    ? `${(megabytes / 1000).toFixed(1)} GB`
-    : `${Math.max(megabytes, 0.1).toFixed(1)} MB`;
 }

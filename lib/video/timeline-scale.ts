@@ -5,7 +5,7 @@ import { formatInTimeZone, getUtcOffsetMs } from '@/lib/time/site-time';
 
 import type { TimeRange } from './time-range';
 
-export interface ZoomLevel {
+interface ZoomLevel {
   labelIntervalMs: number;
   tickIntervalMs: number;
 }
@@ -63,7 +63,7 @@ export function listPageIndexes(centerPageIndex: number, width: number): number[
   );
 }
 
-export interface Tick {
+interface Tick {
   time: number;
   label: string | null;
 }

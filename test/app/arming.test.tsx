@@ -5,7 +5,6 @@ import type { ArmingException, ArmingSchedule } from '@/lib/api/types';
 import { describeArmedState, formatExceptionPeriod } from '@/lib/arming/arming-text';
 import {
   ALWAYS_ARMED_SLOTS,
-  formatTimeRange,
   formatWeekdays,
   groupSlots,
   type WeeklySlot,
@@ -16,6 +15,7 @@ import { mockApi, mockApiError } from '../support/api-server';
 import { buildSite, buildUser } from '../support/factories';
 import { pressButton, pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/render';
+import { formatTimeRange } from '@/lib/time/time-of-day-range';
 
 const buildSlot = (weekday: number, start: string, end: string): WeeklySlot => ({
   weekday,

@@ -6,18 +6,18 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { ExceptionForm } from '@/hooks/arming/useExceptionForm';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useNow } from '@/hooks/useNow';
-import { getArmedStyle } from '@/lib/arming/arming-text';
+import { getArmedAppearance } from '@/lib/arming/arming-text';
 import { formatCalendarDate } from '@/lib/time/calendar-dates';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { getSiteDate } from '@/lib/time/site-time';
 import { getEndDate } from '@/lib/validation/arming-exception';
 
-import { TimeRangeFields } from './TimeRangeFields';
+import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
 
 const STATE_LABEL = 'Keep the site';
 const STATE_OPTIONS = [
-  { value: 'armed', ...getArmedStyle(true) },
-  { value: 'disarmed', ...getArmedStyle(false), tone: 'warning' },
+  { value: 'armed', ...getArmedAppearance(true) },
+  { value: 'disarmed', ...getArmedAppearance(false), tone: 'warning' },
 ] as const;
 
 export function ExceptionFields({ form }: { form: ExceptionForm }) {

@@ -7,7 +7,7 @@ import { usePermissions } from '@/hooks/auth/usePermissions';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useNow } from '@/hooks/useNow';
 import type { ArmingException } from '@/lib/api/types';
-import { formatExceptionPeriod, getArmedStyle } from '@/lib/arming/arming-text';
+import { formatExceptionPeriod, getArmedAppearance } from '@/lib/arming/arming-text';
 import { HOUR_MS } from '@/lib/time/durations';
 import { getSiteDate } from '@/lib/time/site-time';
 
@@ -23,7 +23,7 @@ function ExceptionRow({ exception, today }: { exception: ArmingException; today:
     <ListRow
       title={exception.note || period}
       subtitle={details.filter(Boolean).join('\n') || undefined}
-      trailing={<Badge {...getArmedStyle(exception.armed)} className="self-center" />}
+      trailing={<Badge {...getArmedAppearance(exception.armed)} className="self-center" />}
       onPress={isOwner ? () => navigation.navigate('ArmingException', { exception }) : undefined}
     />
   );

@@ -4,19 +4,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { WeekdayField } from '@/components/ui/WeekdayField';
-import {
-  ALL_DAY,
-  isAllDay,
-  isOvernight,
-  MONDAY_FIRST_WEEKDAYS,
-  type TimeRange,
-  type WeeklyPeriod,
-} from '@/lib/arming/weekly-periods';
-import { WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
+import type { WeeklyPeriod } from '@/lib/arming/weekly-periods';
+import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
 
-import { TimeRangeFields } from './TimeRangeFields';
+import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
+import { ALL_DAY, isAllDay, isOvernight, type TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
-export const DEFAULT_RANGE: TimeRange = { start: '18:00', end: '08:00' };
+export const DEFAULT_RANGE: TimeOfDayRange = { start: '18:00', end: '08:00' };
 
 const DAY_OPTIONS = MONDAY_FIRST_WEEKDAYS.map((value) => ({ value, name: WEEKDAY_NAMES[value] }));
 const MODE_OPTIONS = [

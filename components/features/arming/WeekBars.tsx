@@ -3,15 +3,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useNow } from '@/hooks/useNow';
-import {
-  formatTimeRange,
-  MONDAY_FIRST_WEEKDAYS,
-  type WeeklySlot,
-} from '@/lib/arming/weekly-periods';
-import { WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
+import type { WeeklySlot } from '@/lib/arming/weekly-periods';
+import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { formatInTimeZone } from '@/lib/time/site-time';
 import { parseTimeOfDay } from '@/lib/time/time-of-day';
+import { formatTimeRange } from '@/lib/time/time-of-day-range';
 
 const MINUTES_PER_DAY = 24 * 60;
 const LABEL_WIDTH = 44;
@@ -25,7 +22,7 @@ const AXIS_LABELS = [
   { text: '12 AM', className: 'w-[17%] text-right' },
 ];
 
-function toPercentOfDay(time: string): number {
+function getPercentOfDay(time: string): number {
   return (parseTimeOfDay(time) / MINUTES_PER_DAY) * 100;
 }
 
@@ -36,20 +33,20 @@ function DayBar({ slots, currentTime }: { slots: WeeklySlot[]; currentTime: stri
         <View
           key={time}
           className="absolute h-full w-px bg-neutral/20"
-          style={{ left: `${toPercentOfDay(time)}%` }}
+          style={{ left: `${getPercentOfDay(time)}%` }}
         />
       ))}
       {slots.map(({ start, end }) => (
         <View
           key={start}
           className="absolute h-full min-w-0.5 rounded-md bg-success"
-          style={{ left: `${toPercentOfDay(start)}%`, right: `${100 - toPercentOfDay(end)}%` }}
+          style={{ left: `${getPercentOfDay(start)}%`, right: `${100 - getPercentOfDay(end)}%` }}
         />
       ))}
       {currentTime !== null && (
         <View
           className="absolute -ml-px h-full w-0.5 bg-foreground"
-          style={{ left: `${toPercentOfDay(currentTime)}%` }}
+          style={{ left: `${getPercentOfDay(currentTime)}%` }}
         />
       )}
     </View>

@@ -13,10 +13,8 @@ import type { ArmingSchedule } from '@/lib/api/types';
 import {
   ALWAYS_ARMED_SLOTS,
   expandPeriods,
-  formatTimeRange,
   formatWeekdays,
   groupSlots,
-  isOvernight,
   isSameWeek,
   type WeeklyPeriod,
   type WeeklySlot,
@@ -25,6 +23,7 @@ import { showToast } from '@/lib/stores/toast-store';
 
 import { DEFAULT_RANGE, PeriodForm } from './PeriodForm';
 import { WeekCard } from './WeekCard';
+import { formatTimeRange, isOvernight } from '@/lib/time/time-of-day-range';
 
 const NEW_PERIOD: WeeklyPeriod = { weekdays: [1, 2, 3, 4, 5], ...DEFAULT_RANGE };
 

@@ -20,7 +20,7 @@ const MODES = [
 ] as const;
 
 export function CameraConnectionForm({ camera }: { camera: Camera }) {
-  const { reconnectCamera, confirmChange } = useCameraRequests();
+  const { reconnectCamera, reportChange } = useCameraRequests();
   const needsSource = camera.failure === 'not_configured' || camera.failure === 'stream_not_found';
   const form = useCameraForm({
     schema: cameraConnectionSchema,
@@ -32,7 +32,7 @@ export function CameraConnectionForm({ camera }: { camera: Camera }) {
     },
     sendRequest: ({ mode, host, source, login }) =>
       reconnectCamera(camera.id, mode === 'host' ? { host, login } : { source, login }),
-    onSuccess: () => confirmChange('Camera connected'),
+    onSuccess: () => reportChange('Camera connected'),
   });
   const { field: mode } = useController({ control: form.methods.control, name: 'mode' });
 

@@ -18,7 +18,7 @@ import { RemovalButton } from './RemovalButton';
 export function CameraDetailsForm({ camera }: { camera: Camera }) {
   const navigation = useNavigation();
   const { isOwner } = usePermissions();
-  const { updateCamera, removeCamera, confirmChange } = useCameraRequests();
+  const { updateCamera, removeCamera, reportChange } = useCameraRequests();
   const form = useCameraForm({
     schema: cameraDetailsSchema,
     defaultValues: {
@@ -26,7 +26,7 @@ export function CameraDetailsForm({ camera }: { camera: Camera }) {
       coordinates: camera.lat === null ? '' : `${camera.lat}, ${camera.lng}`,
     },
     sendRequest: (details) => updateCamera(camera.id, details),
-    onSuccess: () => confirmChange('Camera saved'),
+    onSuccess: () => reportChange('Camera saved'),
   });
 
   return (
@@ -76,7 +76,7 @@ export function CameraDetailsForm({ camera }: { camera: Camera }) {
         onRemoved={async () => {
           // Edits to a removed camera need no question.
           form.methods.reset();
-          await confirmChange('Camera removed');
+          await reportChange('Camera removed');
           if (navigation.isFocused()) navigation.goBack();
         }}
       />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 
-import { SiteFormFooter } from '@/components/features/sites/SiteFormFooter';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { Screen } from '@/components/ui/Screen';
@@ -28,7 +28,7 @@ export function CameraFormScreen<Input extends FieldValues, Output>({
   return (
     <Screen
       header={<DetailHeader title={title} subtitle={subtitle} />}
-      footer={isOwner && <SiteFormFooter form={form} submitLabel={submitLabel} />}
+      footer={isOwner && <FormFooter form={form} submitLabel={submitLabel} />}
       contentClassName="gap-4 pt-1"
     >
       {isViewer && <ReadOnlyNotice />}

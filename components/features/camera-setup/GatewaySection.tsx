@@ -7,7 +7,7 @@ import { GatewayStorageCard } from './GatewayStorageCard';
 import { RemovalButton } from './RemovalButton';
 
 export function GatewaySection({ site }: { site: Site }) {
-  const { removeGateway, confirmChange } = useCameraRequests();
+  const { removeGateway, reportChange } = useCameraRequests();
   return (
     <Section label="Gateway">
       <GatewayStatusRow site={site} />
@@ -19,7 +19,7 @@ export function GatewaySection({ site }: { site: Site }) {
             question="Remove this gateway?"
             consequences="Do this if it was stolen or retired. This site gets no alerts or video until you pair a gateway again. Past alerts and their clips are kept."
             sendRequest={removeGateway}
-            onRemoved={() => confirmChange('Gateway removed')}
+            onRemoved={() => reportChange('Gateway removed')}
           />
         </>
       )}

@@ -6,7 +6,7 @@ import { DisabledReason } from '@/components/ui/DisabledReason';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
-import { useIsScreenVisible } from '@/hooks/video/useIsScreenVisible';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import type { Camera } from '@/lib/api/types';
 import { arrangeTileRows, selectStreamingCameraIds } from '@/lib/video/camera-grid';
 

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListSkeleton } from '@/components/ui/Skeleton';
@@ -9,17 +8,13 @@ import { useDispatches } from '@/hooks/dispatch/useDispatches';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { DispatchRow } from './DispatchRow';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 
 export function DispatchList({ siteId }: { siteId: string }) {
   const query = useDispatches(siteId);
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
-  const nextPagePlaceholder = query.isFetchNextPageError ? (
-    <Button label="Load older requests" variant="outline" onPress={loadNextPage} />
-  ) : (
-    <ListSkeleton rowCount={1} />
-  );
 
   return (
     <QueryState
@@ -42,7 +37,7 @@ export function DispatchList({ siteId }: { siteId: string }) {
             maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
             onEndReached={query.hasNextPage ? loadNextPage : null}
-            ListFooterComponent={query.hasNextPage ? nextPagePlaceholder : null}
+            ListFooterComponent={<NextPageButton label="Show older requests" query={query} />}
             contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: insets.bottom + 16 }}
           />
         )

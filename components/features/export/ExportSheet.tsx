@@ -18,7 +18,8 @@ import {
   type ExportSource,
 } from '@/hooks/video/useVideoExport';
 import { formatClockDuration } from '@/lib/time/durations';
-import { formatFileSize, listExportDetails } from '@/lib/video/export-details';
+import { listExportDetails } from '@/lib/video/export-details';
+import { formatByteCount } from '@/lib/format-byte-count';
 
 type ExportDetails = ReturnType<typeof listExportDetails>;
 
@@ -59,7 +60,7 @@ export function ExportSheet({
       <Sheet
         {...sheetProps}
         title="Clip ready"
-        subtitle={`${duration} · ${formatFileSize(file.byteCount)}`}
+        subtitle={`${duration} · ${formatByteCount(file.byteCount)}`}
         footer={<ShareButtons video={video} details={details} />}
       >
         <Card className="gap-3 p-4">

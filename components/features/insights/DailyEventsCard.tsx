@@ -6,7 +6,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useOpenCountedEvents } from '@/hooks/insights/useOpenCountedEvents';
 import { EVENT_TYPES } from '@/lib/alerts/event-types';
-import { formatCount } from '@/lib/format-count';
+import { formatCount, formatNumber } from '@/lib/format-count';
 import {
   countEvents,
   describeChange,
@@ -42,7 +42,7 @@ export function DailyEventsCard({ insights }: { insights: Insights }) {
           aria-label={summarizeDays(days)}
           className="flex-row items-baseline gap-1.5"
         >
-          <Text variant="metric">{eventCount.toLocaleString('en-US')}</Text>
+          <Text variant="metric">{formatNumber(eventCount)}</Text>
           <Text color="muted">{eventCount === 1 ? 'event' : 'events'}</Text>
         </View>
         {change && <Badge {...change} className="self-center" />}
@@ -61,7 +61,7 @@ export function DailyEventsCard({ insights }: { insights: Insights }) {
             >
               <View className="flex-row items-center gap-1">
                 <View className={mergeClasses('h-2 w-2 rounded-full', TONE_CLASSES[tone].fill)} />
-                <Text variant="label">{typeCount.toLocaleString('en-US')}</Text>
+                <Text variant="label">{formatNumber(typeCount)}</Text>
               </View>
               <Text variant="caption" color="muted">
                 {pluralLabel}

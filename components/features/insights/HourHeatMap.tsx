@@ -1,10 +1,9 @@
 import { Pressable, View } from 'react-native';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { MONDAY_FIRST_WEEKDAYS } from '@/lib/arming/weekly-periods';
 import { formatHour, type HourCell } from '@/lib/insights/hourly-activity';
 import { applyOpacity } from '@/lib/theme/colors';
-import { WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
+import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
 
 import { AxisLabel } from './AxisLabel';
 

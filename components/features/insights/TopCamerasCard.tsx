@@ -7,7 +7,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useOpenCountedEvents } from '@/hooks/insights/useOpenCountedEvents';
-import { formatCount } from '@/lib/format-count';
+import { formatCount, formatNumber } from '@/lib/format-count';
 import type { Insights } from '@/lib/insights/insights-types';
 
 const COLLAPSED_CAMERA_COUNT = 5;
@@ -36,7 +36,7 @@ export function TopCamerasCard({ insights }: { insights: Insights }) {
               {name}
             </Text>
             <Text variant="label" isTabular>
-              {eventCount.toLocaleString('en-US')}
+              {formatNumber(eventCount)}
             </Text>
           </View>
           <View aria-hidden>

@@ -44,7 +44,7 @@ export function QuestionInput({ onSubmit, canSubmit, leading }: QuestionInputPro
             enterKeyHint="search"
             enablesReturnKeyAutomatically
             maxFontSizeMultiplier={MAX_FONT_SCALE}
-            className="min-w-0 flex-1 self-stretch py-2 pl-0 pr-2 font-normal text-[16px] text-foreground outline-none"
+            className="min-w-0 flex-1 self-stretch py-2 pl-0 pr-2 font-normal text-[16px] text-foreground"
           />
           <IconButton
             icon="arrowUp"

@@ -9,23 +9,24 @@ import { Text } from '@/components/ui/Text';
 import {
   BUSINESS_DAY_NAMES,
   BUSINESS_DAYS,
-  formatOpeningHours,
-  setOpeningHours,
   type BusinessDay,
   type BusinessHours,
-  type OpeningHours,
+  formatOpeningRange,
+  getOpeningRange,
+  setOpeningRange,
 } from '@/lib/sites/business-hours';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { OpeningHoursForm } from './OpeningHoursForm';
+import type { TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 interface BusinessDayRowProps {
   day: BusinessDay;
-  hours: OpeningHours | null | undefined;
+  range: TimeOfDayRange | null;
   onPress?: () => void;
 }
 
-function BusinessDayRow({ day, hours, onPress }: BusinessDayRowProps) {
+function BusinessDayRow({ day, range, onPress }: BusinessDayRowProps) {
   const row = (
     <View
       className={mergeClasses(
@@ -34,8 +35,8 @@ function BusinessDayRow({ day, hours, onPress }: BusinessDayRowProps) {
       )}
     >
       <Text className="font-medium">{BUSINESS_DAY_NAMES[day]}</Text>
-      <Text color={hours ? 'default' : 'muted'} className="flex-1 text-right">
-        {formatOpeningHours(hours)}
+      <Text color={range ? 'default' : 'muted'} className="flex-1 text-right">
+        {formatOpeningRange(range)}
       </Text>
       {onPress && <Icon name="chevronRight" color="muted" />}
     </View>
@@ -57,7 +58,7 @@ export function BusinessHoursEditor({ value, onChange, isReadOnly }: BusinessHou
         <BusinessDayRow
           key={day}
           day={day}
-          hours={value[day]}
+          range={getOpeningRange(value, day)}
           onPress={isReadOnly ? undefined : () => setEditedDay(day)}
         />
       ))}
@@ -65,9 +66,9 @@ export function BusinessHoursEditor({ value, onChange, isReadOnly }: BusinessHou
         {editedDay && (
           <OpeningHoursForm
             initialDay={editedDay}
-            initialHours={value[editedDay] ?? null}
-            onSubmit={(days, hours) => {
-              onChange(setOpeningHours(value, days, hours));
+            initialRange={getOpeningRange(value, editedDay)}
+            onSubmit={(days, range) => {
+              onChange(setOpeningRange(value, days, range));
               setEditedDay(null);
             }}
           />

@@ -1,20 +1,16 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TimeField } from '@/components/ui/TimeField';
 import {
-  ALL_DAY_HOURS,
   BUSINESS_DAY_NAMES,
   BUSINESS_DAYS,
-  DEFAULT_OPENING_HOURS,
-  isOpenAllDay,
-  isOvernight,
+  DEFAULT_OPENING_RANGE,
   type BusinessDay,
-  type OpeningHours,
 } from '@/lib/sites/business-hours';
 import { WeekdayField } from '@/components/ui/WeekdayField';
+import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
+import { ALL_DAY, isAllDay, isOvernight, type TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 const DAY_OPTIONS = BUSINESS_DAYS.map((value) => ({ value, name: BUSINESS_DAY_NAMES[value] }));
 
@@ -24,27 +20,27 @@ const MODE_OPTIONS = [
   { value: 'closed', label: 'Closed' },
 ] as const;
 
-function getMode(hours: OpeningHours | null): (typeof MODE_OPTIONS)[number]['value'] {
-  if (hours === null) return 'closed';
-  return isOpenAllDay(hours) ? 'allDay' : 'range';
+function getMode(range: TimeOfDayRange | null): (typeof MODE_OPTIONS)[number]['value'] {
+  if (range === null) return 'closed';
+  return isAllDay(range) ? 'allDay' : 'range';
 }
 
 interface OpeningHoursFormProps {
   initialDay: BusinessDay;
-  initialHours: OpeningHours | null;
-  onSubmit: (days: BusinessDay[], hours: OpeningHours | null) => void;
+  initialRange: TimeOfDayRange | null;
+  onSubmit: (days: BusinessDay[], range: TimeOfDayRange | null) => void;
 }
 
 /** Sets the same opening hours for one or more days. */
-export function OpeningHoursForm({ initialDay, initialHours, onSubmit }: OpeningHoursFormProps) {
+export function OpeningHoursForm({ initialDay, initialRange, onSubmit }: OpeningHoursFormProps) {
   const [days, setDays] = useState([initialDay]);
-  const [mode, setMode] = useState(getMode(initialHours));
+  const [mode, setMode] = useState(getMode(initialRange));
   const [range, setRange] = useState(
-    initialHours && mode === 'range' ? initialHours : DEFAULT_OPENING_HOURS,
+    initialRange && mode === 'range' ? initialRange : DEFAULT_OPENING_RANGE,
   );
 
   const rangeError =
-    mode === 'range' && range.open === range.close ? 'Choose a different time.' : undefined;
+    mode === 'range' && range.start === range.end ? 'Choose a different time.' : undefined;
 
   return (
     <>
@@ -56,27 +52,19 @@ export function OpeningHoursForm({ initialDay, initialHours, onSubmit }: Opening
         onChange={setMode}
       />
       {mode === 'range' && (
-        <View className="flex-row gap-3">
-          <TimeField
-            label="Opens"
-            className="flex-1"
-            value={range.open}
-            onChange={(open) => setRange({ ...range, open })}
-          />
-          <TimeField
-            label="Closes"
-            className="flex-1"
-            hint={isOvernight(range) ? 'The next day' : undefined}
-            error={rangeError}
-            value={range.close}
-            onChange={(close) => setRange({ ...range, close })}
-          />
-        </View>
+        <TimeRangeFields
+          value={range}
+          startLabel="Opens"
+          endLabel="Closes"
+          endHint={isOvernight(range) ? 'The next day' : undefined}
+          endError={rangeError}
+          onChange={setRange}
+        />
       )}
       <Button
         label="Set hours"
         isDisabled={days.length === 0 || rangeError !== undefined}
-        onPress={() => onSubmit(days, { range, allDay: ALL_DAY_HOURS, closed: null }[mode])}
+        onPress={() => onSubmit(days, { range, allDay: ALL_DAY, closed: null }[mode])}
       />
     </>
   );

@@ -14,11 +14,12 @@ import { useSites } from '@/hooks/sites/useSites';
 import type { Site } from '@/lib/api/types';
 import { formatCount } from '@/lib/format-count';
 import { selectSite } from '@/lib/stores/site-store';
+import { getArmedAppearance } from '@/lib/arming/arming-text';
 
 function summarizeSite({ armed, unreadAlertCount }: Site): string {
   const alerts =
     unreadAlertCount > 0 ? formatCount(unreadAlertCount, 'new alert') : 'No new alerts';
-  return `${armed ? 'Armed' : 'Disarmed'} · ${alerts}`;
+  return `${getArmedAppearance(armed).label} · ${alerts}`;
 }
 
 /** The selected site's name, which opens the list of sites. */
@@ -60,13 +61,7 @@ export function SiteSwitcher() {
           {sites.map((site) => (
             <OptionRow
               key={site.id}
-              leading={
-                <IconDisc
-                  icon={site.armed ? 'armed' : 'disarmed'}
-                  tone={site.armed ? 'success' : 'neutral'}
-                  size={40}
-                />
-              }
+              leading={<IconDisc {...getArmedAppearance(site.armed)} size={40} />}
               title={site.name}
               subtitle={summarizeSite(site)}
               isSelected={site.id === currentSite.id}

@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { useSites } from '@/hooks/sites/useSites';
 import { useActivityLog } from '@/hooks/staff/useActivityLog';
@@ -15,6 +14,7 @@ import type { Schemas } from '@/lib/api/types';
 import { ACTIVITY_ACTIONS } from '@/lib/staff/activity-actions';
 import { formatAge, MINUTE_MS } from '@/lib/time/durations';
 import { formatSiteDateTime } from '@/lib/time/site-time';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 
 function ActivityRow({ entry }: { entry: Schemas['ActivityEntry'] }) {
   const { label, icon, tone } = ACTIVITY_ACTIONS[entry.action];
@@ -47,13 +47,7 @@ function ActivityRow({ entry }: { entry: Schemas['ActivityEntry'] }) {
 
 export function ActivityList() {
   const activityQuery = useActivityLog();
-  const {
-    data: entries,
-    hasNextPage,
-    isFetching,
-    isFetchingNextPage,
-    fetchNextPage,
-  } = activityQuery;
+  const { data: entries, hasNextPage, isFetching, fetchNextPage } = activityQuery;
   return (
     <FlashList
       data={entries}
@@ -79,7 +73,9 @@ export function ActivityList() {
         </QueryState>
       }
       ListFooterComponent={
-        <View className="h-16 items-center pt-4">{isFetchingNextPage && <Spinner />}</View>
+        <View className="pb-10 pt-2">
+          <NextPageButton label="Show older entries" query={activityQuery} />
+        </View>
       }
     />
   );

@@ -20,7 +20,7 @@ import {
   formatSiteDay,
   formatSiteTimeWithZone,
   getSiteDate,
-  parseSiteDateTime,
+  getSiteDayStart,
 } from '@/lib/time/site-time';
 import { serializeRange } from '@/lib/video/time-range';
 
@@ -41,8 +41,8 @@ export function ActivityStrip({ cameraId, playback, onOpenEvent }: ActivityStrip
   const [date, setDate] = useState(playheadDate);
   if (date !== playheadDate && !playback.isScrubbing) setDate(playheadDate);
   const day = {
-    from: parseSiteDateTime(date, '00:00', timeZone),
-    to: parseSiteDateTime(addCalendarDays(date, 1), '00:00', timeZone),
+    from: getSiteDayStart(date, timeZone),
+    to: getSiteDayStart(addCalendarDays(date, 1), timeZone),
   };
   const list = useEventList({ cameraId, ...serializeRange(day) });
 

@@ -8,7 +8,7 @@ import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import type { CameraPlayback } from '@/hooks/video/useCameraPlayback';
 import type { FullScreen } from '@/hooks/video/useFullScreen';
-import { useIsScreenVisible } from '@/hooks/video/useIsScreenVisible';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { usePlayheadTime } from '@/hooks/video/usePlayheadTime';
 import type { TimelineViewport } from '@/hooks/video/useTimelineViewport';
 import type { Camera, Schemas } from '@/lib/api/types';
@@ -27,10 +27,12 @@ import { OverlayTextButton } from './OverlayTextButton';
 import { PreviewFrame } from './PreviewFrame';
 import { RecordedVideo } from './RecordedVideo';
 import { StepControls } from './StepControls';
-import { VideoBadges, VideoControlBar } from './VideoControlBar';
+import { VideoControlBar } from './VideoControlBar';
 import { VideoFrame } from './VideoFrame';
-import { VideoMessage, VideoSpinner } from './VideoMessage';
+import { VideoMessage } from './VideoMessage';
 import { ZoomableView } from './ZoomableView';
+import { VideoBadges } from './VideoBadges';
+import { VideoSpinner } from './VideoSpinner';
 
 interface CameraVideoProps {
   camera: Camera;

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { VideoProblem } from '@/lib/video/video-problems';
 
@@ -27,19 +26,6 @@ export function VideoMessage({ icon, title, message }: VideoProblem) {
       <Text color="white" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center opacity-80">
         {message}
       </Text>
-    </View>
-  );
-}
-
-export function VideoSpinner() {
-  return (
-    <View
-      className="absolute inset-0 items-center justify-center"
-      style={{ pointerEvents: 'none' }}
-    >
-      <View className="h-12 w-12 items-center justify-center rounded-full bg-black/60">
-        <Spinner label="Loading video" color="white" />
-      </View>
     </View>
   );
 }

@@ -1,14 +1,15 @@
-import { Button } from '@/components/ui/Button';
-import { DisabledReason } from '@/components/ui/DisabledReason';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Button } from './Button';
+import { DisabledReason } from './DisabledReason';
+import { ErrorBanner } from './ErrorBanner';
 import { usePermissions } from '@/hooks/auth/usePermissions';
 
-interface SiteFormFooterProps {
+interface FormFooterProps {
   form: { formError: string | undefined; isSaving: boolean; submitForm: () => unknown };
   submitLabel: string;
 }
 
-export function SiteFormFooter({ form, submitLabel }: SiteFormFooterProps) {
+/** The error and the submit button of a form that only an owner can save, and only online. */
+export function FormFooter({ form, submitLabel }: FormFooterProps) {
   const { canEdit, editDisabledReason } = usePermissions();
   return (
     <>

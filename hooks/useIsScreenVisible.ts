@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useIsAppActive } from './useIsAppActive';
 
 /** False under another screen and in the background, where players must be released. */
 export function useIsScreenVisible(): boolean {

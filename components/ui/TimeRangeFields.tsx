@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
-import { TimeField } from '@/components/ui/TimeField';
-import type { TimeRange } from '@/lib/arming/weekly-periods';
+import { TimeField } from './TimeField';
+import type { TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 interface TimeRangeFieldsProps {
-  value: TimeRange;
-  onChange: (value: TimeRange) => void;
+  value: TimeOfDayRange;
+  onChange: (value: TimeOfDayRange) => void;
+  startLabel?: string;
+  endLabel?: string;
   startHint?: string;
   endHint?: string;
   endError?: string;
@@ -14,6 +16,8 @@ interface TimeRangeFieldsProps {
 export function TimeRangeFields({
   value,
   onChange,
+  startLabel = 'From',
+  endLabel = 'Until',
   startHint,
   endHint,
   endError,
@@ -21,14 +25,14 @@ export function TimeRangeFields({
   return (
     <View className="flex-row gap-3">
       <TimeField
-        label="From"
+        label={startLabel}
         className="flex-1"
         hint={startHint}
         value={value.start}
         onChange={(start) => onChange({ start, end: value.end })}
       />
       <TimeField
-        label="Until"
+        label={endLabel}
         className="flex-1"
         hint={endHint}
         error={endError}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RemovedCameraState } from '@/components/features/cameras/RemovedCameraState';
+import { RemovedCameraState } from './RemovedCameraState';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -9,29 +9,36 @@ import { useCameras } from '@/hooks/cameras/useCameras';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { Camera } from '@/lib/api/types';
 
+const FORM_SKELETON = (
+  <SkeletonGroup className="px-4">
+    <Skeleton className="aspect-video rounded-2xl" />
+    <Skeleton className="h-12" />
+    <Skeleton className="h-12" />
+  </SkeletonGroup>
+);
+
 interface CameraLoaderProps {
   cameraId: string;
   /** The header until the camera is loaded. */
   title: string;
+  skeleton?: ReactNode;
   children: (camera: Camera) => ReactNode;
 }
 
 /** Renders a camera's screen, or a screen for its loading, error or removed state. */
-export function CameraLoader({ cameraId, title, children }: CameraLoaderProps) {
+export function CameraLoader({
+  cameraId,
+  title,
+  skeleton = FORM_SKELETON,
+  children,
+}: CameraLoaderProps) {
   const camerasQuery = useCameras(useCurrentSite().id);
   const camera = camerasQuery.data?.find(({ id }) => id === cameraId);
   if (camera) return children(camera);
 
-  const skeleton = (
-    <SkeletonGroup>
-      <Skeleton className="aspect-video rounded-2xl" />
-      <Skeleton className="h-12" />
-      <Skeleton className="h-12" />
-    </SkeletonGroup>
-  );
   return (
-    <Screen header={<DetailHeader title={title} />}>
-      <QueryState query={camerasQuery} skeleton={skeleton}>
+    <Screen header={<DetailHeader title={title} />} contentClassName="px-0">
+      <QueryState query={camerasQuery} skeleton={skeleton} errorTitle="This camera didn’t load">
         {() => <RemovedCameraState />}
       </QueryState>
     </Screen>
