@@ -17,10 +17,7 @@ export function AddSiteScreen() {
       footer={<FormFooter form={form} submitLabel="Pair and add site" />}
       contentClassName="gap-4 pt-1"
     >
-      <PairingCodeField
-        control={form.control}
-        hint="The gateway connects your cameras to Yardlight. It shows this code when it starts."
-      />
+      <PairingCodeField control={form.control} />
       <SiteFields
         control={form.control}
         businessHoursHint="The site is armed outside these hours. You can change that in Settings."

@@ -9,7 +9,11 @@ export function ArmingWeekScreen() {
   const scheduleQuery = useArmingSchedule();
   return (
     <Screen header={<DetailHeader title="Weekly schedule" />}>
-      <QueryState query={scheduleQuery} skeleton={<ListSkeleton />}>
+      <QueryState
+        query={scheduleQuery}
+        skeleton={<ListSkeleton />}
+        errorTitle="The schedule didn’t load"
+      >
         {(schedule) => <WeekEditor schedule={schedule} />}
       </QueryState>
     </Screen>

@@ -16,9 +16,7 @@ export function EditSiteScreen() {
   const site = useCurrentSite();
   const form = useSiteForm(site);
   const { isOwner, isViewer } = usePermissions();
-  const pairingHint = site.gatewayId
-    ? 'Only to replace the gateway: enter the code that the new one shows. Your alerts and their clips are kept.'
-    : 'The gateway shows this code when it starts.';
+
   return (
     <Screen
       header={<DetailHeader title="Site details" />}
@@ -26,6 +24,7 @@ export function EditSiteScreen() {
       contentClassName="gap-4 pt-1"
     >
       {isViewer && <ReadOnlyNotice />}
+      {isOwner && !site.gatewayId && <PairingCodeField control={form.control} />}
       <SiteFields
         control={form.control}
         isReadOnly={!isOwner}
@@ -35,7 +34,12 @@ export function EditSiteScreen() {
       <Section label="Gateway">
         <GatewayStatusRow site={site} />
       </Section>
-      {isOwner && <PairingCodeField control={form.control} hint={pairingHint} />}
+      {isOwner && site.gatewayId !== null && (
+        <PairingCodeField
+          control={form.control}
+          hint="Only to replace the gateway: enter the code that the new one shows. Your alerts and their clips are kept."
+        />
+      )}
       <UnsavedChangesGuard hasChanges={form.hasChanges} isSaved={form.savedSite !== undefined} />
     </Screen>
   );

@@ -31,7 +31,11 @@ export function CurrentSiteProvider({ isPinned = false, children }: CurrentSiteP
       {sitesQuery.isPending || sitesQuery.isFetching ? (
         <ListSkeleton />
       ) : (
-        <ErrorState error={sitesQuery.error ?? SITE_NOT_FOUND_ERROR} onRetry={sitesQuery.refetch} />
+        <ErrorState
+          title="This site didn’t load"
+          error={sitesQuery.error ?? SITE_NOT_FOUND_ERROR}
+          onRetry={sitesQuery.refetch}
+        />
       )}
     </Screen>
   );

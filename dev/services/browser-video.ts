@@ -29,6 +29,7 @@ export const browserVideoSharing: VideoSharing = {
       await new Response(response.body?.pipeThrough(progressCounter)).blob(),
     );
   },
+  deleteDownloads: () => undefined,
   shareVideo: async (uri, fileName) => saveFile(uri, fileName),
   shareText: async (text) => saveFile(URL.createObjectURL(new Blob([text])), 'Clip details.txt'),
 };

@@ -52,7 +52,7 @@ export function useChannelForm({ address, login, channels }: DeviceSession) {
       if (failureCount > 0)
         throw new ApiError(
           'gateway_failed',
-          `${formatCount(failureCount, 'camera')} could not be added.`,
+          `${formatCount(failureCount, 'camera')} couldn’t be added.`,
         );
       return values.channels.filter(({ isSelected }) => isSelected).length;
     },

@@ -5,12 +5,12 @@ import { useApi } from '@/hooks/useApi';
 import type { Camera } from '@/lib/api/types';
 import { showToast } from '@/lib/stores/toast-store';
 import { EVENT_LEAD_MS, POSITION_INTERVAL_MS } from '@/lib/video/player';
-import { serializeTime } from '@/lib/video/time-range';
+import { RETENTION_DAYS, serializeTime } from '@/lib/video/time-range';
 
 import type { CameraPlayback } from './useCameraPlayback';
 
 const NO_EVENT_MESSAGES = {
-  previous: 'No earlier events in the last 90 days',
+  previous: `No earlier events in the last ${RETENTION_DAYS} days`,
   next: 'No later events',
 };
 
@@ -35,7 +35,7 @@ export function useEventNavigation(camera: Camera, playback: CameraPlayback) {
       {
         onSuccess({ [direction]: event }) {
           if (event) openEvent(event);
-          else showToast({ message: NO_EVENT_MESSAGES[direction] });
+          else showToast({ tone: 'info', message: NO_EVENT_MESSAGES[direction] });
         },
       },
     );

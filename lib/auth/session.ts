@@ -6,8 +6,9 @@ import { hideToast, showToast } from '@/lib/stores/toast-store';
 
 export const SESSION_TOKEN_KEY = 'yardlight.sessionToken';
 
-async function deleteCachedData({ imageCache }: Services): Promise<void> {
+async function deleteCachedData({ imageCache, videoSharing }: Services): Promise<void> {
   await Promise.all([deletePersistedQueries(), imageCache.clear()]);
+  videoSharing.deleteDownloads();
 }
 
 /** Reads the stored token. An unreadable one, as after a restore to another phone, means signed out. */
@@ -40,5 +41,5 @@ export async function endSession(services: Services): Promise<void> {
 export function handleRejectedToken(services: Services, rejectedToken: string | null): void {
   if (rejectedToken === null || useSessionStore.getState().token !== rejectedToken) return;
   void endSession(services);
-  showToast({ tone: 'info', message: 'You’ve been signed out.' });
+  showToast({ tone: 'info', message: 'You’ve been signed out' });
 }

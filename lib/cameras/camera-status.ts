@@ -50,7 +50,7 @@ const FAILURES: Record<Schemas['CameraFailure'], Omit<CameraProblem, 'tone'>> = 
 };
 
 const COVERED_LENS: CameraProblem = {
-  title: 'The view is blocked',
+  title: 'View blocked',
   advice: 'Check whether something covers the lens.',
   icon: 'visibilityOff',
   tone: 'danger',

@@ -7,11 +7,20 @@ import type { VideoSharing } from './video-sharing';
 
 const KEEP_AWAKE_TAG = 'video-download';
 
+function getDownloadDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
+
+function deleteDownloads(): void {
+  const directory = getDownloadDirectory();
+  if (directory.exists) directory.delete();
+}
+
 export const deviceVideoSharing: VideoSharing = {
   async downloadVideo(url, fileName, { onProgress, signal }) {
     // The file is deleted at the next download, since another app may read it after the sheet closes.
-    const directory = new Directory(Paths.cache, 'exports');
-    if (directory.exists) directory.delete();
+    deleteDownloads();
+    const directory = getDownloadDirectory();
     directory.create();
     // A locked phone suspends the app and its download.
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
@@ -26,6 +35,7 @@ export const deviceVideoSharing: VideoSharing = {
       await deactivateKeepAwake(KEEP_AWAKE_TAG);
     }
   },
+  deleteDownloads,
   shareVideo: (uri, fileName) =>
     shareAsync(uri, { mimeType: 'video/mp4', UTI: 'public.mpeg-4', dialogTitle: fileName }),
   async shareText(text) {

@@ -7,6 +7,7 @@ export interface DownloadOptions {
 export interface VideoSharing {
   /** Downloads an MP4, in place of the previous download, and returns its local URI. */
   downloadVideo(url: string, fileName: string, options: DownloadOptions): Promise<string>;
+  deleteDownloads(): void;
   /** Opens the system's share sheet. */
   shareVideo(uri: string, fileName: string): Promise<void>;
   shareText(text: string): Promise<void>;

@@ -21,7 +21,7 @@ export const useToastStore = create<ToastState>(() => ({ toast: null, bottomOffs
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
-  playHaptic(toast.tone === 'danger' ? 'error' : 'success');
+  if (toast.tone !== 'info') playHaptic(toast.tone === 'danger' ? 'error' : 'success');
 }
 
 export function hideToast(): void {

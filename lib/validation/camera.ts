@@ -15,7 +15,7 @@ const loginSchema = z
   .object({ username: z.string().trim(), password: z.string() })
   .refine(({ username, password }) => username || !password, {
     path: ['username'],
-    error: 'Enter the username too. It is often “admin”.',
+    error: 'Enter the username too. It’s often “admin”.',
   })
   .transform((login) => (login.username ? login : undefined));
 

@@ -5,7 +5,7 @@ import * as eventCardModule from '@/components/features/alerts/EventCard';
 import type { Schemas, SiteEvent } from '@/lib/api/types';
 
 import { mockApi, mockApiError, mockResponse } from '../support/api-server';
-import { buildEvent } from '../support/factories';
+import { buildEvent, buildSite } from '../support/factories';
 import { pressButton, pressControl } from '../support/interactions';
 import { buildEventPage, mockEvents } from '../support/mock-events';
 import { renderApp } from '../support/render';
@@ -51,6 +51,14 @@ function mockUserStateRoute() {
 }
 
 describe('the Alerts tab', () => {
+  it('warns that a site without cameras is not watched', async () => {
+    mockEvents([]);
+
+    await renderApp({ routes: [ALERTS_TAB], sites: [buildSite({ cameraCount: 0 })] });
+
+    expect(await screen.findByText('This site isn’t watched')).toBeOnTheScreen();
+  });
+
   it('lists an alert with its type, camera, site time and verdict', async () => {
     mockEvents([buildEvent()]);
     await renderApp({ routes: [ALERTS_TAB] });

@@ -141,7 +141,7 @@ describe('adding a discovered recorder', () => {
     it('adds the second, and retries only the first', async () => {
       const requests = await addChannels('camera_no_video');
 
-      await screen.findByText('1 camera could not be added.');
+      await screen.findByText('1 camera couldn’t be added.');
       await pressButton('Add 1 camera');
 
       await screen.findByText('2 cameras added');

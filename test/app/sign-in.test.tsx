@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { SESSION_TOKEN_KEY } from '@/lib/auth/session';
 
@@ -95,6 +95,18 @@ describe('a session', () => {
 
     expect(await screen.findByText('Sign in to Yardlight')).toBeOnTheScreen();
     expect(await fakeServices.secureStore.getItem(SESSION_TOKEN_KEY)).toBeNull();
+  });
+
+  it('deletes downloaded video when it ends', async () => {
+    mockApi('post', '/auth/sign-out', null);
+    const { fakeServices } = await renderApp({
+      routes: [{ name: 'SiteTabs', params: { screen: 'Settings' } }],
+    });
+
+    await pressButton('Sign out');
+    await pressButton('Sign out of this phone');
+
+    await waitFor(() => expect(fakeServices.videoSharing.deleteDownloads).toHaveBeenCalled());
   });
 
   it('is ended on the server by Sign out', async () => {

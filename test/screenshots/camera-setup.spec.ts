@@ -36,7 +36,7 @@ test('adding cameras', async ({ page, org, openApp, stack, captureScreen }) => {
 
   await recorder.stop();
   await findButton(page, 'Add 2 cameras').click();
-  await expect(page.getByText('2 cameras could not be added.')).toBeVisible();
+  await expect(page.getByText('2 cameras couldn’t be added.')).toBeVisible();
   await captureScreen('device-channels-failed');
 });
 

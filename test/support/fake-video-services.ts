@@ -24,6 +24,7 @@ export function createFakeVideoSharing() {
     downloadVideo: jest.fn<Promise<string>, [string, string, DownloadOptions]>(
       async (_url, fileName) => `file:///${fileName}`,
     ),
+    deleteDownloads: jest.fn<void, []>(),
     shareVideo: jest.fn<Promise<void>, [string, string]>(),
     shareText: jest.fn<Promise<void>, [string]>(),
   };

@@ -54,7 +54,8 @@ function PreviewAccessory({ query }: { query: RulePreviewQuery }) {
   const { data, error } = query;
   if (query.isFetching) return <Spinner color="info" />;
   if (error?.fields?.zone) return null;
-  if (error) return <Button label="Retry" variant="outline" size="small" onPress={query.refetch} />;
+  if (error)
+    return <Button label="Try again" variant="outline" size="small" onPress={query.refetch} />;
   return data && data.trackCount > 0 ? <DailyBars days={data.days} /> : null;
 }
 

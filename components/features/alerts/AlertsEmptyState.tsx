@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ALL_ACTIVITY_FILTER, type AlertFilter } from '@/lib/alerts/alert-filters';
+import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 
 interface AlertsEmptyStateProps {
   selectedFilter: AlertFilter;
@@ -10,6 +11,26 @@ interface AlertsEmptyStateProps {
 
 export function AlertsEmptyState({ selectedFilter, onSelectFilter }: AlertsEmptyStateProps) {
   const navigation = useNavigation();
+  const { cameraCount } = useCurrentSite();
+
+  // "All quiet" would be false reassurance.
+  if (cameraCount === 0) {
+    return (
+      <EmptyState
+        icon="cameraOff"
+        tone="warning"
+        title="This site isn’t watched"
+        message="Alerts start once it has a camera."
+        action={{
+          label: 'Open camera setup',
+          variant: 'outline',
+          onPress: () => navigation.navigate('ManageCameras'),
+        }}
+        className="pt-16"
+      />
+    );
+  }
+
   const nextStep =
     selectedFilter === ALL_ACTIVITY_FILTER
       ? {

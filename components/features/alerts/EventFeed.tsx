@@ -15,6 +15,7 @@ import { formatSiteDay, formatZoneAbbreviation } from '@/lib/time/site-time';
 
 import { EventListSkeleton } from './EventCard';
 import { EventRow } from './EventRow';
+import { RowEntrance } from '@/components/ui/RowEntrance';
 
 function DayHeadingRow({ heading, action }: { heading: DayHeading; action: ReactNode }) {
   const { timeZone } = useCurrentSite();
@@ -60,11 +61,13 @@ export function EventFeed({
       data={items}
       keyExtractor={({ id }) => keyPrefix + id}
       getItemType={({ type }) => (type === 'heading' ? 'heading' : 'event')}
-      renderItem={({ item }) =>
+      renderItem={({ item, index }) =>
         item.type === 'heading' ? (
           <DayHeadingRow heading={item} action={headingAction} />
         ) : (
-          <EventRow event={item} timeZone={timeZone} />
+          <RowEntrance index={index}>
+            <EventRow event={item} timeZone={timeZone} />
+          </RowEntrance>
         )
       }
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: 40 }}

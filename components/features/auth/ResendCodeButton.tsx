@@ -14,7 +14,7 @@ export function ResendCodeButton({ email }: { email: string }) {
   const codeRequest = useApi().useMutation('post', '/auth/code/request', {
     onSuccess: () => {
       setSentAt(Date.now());
-      showToast({ message: 'A new code is on its way.' });
+      showToast({ message: 'A new code is on its way' });
     },
   });
   const remainingMs = sentAt + RESEND_DELAY_MS - now;

@@ -7,6 +7,7 @@ import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useGateway } from '@/hooks/camera-setup/useGateway';
 import { formatByteCount } from '@/lib/format-byte-count';
+import { RETENTION_DAYS } from '@/lib/video/time-range';
 
 const DISK_PROBLEMS = {
   healthy: null,
@@ -49,7 +50,7 @@ export function GatewayStorageCard({ siteId }: { siteId: string }) {
         progress={diskUsedBytes / Math.max(diskCapacityBytes, 1)}
       />
       <Text variant="caption" color="muted">
-        Kept for 90 days, or until newer video needs the space.
+        Kept for {RETENTION_DAYS} days, or until newer video needs the space.
       </Text>
     </Card>
   );

@@ -35,7 +35,7 @@ export function SaveEventClipButton({ event }: { event: SiteEvent }) {
           <Text color="muted">{formatSiteDateTime(event.startedAt, timeZone)}</Text>
           {event.endedAt === null && (
             <Text color="warning">
-              This event is still going on, so the clip is not complete yet.
+              This event is still going on, so the clip isn’t complete yet.
             </Text>
           )}
         </View>

@@ -20,7 +20,7 @@ function MonitoringContent() {
         icon="error"
         title="Monitoring didn’t load"
         message={getErrorMessage(error)}
-        action={{ label: 'Retry', onPress: refetch, isLoading: isFetching }}
+        action={{ label: 'Try again', onPress: refetch, isLoading: isFetching }}
       />
     );
   }

@@ -78,7 +78,7 @@ export function SearchHistoryButton({ history, onSelectSearch }: SearchHistoryBu
         onClose={closeSheet}
         onConfirm={() => history.clearHistory(closeSheet)}
         title="Clear your search history?"
-        message="Your questions about this site are deleted. No video is."
+        message="This deletes your questions about this site. Your video is kept."
         confirmLabel="Delete my searches"
         isDestructive
         isLoading={history.isClearing}

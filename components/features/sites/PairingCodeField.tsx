@@ -5,10 +5,10 @@ import type { SiteFormValues } from '@/lib/validation/site';
 
 export function PairingCodeField({
   control,
-  hint,
+  hint = 'The gateway connects your cameras to Yardlight. It shows this code when it starts.',
 }: {
   control: Control<SiteFormValues>;
-  hint: string;
+  hint?: string;
 }) {
   return (
     <FormTextField

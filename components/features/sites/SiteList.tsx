@@ -8,6 +8,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { Site } from '@/lib/api/types';
 
 import { SiteCard } from './SiteCard';
+import { RowEntrance } from '@/components/ui/RowEntrance';
 
 interface SiteListProps {
   sites: Site[];
@@ -25,10 +26,12 @@ export function SiteList({ sites, onOpenSite, onAddSite, onRefresh }: SiteListPr
       keyExtractor={({ id }) => id}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}
-      renderItem={({ item: site }) => (
-        <View className="px-4 pb-3">
-          <SiteCard site={site} onPress={() => onOpenSite(site.id)} />
-        </View>
+      renderItem={({ item: site, index }) => (
+        <RowEntrance index={index}>
+          <View className="px-4 pb-3">
+            <SiteCard site={site} onPress={() => onOpenSite(site.id)} />
+          </View>
+        </RowEntrance>
       )}
       ListEmptyComponent={
         <EmptyState

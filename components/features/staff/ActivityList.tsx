@@ -61,7 +61,7 @@ export function ActivityList() {
         <QueryState
           query={activityQuery}
           skeleton={<ListSkeleton />}
-          errorTitle="The log didn’t load"
+          errorTitle="The activity log didn’t load"
         >
           {() => (
             <EmptyState

@@ -41,7 +41,10 @@ export function RecordedVideo({
     );
     const from = Date.parse(startedAt);
     if (from - time >= MIN_ANNOUNCED_GAP_MS) {
-      showToast({ message: `Skipped ${formatDuration(from - time)} with no recording` });
+      showToast({
+        tone: 'info',
+        message: `Skipped ${formatDuration(from - time)} with no recording`,
+      });
     }
     playback.reportTime(Math.max(time, from));
     return { url, from, to: Date.parse(endedAt), startPositionMs: time - from };
