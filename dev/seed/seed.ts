@@ -7,6 +7,7 @@ import { addDemoExceptions } from './demo-exceptions';
 import type { DemoGateways } from './demo-gateways';
 import { seedHistory } from './history/seed-history';
 import { TEST_LOGINS } from './test-logins';
+import { addDemoZone } from './demo-zone';
 
 const ORGS: OrgOptions[] = [
   { name: 'Lakeside Auto Group', ownerEmail: TEST_LOGINS.owner.email, hasMonitoringAddon: true },
@@ -42,6 +43,7 @@ export async function seedDemoData(stack: Stack, gateways: DemoGateways) {
   const site = await createSite(owner, DEALERSHIP, gateways.dealership);
   await saveDemoContacts(owner, site.id);
   await addDemoExceptions(owner, site);
+  await addDemoZone(owner, site.id);
   await armDemoSite(stack);
   await createSite(owner, WAREHOUSE, gateways.warehouse);
 
