@@ -4,7 +4,7 @@ import { requireData } from '@/dev/stack/api-client';
 import { addVirtualAuthenticator, signInWithCode } from '@/test/e2e/support/sign-in';
 import { generateEmail } from '@/test/e2e/support/test-org';
 
-import { failRequests, stallRequests } from './support/api-states';
+import { REQUEST_STATES } from './support/api-states';
 import { expect, test } from './support/fixtures';
 
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
@@ -64,10 +64,7 @@ test('staff and activity log', async ({ page, stack, org, openApp, captureScreen
   await captureScreen('activity-log');
 });
 
-for (const [state, interceptRequests] of Object.entries({
-  loading: stallRequests,
-  error: failRequests,
-})) {
+for (const [state, interceptRequests] of REQUEST_STATES) {
   test(`account screens: ${state}`, async ({ page, org, openApp, captureScreen }) => {
     await interceptRequests(page, /^\/(sessions|staff|activity)$/);
     await openApp(org.owner);

@@ -25,8 +25,8 @@ test('alert list states', async ({ page, org, openApp, captureScreen }) => {
   }
 
   await openAlerts();
-  await expect(page.getByText('All quiet')).toBeVisible();
-  await captureScreen('alerts-empty');
+  await expect(page.getByText('This site isn’t watched')).toBeVisible();
+  await captureScreen('alerts-no-cameras');
 
   await failRequests(page, /\/events/);
   await openAlerts();
@@ -49,6 +49,12 @@ test('alerts and alert detail', async ({ page, context, org, openApp, captureScr
   await page.getByRole('button', { name: site.name }).click();
   await expect(findAlert('Intrusion, Loading Dock')).toContainText(/0:\d\d/, { timeout: 120_000 });
   await captureScreen('alerts');
+
+  await page.getByRole('radio', { name: 'Loitering' }).click();
+  await expect(page.getByText('No loitering alerts')).toBeVisible();
+  await captureScreen('alerts-empty');
+  await page.getByRole('radio', { name: 'Alerts' }).click();
+  await findAlert('Intrusion, Side Yard').hover();
 
   await swipeLeft(findAlert('Intrusion, Side Yard'));
   await expect(page.getByText('Alert dismissed')).toBeVisible();

@@ -10,6 +10,9 @@ import {
 } from '@/test/e2e/support/dispatch';
 
 import { test } from './support/fixtures';
+import { openSettings } from '../e2e/support/arming';
+import { REQUEST_STATES } from './support/api-states';
+import { formatSiteTime } from '@/lib/time/site-time';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).first().click();
@@ -17,11 +20,6 @@ function pressButton(page: Page, name: string | RegExp) {
 
 function waitForText(page: Page, text: string) {
   return page.getByText(text).last().waitFor();
-}
-
-async function openSettings(page: Page) {
-  await pressButton(page, DEFAULT_SITE.name);
-  await page.getByRole('tab', { name: 'Settings' }).click();
 }
 
 test.afterEach(({ stack }) => stack.center.setCondition('working'));
@@ -106,6 +104,20 @@ test('Request help and Dispatch status', async ({
   });
   await pressButton(page, 'Police request closed');
   await captureScreen('dispatch-closed');
+
+  for (const [state, interceptRequests] of REQUEST_STATES) {
+    await interceptRequests(page, /\/dispatches/);
+    await openApp(org.owner);
+    await pressButton(page, DEFAULT_SITE.name);
+    await page
+      .getByRole('button', {
+        name: `Loading Dock, ${formatSiteTime(event.startedAt, DEFAULT_SITE.timeZone)}`,
+      })
+      .last()
+      .click();
+    await pressButton(page, 'Police request closed');
+    await captureScreen(`dispatch-${state}`);
+  }
 });
 
 test('Professional monitoring and Emergency contacts', async ({

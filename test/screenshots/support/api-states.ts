@@ -14,3 +14,6 @@ export async function failRequests(page: Page, pathPattern: RegExp) {
   const json = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
   await page.route(matchPath(pathPattern), (route) => route.fulfill({ status: 500, json }));
 }
+
+/** The states of a screen without data, each with the function that causes it. */
+export const REQUEST_STATES = Object.entries({ loading: stallRequests, error: failRequests });

@@ -43,9 +43,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       for (const viewport of VIEWPORTS) {
         const rotatedViewport = { width: viewport.height, height: viewport.width };
         await page.setViewportSize(options?.isLandscape ? rotatedViewport : viewport);
+        await page.waitForTimeout(TRANSITION_DURATION_MS);
         for (const colorScheme of COLOR_SCHEMES) {
           await page.emulateMedia({ colorScheme });
-          await page.waitForTimeout(TRANSITION_DURATION_MS);
+          // The change event is dispatched in the next frame, before its callbacks.
+          await page.evaluate(() => new Promise(requestAnimationFrame));
           const fileName = `${name}-${colorScheme}-${viewport.width}.png`;
           await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName) });
         }
