@@ -35,14 +35,18 @@ export async function receiveSignInCode(
   );
 }
 
-/** Signs in through the API, with the e-mailed code. */
-export async function signIn(stack: Stack, email: string) {
+/** Signs in through the API, with the e-mailed code. The rate limit counts by `clientAddress`. */
+export async function signIn(stack: Stack, email: string, clientAddress?: string) {
+  const headers = { 'x-forwarded-for': clientAddress };
   const anonymous = createApiClient(stack.server.url);
   const code = await receiveSignInCode(stack, email, () =>
-    requireData(anonymous.POST('/auth/code/request', { body: { email } })),
+    requireData(anonymous.POST('/auth/code/request', { body: { email }, headers })),
   );
   const { token, user } = await requireData(
-    anonymous.POST('/auth/code/verify', { body: { email, code, deviceName: 'Setup script' } }),
+    anonymous.POST('/auth/code/verify', {
+      body: { email, code, deviceName: 'Setup script' },
+      headers,
+    }),
   );
   return { token, user, api: createApiClient(stack.server.url, token) };
 }

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import net from 'node:net';
 
 import { LOOPBACK_ADDRESS, startListener } from './network';
@@ -7,6 +8,7 @@ const INTERLEAVED_HEADER_LENGTH = 4;
 const HEAD_TERMINATOR = '\r\n\r\n';
 
 interface Stream {
+  name: string;
   sdp: string;
   readers: Set<net.Socket>;
 }
@@ -17,26 +19,33 @@ interface RtspResponse {
   body?: string;
 }
 
+/** Emits each published packet under the name of its stream. */
+type PacketEmitter = EventEmitter<Record<string, [packet: Buffer]>>;
+
 export type RtspRelay = Awaited<ReturnType<typeof startRtspRelay>>;
 
 /** A minimal RTSP server over TCP: forwards each publisher's packets to the readers of its path. */
 export async function startRtspRelay() {
   const streams = new Map<string, Stream>();
-  const server = net.createServer({ noDelay: true }, (socket) => serveConnection(socket, streams));
+  const packets: PacketEmitter = new EventEmitter();
+  const server = net.createServer({ noDelay: true }, (socket) =>
+    serveConnection(socket, streams, packets),
+  );
   const { port, stop } = await startListener(server);
   return {
     getStreamUrl: (streamName: string) => `rtsp://${LOOPBACK_ADDRESS}:${port}/${streamName}`,
     isPublished: (streamName: string) => streams.has(streamName),
+    packets,
     stop,
   };
 }
 
-function serveConnection(socket: net.Socket, streams: Map<string, Stream>) {
+function serveConnection(socket: net.Socket, streams: Map<string, Stream>, packets: PacketEmitter) {
   let buffer = Buffer.alloc(0);
   let publishedStream: Stream | undefined;
 
   function publishStream(streamName: string, sdp: string) {
-    const stream: Stream = { sdp, readers: new Set() };
+    const stream: Stream = { name: streamName, sdp, readers: new Set() };
     streams.set(streamName, stream);
     publishedStream = stream;
     socket.on('close', () => {
@@ -74,6 +83,7 @@ function serveConnection(socket: net.Socket, streams: Map<string, Stream>) {
       buffer = buffer.subarray(message.length);
       if (message[0] === INTERLEAVED_MARKER) {
         publishedStream?.readers.forEach((reader) => reader.write(message));
+        if (publishedStream) packets.emit(publishedStream.name, message);
       } else {
         const request = message.toString();
         socket.write(formatResponse(request, handleRequest(request)));

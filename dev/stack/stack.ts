@@ -8,7 +8,7 @@ import { createOperatorPanel } from '../console/operator-panel';
 import { createPushesPanel } from '../console/pushes-panel';
 import { startPushReceivers } from '../push/receivers';
 import { startApiProxy } from './api-proxy';
-import type { VideoSource } from './demo-camera';
+import { startDemoCamera, type VideoSource } from './demo-camera';
 import { type Gateway, type GatewayOptions, startGateway } from './gateway';
 import { startMonitoringCenter } from './monitoring-center';
 import { findFreePort, LOOPBACK_ADDRESS } from './network';
@@ -103,6 +103,9 @@ export async function startStack(options: StackOptions) {
       gateways.push(gateway);
       return gateway;
     },
+
+    addDemoCamera: (name: string, source: VideoSource) =>
+      addService(startDemoCamera(relay, path.join(directory, 'cameras', name), source)),
 
     /** Starts a recorder that a gateway with its `gatewaySettings` discovers. */
     addOnvifRecorder: (name: string, channels: VideoSource[]) =>
