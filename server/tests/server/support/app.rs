@@ -6,8 +6,11 @@ use axum::Router;
 use clap::Parser;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
+use tokio::sync::OnceCell;
 use yardlight_protocol::Timestamp;
-use yardlight_server::config::Config;
+use yardlight_server::config::{Config, DatabaseConfig};
+use yardlight_server::database::Database;
+use yardlight_server::realtime::Realtime;
 use yardlight_server::server::Server;
 use yardlight_server::state::AppState;
 
@@ -35,6 +38,8 @@ impl TestApp {
 
     pub async fn start_with(configure: impl FnOnce(&mut Config)) -> Self {
         let directory = TempDir::new().unwrap();
+        let database_path = directory.path().join("yardlight.sqlite");
+        std::fs::write(&database_path, get_empty_database().await).unwrap();
         let smtp = SmtpSink::start().await;
         let s3_router = yardlight_dev_s3::create_router(&directory.path().join("s3")).unwrap();
         let s3_address = serve_on_loopback(s3_router).await;
@@ -45,10 +50,7 @@ impl TestApp {
             "yardlight-server".to_owned(),
             format!("--listen-address={address}"),
             format!("--public-url=http://{address}"),
-            format!(
-                "--database-path={}",
-                directory.path().join("yardlight.sqlite").display()
-            ),
+            format!("--database-path={}", database_path.display()),
             format!("--smtp-url=smtp://{}", smtp.address),
             "--mail-from=Yardlight <alerts@example.com>".to_owned(),
             format!("--s3-endpoint=http://{s3_address}"),
@@ -148,6 +150,24 @@ impl TestApp {
         })
         .await;
     }
+}
+
+/// Migrates once for all tests, because that takes longer than most tests do.
+async fn get_empty_database() -> &'static [u8] {
+    static CONTENT: OnceCell<Vec<u8>> = OnceCell::const_new();
+    let create_database = async || {
+        let directory = TempDir::new().unwrap();
+        let config = DatabaseConfig {
+            database_path: directory.path().join("empty.sqlite"),
+        };
+        Database::open(&config, Realtime::default())
+            .await
+            .unwrap()
+            .close()
+            .await;
+        std::fs::read(config.database_path).unwrap()
+    };
+    CONTENT.get_or_init(create_database).await
 }
 
 /// Serves `router` until the test ends.
