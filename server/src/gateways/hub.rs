@@ -3,7 +3,7 @@ use std::sync::{Mutex, MutexGuard};
 use std::time::Duration;
 
 use serde_json::Value;
-use tokio::sync::{broadcast, mpsc, oneshot, watch};
+use tokio::sync::{mpsc, oneshot, watch};
 use yardlight_protocol::{
     CameraFailure, GatewayId, GatewayRequest, Pairing, RequestError, SiteId, StatusReport,
     TypedRequest,
@@ -12,7 +12,6 @@ use yardlight_protocol::{
 use crate::error::{ApiError, ErrorCode};
 
 const REQUEST_QUEUE_CAPACITY: usize = 64;
-const CONNECTION_BROADCAST_CAPACITY: usize = 1024;
 
 #[derive(Clone, Debug, thiserror::Error)]
 pub enum GatewayError {
@@ -47,18 +46,9 @@ impl Connection {
 }
 
 /// The open gateway sockets.
+#[derive(Default)]
 pub struct GatewayHub {
     connections: Mutex<HashMap<GatewayId, Connection>>,
-    connected_sites: broadcast::Sender<SiteId>,
-}
-
-impl Default for GatewayHub {
-    fn default() -> Self {
-        Self {
-            connections: Mutex::default(),
-            connected_sites: broadcast::Sender::new(CONNECTION_BROADCAST_CAPACITY),
-        }
-    }
 }
 
 impl GatewayHub {
@@ -66,11 +56,6 @@ impl GatewayHub {
         self.lock_connections()
             .values()
             .any(|connection| connection.is_paired_with(site_id))
-    }
-
-    /// Yields a site whenever its gateway connects or is paired.
-    pub fn subscribe_to_connections(&self) -> broadcast::Receiver<SiteId> {
-        self.connected_sites.subscribe()
     }
 
     pub async fn send_request<R: TypedRequest>(
@@ -123,8 +108,6 @@ impl GatewayHub {
     pub(super) fn set_pairing(&self, gateway_id: GatewayId, pairing: Pairing) {
         if let Some(connection) = self.lock_connections().get(&gateway_id) {
             connection.pairing.send_replace(Some(pairing));
-            // Sending fails only when nobody has subscribed.
-            self.connected_sites.send(pairing.site_id).ok();
         }
     }
 

@@ -30,27 +30,29 @@ pub(super) async fn issue_pairing_code(
     gateway: &RegisteredGateway,
 ) -> anyhow::Result<PairingCode> {
     let now = state.now();
-    let mut transaction = state.database.begin().await?;
-    let expires_at = sqlx::query_scalar!(
+    let current_expiry = sqlx::query_scalar!(
         "SELECT pairing_code_expires_at FROM gateways WHERE id = ?",
         gateway.id
     )
-    .fetch_one(&mut *transaction)
+    .fetch_one(state.database.reader())
     .await?
-    .filter(|expires_at| *expires_at > now)
-    .unwrap_or(now + CODE_LIFETIME);
+    .filter(|expires_at| *expires_at > now);
+    let expires_at = current_expiry.unwrap_or(now + CODE_LIFETIME);
     let text = derive_code(&gateway.token, expires_at);
-    let code_hash = hash_code(&text);
-    sqlx::query!(
-        "UPDATE gateways SET pairing_code_hash = ?, pairing_code_expires_at = ?
-         WHERE id = ? AND site_id IS NULL AND revoked_at IS NULL",
-        code_hash,
-        expires_at,
-        gateway.id
-    )
-    .execute(&mut *transaction)
-    .await?;
-    transaction.commit().await?;
+    if current_expiry.is_none() {
+        let mut transaction = state.database.begin().await?;
+        sqlx::query!(
+            "UPDATE gateways SET pairing_code_hash = ?, pairing_code_expires_at = ?, last_seen_at = ?
+             WHERE id = ? AND site_id IS NULL AND revoked_at IS NULL",
+            hash_code(&text),
+            expires_at,
+            now,
+            gateway.id
+        )
+        .execute(&mut *transaction)
+        .await?;
+        transaction.commit().await?;
+    }
     Ok(PairingCode { text, expires_at })
 }
 

@@ -162,9 +162,17 @@ impl Session {
         self.state
             .gateways
             .set_latest_status(self.gateway.id, status.clone());
+        // Anyone can register a gateway, so an unpaired one must not occupy the write connection.
+        if self.gateway.pairing.is_some() {
+            self.store_status(&status).await?;
+        }
+        Ok(())
+    }
+
+    async fn store_status(&mut self, status: &StatusReport) -> anyhow::Result<()> {
         let mut transaction = self.state.database.begin().await?;
         let removed_keys =
-            apply_status(&mut transaction, self.gateway.id, &status, self.state.now()).await?;
+            apply_status(&mut transaction, self.gateway.id, status, self.state.now()).await?;
         transaction.commit().await?;
         for key in removed_keys {
             self.send_request(RemoveCameraRequest { key }.into())
@@ -190,7 +198,12 @@ impl Session {
             site_id: pairing.site_id,
         };
         self.state.realtime.publish_to_org(pairing.org_id, &update);
-        self.send_message(ControlMessage::Paired(pairing)).await
+        self.send_message(ControlMessage::Paired(pairing)).await?;
+        // Covers a report that arrived during the pairing's transaction.
+        if let Some(status) = self.state.gateways.get_latest_status(self.gateway.id) {
+            self.store_status(&status).await?;
+        }
+        Ok(())
     }
 
     /// Returns the id that the reply will carry.

@@ -281,3 +281,26 @@ async fn only_gateways_that_were_never_paired_are_forgotten() {
             .is_ok()
     );
 }
+
+#[tokio::test]
+async fn an_unpaired_gateway_that_stays_connected_is_not_forgotten() {
+    let (app, _, mut gateway) = start_with_unpaired_gateway().await;
+
+    app.advance_time(Duration::from_hours(25)).await;
+    gateway.socket.wait_for_message("pairingCode").await;
+    delete_abandoned_gateways(app.state.clone()).await.unwrap();
+
+    assert!(gateway.connect_socket("/gateway/socket").await.is_ok());
+}
+
+#[tokio::test]
+async fn an_unpaired_gateway_reconnects_and_reports_without_the_write_connection() {
+    let (app, _, gateway) = start_with_unpaired_gateway().await;
+    let pairing_code = gateway.pairing_code.clone();
+    let (client, status) = gateway.disconnect();
+    let _transaction = app.state.database.begin().await.unwrap();
+
+    let gateway = TestGateway::connect(client, status).await;
+
+    assert_eq!(gateway.pairing_code, pairing_code);
+}
