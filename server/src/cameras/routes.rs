@@ -131,6 +131,7 @@ async fn remove_camera(
     )
     .execute(&mut *transaction)
     .await?;
+    snapshots::delete_snapshot(&mut transaction, camera.id).await?;
     commit_camera_change(
         &state,
         transaction,

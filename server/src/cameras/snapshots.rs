@@ -6,9 +6,11 @@ use yardlight_vision::read_jpeg_size;
 
 use super::GatewayCamera;
 use crate::clients::storage::{Storage, StorageError};
+use crate::clips::DeleteObjects;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::realtime::ServerMessage;
 use crate::state::AppState;
+use crate::transaction::Transaction;
 
 const MAX_SNAPSHOT_BYTES: usize = 1024 * 1024;
 
@@ -23,6 +25,21 @@ pub async fn sign_snapshot_url(
     camera_id: CameraId,
 ) -> Result<String, StorageError> {
     storage.sign_url(&build_snapshot_key(camera_id)).await
+}
+
+/// Retention covers only events, so it would never delete the picture of a removed camera.
+pub(super) async fn delete_snapshot(
+    transaction: &mut Transaction,
+    camera_id: CameraId,
+) -> anyhow::Result<()> {
+    sqlx::query!(
+        "UPDATE cameras SET snapshot_at = NULL WHERE id = ?",
+        camera_id
+    )
+    .execute(&mut **transaction)
+    .await?;
+    let keys = vec![build_snapshot_key(camera_id)];
+    transaction.enqueue_job(&DeleteObjects { keys }).await
 }
 
 /// Upload a camera's current picture

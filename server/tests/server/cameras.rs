@@ -4,6 +4,7 @@ use yardlight_protocol::{CameraFailure, CameraId, RemoveCameraRequest};
 use yardlight_vision::{Frame, FrameSize, encode_snapshot};
 
 use crate::support::client::send_request;
+use crate::support::track::extract_frame;
 use crate::support::{TestApp, TestClient, TestGateway, TestOrg, TestResponse, wait_until};
 
 async fn start_with_camera() -> (TestApp, TestOrg, TestGateway) {
@@ -255,4 +256,43 @@ async fn a_gateway_cannot_upload_for_another_sites_camera() {
     let response = upload_snapshot(&other_gateway, gateway.camera_ids[0], encode_gray_jpeg()).await;
 
     response.assert_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn removing_a_camera_deletes_its_snapshot() {
+    let (app, org, gateway) = start_with_camera().await;
+    upload_snapshot(&gateway, gateway.camera_ids[0], encode_gray_jpeg())
+        .await
+        .expect_success();
+    let cameras = list_cameras(&org).await;
+    let path = build_camera_path(&gateway);
+    drop(gateway);
+
+    org.owner.delete(&path).await.expect_success();
+
+    app.wait_for_idle_jobs().await;
+    let download = org
+        .owner
+        .http
+        .get(cameras[0]["snapshotUrl"].as_str().unwrap());
+    assert_eq!(send_request(download).await.status, 404);
+}
+
+#[tokio::test]
+async fn a_snapshot_over_1_mib_is_refused() {
+    let (_app, _, gateway) = start_with_camera().await;
+
+    let response = upload_snapshot(&gateway, gateway.camera_ids[0], vec![0; 1024 * 1024 + 1]).await;
+
+    response.assert_error(413, "payload_too_large");
+}
+
+#[tokio::test]
+async fn a_snapshot_over_2048_pixels_wide_is_refused() {
+    let (_app, _, gateway) = start_with_camera().await;
+    let jpeg = extract_frame("north-lot-empty.mp4", 0, 2050);
+
+    let response = upload_snapshot(&gateway, gateway.camera_ids[0], jpeg).await;
+
+    response.assert_error(422, "validation_failed");
 }
