@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use yardlight_protocol::{CameraId, SiteId, Timestamp, define_id};
 
-use super::DispatchEntry;
+use super::{DispatchEntry, EntryKind};
 use crate::events::EventId;
 use crate::orgs::UserId;
 
@@ -121,4 +121,11 @@ pub struct Dispatch {
     /// Increases with each change. Of two copies, the one with the higher value is current.
     pub revision: i64,
     pub created_at: Timestamp,
+}
+
+impl Dispatch {
+    pub fn count_entries(&self, kind: EntryKind) -> usize {
+        let entries = self.entries.iter();
+        entries.filter(|entry| entry.kind == kind).count()
+    }
 }

@@ -23,6 +23,9 @@ use crate::transaction::Transaction;
 
 /// Within this time, an identical request of the same person is a retry and adds nothing.
 const RETRY_PERIOD: Duration = Duration::from_secs(60);
+/// These bound the history, which each webhook and socket message repeats.
+const MAX_JOIN_COUNT: usize = 100;
+const MAX_CANCELLATION_COUNT: usize = 20;
 
 /// The camera to which responders are requested, and the event that prompted the request.
 pub struct DispatchTarget {
@@ -118,7 +121,10 @@ pub async fn request_dispatch(
         ..DispatchEntry::new(kind, Some(actor), now)
     };
     let mut dispatch = load_dispatch(transaction, id).await?;
-    if is_retry(&dispatch, &entry) {
+    // A request for help is never refused for a limit, and always withdraws a cancellation.
+    let is_redundant =
+        is_retry(&dispatch, &entry) || dispatch.count_entries(EntryKind::Joined) >= MAX_JOIN_COUNT;
+    if is_redundant && !dispatch.is_cancel_requested {
         return Ok((dispatch, RequestOutcome::Retried));
     }
 
@@ -181,6 +187,12 @@ pub async fn request_cancellation(
             "This help request has already ended.",
         ));
     }
+    if dispatch.count_entries(EntryKind::CancelRequested) >= MAX_CANCELLATION_COUNT {
+        let message = format!(
+            "A help request can be canceled at most {MAX_CANCELLATION_COUNT} times. Call the monitoring center."
+        );
+        return Err(ApiError::new(ErrorCode::ValidationFailed, message));
+    }
     let actor = Actor::User(user);
     DispatchEntry::new(EntryKind::CancelRequested, Some(actor), now)
         .insert(transaction, dispatch.id)
@@ -204,13 +216,12 @@ pub async fn request_cancellation(
 }
 
 fn is_retry(dispatch: &Dispatch, request: &DispatchEntry) -> bool {
-    !dispatch.is_cancel_requested
-        && dispatch.entries.iter().any(|entry| {
-            entry.actor_name == request.actor_name
-                && entry.camera_id == request.camera_id
-                && entry.event_id == request.event_id
-                && request.created_at < entry.created_at + RETRY_PERIOD
-        })
+    dispatch.entries.iter().any(|entry| {
+        entry.actor_name == request.actor_name
+            && entry.camera_id == request.camera_id
+            && entry.event_id == request.event_id
+            && request.created_at < entry.created_at + RETRY_PERIOD
+    })
 }
 
 async fn find_joinable_dispatch(

@@ -79,11 +79,7 @@ fn is_new_note(dispatch: &Dispatch, note: Option<&str>) -> bool {
 }
 
 fn check_note_count(dispatch: &Dispatch) -> ApiResult<()> {
-    let notes = dispatch
-        .entries
-        .iter()
-        .filter(|entry| entry.kind == EntryKind::Noted);
-    if notes.count() >= MAX_NOTE_COUNT {
+    if dispatch.count_entries(EntryKind::Noted) >= MAX_NOTE_COUNT {
         let message = format!("A dispatch can have at most {MAX_NOTE_COUNT} notes.");
         return Err(ApiError::invalid_field("note", message));
     }

@@ -18,7 +18,7 @@ use crate::clients::monitoring_center::MonitoringCenter;
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::state::AppState;
 
-/// Fails with 503 if the server has no monitoring center configured.
+/// Fails with 409 if the server has no monitoring center configured.
 pub fn require_center(state: &AppState) -> ApiResult<&MonitoringCenter> {
     state.monitoring_center.as_ref().ok_or_else(|| {
         ApiError::new(

@@ -42,11 +42,7 @@ async fn start_passkey_registration(
     Member(user): Member,
 ) -> ApiResult<Json<PasskeyChallenge>> {
     let existing_ids = queries::list_credential_ids(state.database.reader(), user.id).await?;
-    if existing_ids.len() >= MAX_PASSKEYS_PER_USER {
-        let message =
-            format!("You can have at most {MAX_PASSKEYS_PER_USER} passkeys. Remove one first.");
-        return Err(ApiError::new(ErrorCode::ValidationFailed, message));
-    }
+    check_passkey_count(existing_ids.len())?;
     let email = user.email.to_string();
     // Unlike `start_passkey_registration`, this requires a discoverable credential, which sign-in
     // without an e-mail address needs on both platforms.
@@ -99,6 +95,9 @@ async fn add_passkey(
         .map_err(reject_passkey)?;
 
     let mut transaction = state.database.begin().await?;
+    // Checked again, because a user can hold several challenges at once.
+    let existing_ids = queries::list_credential_ids(&mut *transaction, user.id).await?;
+    check_passkey_count(existing_ids.len())?;
     queries::insert_passkey(
         &mut transaction,
         user.id,
@@ -125,4 +124,13 @@ async fn remove_passkey(
     queries::delete_passkey(&mut transaction, user.id, passkey_id).await?;
     transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
+}
+
+fn check_passkey_count(existing_count: usize) -> ApiResult<()> {
+    if existing_count >= MAX_PASSKEYS_PER_USER {
+        let message =
+            format!("You can have at most {MAX_PASSKEYS_PER_USER} passkeys. Remove one first.");
+        return Err(ApiError::new(ErrorCode::ValidationFailed, message));
+    }
+    Ok(())
 }

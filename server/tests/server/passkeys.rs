@@ -29,6 +29,13 @@ struct Authenticator {
 
 impl Authenticator {
     async fn register(user: &TestUser, origin: &'static str) -> Self {
+        let (authenticator, body) = Self::create_passkey(user, origin).await;
+        user.post("/passkeys", body).await.expect_success();
+        authenticator
+    }
+
+    /// Also returns the body for `POST /passkeys`.
+    async fn create_passkey(user: &TestUser, origin: &'static str) -> (Self, Value) {
         let mut challenge = user
             .post("/passkey-challenges", json!({}))
             .await
@@ -46,17 +53,13 @@ impl Authenticator {
             )
             .unwrap();
         let passkey = json!({ "challengeId": challenge["challengeId"], "credential": credential });
-        user.post(
-            "/passkeys",
-            json!({ "passkey": passkey, "deviceName": "Pixel 10" }),
-        )
-        .await
-        .expect_success();
-        Self {
+        let body = json!({ "passkey": passkey, "deviceName": "Pixel 10" });
+        let authenticator = Self {
             backend,
             origin,
             credential_id: credential.id,
-        }
+        };
+        (authenticator, body)
     }
 
     /// Returns the body for `/auth/code/verify`.
@@ -209,4 +212,17 @@ async fn android_association_file_lists_the_fingerprint_with_colons() {
         file[0]["target"]["sha256_cert_fingerprints"][0],
         ["AB"; 32].join(":")
     );
+}
+
+#[tokio::test]
+async fn challenge_from_before_the_20th_passkey_adds_no_other() {
+    let (_app, org) = start_app().await;
+    let (_, body) = Authenticator::create_passkey(&org.owner, IOS_ORIGIN).await;
+    for _ in 0..20 {
+        Authenticator::register(&org.owner, IOS_ORIGIN).await;
+    }
+
+    let response = org.owner.post("/passkeys", body).await;
+
+    response.assert_error(422, "validation_failed");
 }

@@ -4,7 +4,7 @@ use std::time::Duration;
 
 use futures_util::future::join_all;
 use itertools::Itertools;
-use serde_json::json;
+use serde_json::{Value, json};
 
 use super::fixture::{Fixture, collect_field};
 
@@ -184,4 +184,49 @@ async fn a_closed_dispatch_cannot_be_canceled() {
         .cancel_dispatch(&dispatch)
         .await
         .assert_error(409, "conflict");
+}
+
+#[tokio::test]
+async fn the_21st_cancellation_is_refused() {
+    let fixture = Fixture::start().await;
+    let dispatch = fixture.request_police().await;
+    for _ in 0..20 {
+        fixture.cancel_dispatch(&dispatch).await.expect_success();
+        fixture.request_police().await;
+    }
+
+    let response = fixture.cancel_dispatch(&dispatch).await;
+
+    response.assert_error(422, "validation_failed");
+}
+
+async fn create_dispatch_with_100_joins(fixture: &Fixture) -> Value {
+    let dispatch = fixture.request_police().await;
+    let insertion = "INSERT INTO dispatch_entries (dispatch_id, kind, created_at)
+                     SELECT id, 'joined', created_at FROM dispatches, numbers";
+    fixture.app.insert_rows(100, insertion).await;
+    fixture.get_dispatch(&dispatch).await
+}
+
+#[tokio::test]
+async fn a_request_after_100_joins_succeeds_and_adds_nothing() {
+    let fixture = Fixture::start().await;
+    let dispatch = create_dispatch_with_100_joins(&fixture).await;
+
+    let response = fixture
+        .send_request(json!({ "cameraId": fixture.gate_camera_id }))
+        .await;
+
+    assert_eq!(response.expect_success()["entries"], dispatch["entries"]);
+}
+
+#[tokio::test]
+async fn a_request_after_100_joins_still_withdraws_the_cancellation() {
+    let fixture = Fixture::start().await;
+    let dispatch = create_dispatch_with_100_joins(&fixture).await;
+    fixture.cancel_dispatch(&dispatch).await.expect_success();
+
+    let dispatch = fixture.request_police().await;
+
+    assert_eq!(dispatch["isCancelRequested"], false);
 }

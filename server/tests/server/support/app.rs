@@ -128,6 +128,19 @@ impl TestApp {
         transaction.commit().await.unwrap();
     }
 
+    /// Runs `insertion` with a table `numbers`, whose column `number` counts to `row_count`.
+    pub async fn insert_rows(&self, row_count: u32, insertion: &str) {
+        let statement = format!(
+            "WITH RECURSIVE numbers (number) AS (
+                 SELECT 1 UNION ALL SELECT number + 1 FROM numbers LIMIT {row_count}
+             ) {insertion}"
+        );
+        let mut transaction = self.state.database.begin().await.unwrap();
+        let query = sqlx::query(sqlx::AssertSqlSafe(statement));
+        query.execute(&mut *transaction).await.unwrap();
+        transaction.commit().await.unwrap();
+    }
+
     /// The database and its write-ahead log as text, in which to search for secrets.
     pub fn read_database_files(&self) -> String {
         let path = self.state.config.database.database_path.display();
