@@ -65,7 +65,7 @@ pub async fn load_results(state: &AppState, matches: &[Match]) -> ApiResult<Vec<
         };
         results.push(SearchResult {
             event_id: found.event_id,
-            clip_key: event.clip_key,
+            clip_key: event.clip_key.filter(|_| !clip_expired),
             at: found.at,
             confidence: found.confidence,
             quality: found.quality,

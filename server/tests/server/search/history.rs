@@ -80,12 +80,16 @@ async fn acceptance_check_7_a_stored_result_expires_after_90_days() {
     let event_id = site
         .add_sighting(Sighting::of_car("2026-12-17T14:30:00-06:00"))
         .await;
+    site.app
+        .execute_sql("UPDATE events SET clip_key = 'clip.mp4'")
+        .await;
     site.find_events("cars").await;
 
     site.app.advance_time(Duration::from_hours(48)).await;
 
     let result = &get_history(&site, &site.org.owner, "").await["searches"][0]["results"][0];
     assert_eq!(result["clipExpired"], true);
+    assert_eq!(result["clipKey"], Value::Null);
     assert_eq!(result["thumbnailUrl"], Value::Null);
     site.org
         .owner
