@@ -181,9 +181,18 @@ fn describe_error(text: &str, mut error: toml::de::Error) -> anyhow::Error {
         .filter(|&byte| byte == b'\n')
         .count();
     error.set_input(None);
-    let description = error.to_string();
+    let description = remove_quoted_string(&error.to_string());
     anyhow!(
         "line {line_number}: {}",
         description.trim().replace('\n', " ")
     )
+}
+
+/// Removes VALUE from serde's `invalid type: string "VALUE"`, which can be a URL with a password.
+fn remove_quoted_string(description: &str) -> String {
+    let Some((prefix, remainder)) = description.split_once("string \"") else {
+        return description.to_owned();
+    };
+    let suffix = remainder.rsplit_once('"').map_or("", |(_, suffix)| suffix);
+    format!("{prefix}string{suffix}")
 }

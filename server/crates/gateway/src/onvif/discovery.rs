@@ -106,7 +106,7 @@ fn build_probe(probe_type: &str) -> String {
     )
 }
 
-fn parse_probe_match(reply: &str, sender: IpAddr) -> Option<ProbeMatch> {
+pub fn parse_probe_match(reply: &str, sender: IpAddr) -> Option<ProbeMatch> {
     let body = parse_soap_body(reply).ok()?;
     let node = body.path(&["ProbeMatches", "ProbeMatch"])?;
     let scopes = node.child("Scopes").map_or("", XmlNode::text);

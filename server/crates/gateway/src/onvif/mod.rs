@@ -5,6 +5,6 @@ mod device;
 mod discovery;
 mod soap;
 
-pub use channels::{Channel, Profile};
+pub use channels::{Channel, Profile, parse_channels};
 pub use device::OnvifDevice;
-pub use discovery::{Discovery, ProbeMatch};
+pub use discovery::{Discovery, ProbeMatch, parse_probe_match};

@@ -21,6 +21,7 @@ mod uploads;
 
 pub use ffmpeg::OUTPUT_ARGUMENTS;
 pub use fragment::Fragment;
+pub use fragment_index::{ENTRY_BOX_SIZE, IndexEntry, read_index, recover_file};
 pub use init_segment::InitSegment;
 pub use recorder::{Recorder, RecorderSettings, RecordingStatus};
 pub use stream_reader::StreamReader;

@@ -1,5 +1,6 @@
 use std::path::Path;
 
+use proptest::prelude::*;
 use yardlight_gateway::config::Config;
 
 const REQUIRED_SETTINGS: &str = "server_url = 'https://yardlight.example.com'
@@ -83,5 +84,21 @@ fn the_quota_must_be_positive() {
         let error = get_error(&format!("recording_quota_gigabytes = {value}"));
 
         assert_eq!(error, "`recording_quota_gigabytes` must be greater than 0");
+    }
+}
+
+proptest! {
+    #[test]
+    fn a_stream_url_under_the_wrong_key_is_not_quoted(
+        key in "cameras|discovery|detector_thread_count|recording_quota_gigabytes",
+        symbols in r#"[ "@:\\a-z]{0,8}"#,
+        is_in_list: bool,
+    ) {
+        let url = format!("'rtsp://admin:{symbols}8675309@192.0.2.1/main'");
+        let value = if is_in_list { format!("[{url}]") } else { url };
+
+        let error = get_error(&format!("{key} = {value}"));
+
+        prop_assert!(error.starts_with("line 5:") && !error.contains("8675309"), "{error}");
     }
 }

@@ -8,6 +8,7 @@ mod config;
 mod lifecycle;
 mod load_shedding;
 mod onvif;
+mod parser_properties;
 mod recording;
 mod relocation;
 pub mod support;

@@ -1,6 +1,7 @@
 mod camera_faults;
 mod clips;
 mod clock_video;
+mod parser_properties;
 mod segments;
 mod storage;
 mod test_recorder;
