@@ -24,7 +24,7 @@ pub use builder::{EventBuilder, MAX_REPORT_DELAY};
 pub use changes::{publish_bulk_change, publish_change};
 pub use context::{CameraContext, RuleContext};
 pub use description::{EventDescription, describe_event, mark_groups};
-pub use list::EventScope;
+pub use list::{EventScope, PageCursor};
 pub use pipeline::{TrackChange, apply_track_change, end_silent_events};
 pub use queries::{count_unread_events, get_event, get_org_event};
 pub use routes::create_router;

@@ -1,4 +1,4 @@
-use std::net::{IpAddr, SocketAddr};
+use std::net::{IpAddr, Ipv6Addr, SocketAddr};
 
 use anyhow::Context;
 use axum::extract::{ConnectInfo, FromRequestParts};
@@ -8,8 +8,22 @@ use axum::http::request::Parts;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
-/// The caller's IP address, as the outermost trusted proxy saw it.
+/// One IPv6 subscriber has every address of a /64 network.
+const IPV6_NETWORK_MASK: Ipv6Addr = Ipv6Addr::from_bits(u128::MAX << 64);
+
+/// The key of rate limits per client: the caller's IPv4 address or IPv6 network, as the outermost
+/// trusted proxy saw it.
 pub struct ClientAddress(pub IpAddr);
+
+impl ClientAddress {
+    pub fn new(peer: IpAddr, headers: &HeaderMap, trusted_proxy_count: usize) -> Self {
+        let address = get_forwarded_address(headers, trusted_proxy_count).unwrap_or(peer);
+        match address.to_canonical() {
+            IpAddr::V4(address) => Self(address.into()),
+            IpAddr::V6(address) => Self((address & IPV6_NETWORK_MASK).into()),
+        }
+    }
+}
 
 impl FromRequestParts<AppState> for ClientAddress {
     type Rejection = ApiError;
@@ -19,8 +33,11 @@ impl FromRequestParts<AppState> for ClientAddress {
             .extensions
             .get::<ConnectInfo<SocketAddr>>()
             .context("the router is served without ConnectInfo")?;
-        let forwarded = get_forwarded_address(&parts.headers, state.config.trusted_proxy_count);
-        Ok(Self(forwarded.unwrap_or(peer.ip())))
+        Ok(Self::new(
+            peer.ip(),
+            &parts.headers,
+            state.config.trusted_proxy_count,
+        ))
     }
 }
 
@@ -31,5 +48,8 @@ fn get_forwarded_address(headers: &HeaderMap, trusted_proxy_count: usize) -> Opt
         .iter()
         .flat_map(|value| value.as_bytes().split(|byte| *byte == b','))
         .nth_back(trusted_proxy_count.checked_sub(1)?)?;
-    str::from_utf8(entry).ok()?.trim().parse().ok()
+    let entry = str::from_utf8(entry).ok()?.trim();
+    // Some proxies append the client's port.
+    let address = entry.parse::<SocketAddr>().map(|address| address.ip());
+    address.or_else(|_| entry.parse()).ok()
 }

@@ -72,7 +72,7 @@ where
     }
 }
 
-pub fn validate_input(input: &impl Validate<Context = ()>) -> ApiResult<()> {
+fn validate_input(input: &impl Validate<Context = ()>) -> ApiResult<()> {
     input.validate().map_err(convert_validation_report)
 }
 

@@ -6,4 +6,4 @@ mod input;
 
 pub use access::{Member, Owner, SignedIn, SiteMember, SiteOwner, get_path_id};
 pub use client_address::ClientAddress;
-pub use input::{Json, Path, Query, validate_input};
+pub use input::{Json, Path, Query};

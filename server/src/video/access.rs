@@ -4,8 +4,8 @@ use axum::extract::FromRequestParts;
 use axum::http::request::Parts;
 
 use super::VideoSource;
-use super::playbacks::{MediaGrant, Playback, Viewer, create_expired_url_error};
-use crate::auth::authenticate_session;
+use super::playbacks::{MediaGrant, MediaScope, Playback, Viewer, create_expired_url_error};
+use crate::auth::{SessionId, authenticate_session};
 use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::get_path_id;
 use crate::operator;
@@ -40,16 +40,10 @@ pub async fn authorize_grant(state: &AppState, grant: &MediaGrant) -> ApiResult<
     .fetch_optional(state.database.reader())
     .await?
     .ok_or_else(|| ApiError::not_found("camera"))?;
-    let viewer_check = match &grant.viewer {
-        Viewer::User(session_id) => authenticate_session(state.database.reader(), *session_id)
-            .await
-            .map(drop),
-        Viewer::Operator { .. } => operator::require_video_access(state, camera.site_id).await,
-    };
-    viewer_check.map_err(|error| match error.code {
-        ErrorCode::Unauthenticated => create_expired_url_error(),
-        _ => error,
-    })?;
+    match grant.viewer {
+        Viewer::User(session_id) => authorize_user(state, session_id, grant.scope).await?,
+        Viewer::Operator { .. } => operator::require_video_access(state, camera.site_id).await?,
+    }
     camera.plan_status.require_unlocked()?;
     Ok(MediaAccess {
         playback: state
@@ -63,4 +57,20 @@ pub async fn authorize_grant(state: &AppState, grant: &MediaGrant) -> ApiResult<
         },
         is_camera_online: camera.is_online,
     })
+}
+
+async fn authorize_user(
+    state: &AppState,
+    session_id: SessionId,
+    scope: MediaScope,
+) -> ApiResult<()> {
+    let user = authenticate_session(state.database.reader(), session_id).await;
+    let user = user.map_err(|error| match error.code {
+        ErrorCode::Unauthenticated => create_expired_url_error(),
+        _ => error,
+    })?;
+    match scope {
+        MediaScope::Export(_) => user.require_owner(),
+        MediaScope::Live(_) | MediaScope::Recording | MediaScope::Previews => Ok(()),
+    }
 }

@@ -4,7 +4,7 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use axum::extract::State;
-use axum::http::header::{CACHE_CONTROL, CONTENT_TYPE};
+use axum::http::header::CONTENT_TYPE;
 use axum::response::{IntoResponse, Response};
 use garde::Validate;
 use serde::Deserialize;
@@ -52,13 +52,8 @@ struct PreviewQuery {
     at: Timestamp,
 }
 
-/// No cache may keep a response, which would let video outlive its session.
 pub fn create_media_response(content_type: &'static str, body: impl IntoResponse) -> Response {
-    (
-        [(CONTENT_TYPE, content_type), (CACHE_CONTROL, "no-store")],
-        body,
-    )
-        .into_response()
+    ([(CONTENT_TYPE, content_type)], body).into_response()
 }
 
 /// Get a live or recorded HLS playlist

@@ -18,7 +18,7 @@ pub use exports::{VideoFile, record_export};
 pub use playbacks::Viewer;
 pub use playlist::{LivePlaylist, render_recorded_playlist};
 pub use routes::create_live_url;
-pub use uploads::{VideoSource, create_not_recorded_error, request_upload};
+pub use uploads::{Upload, VideoSource, create_not_recorded_error, request_upload};
 pub use watch_log::record_watching;
 
 use crate::state::AppState;

@@ -1,5 +1,6 @@
 //! The server's tests: one binary, with a module per feature.
 
+mod access;
 mod activity;
 mod arming;
 mod arming_properties;
@@ -13,9 +14,12 @@ mod gateways;
 mod health;
 mod insights;
 mod jobs;
+mod limits;
 mod operations;
+mod parser_properties;
 mod passkeys;
 mod push;
+mod rate_limits;
 mod realtime;
 mod search;
 mod sessions;

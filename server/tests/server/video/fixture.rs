@@ -6,6 +6,7 @@ use yardlight_protocol::{
     CameraId, Segment, SegmentId, StatusReport, TimeSpan, Timestamp, UploadContent,
 };
 use yardlight_server::clips::{ClipEvent, request_clips};
+use yardlight_server::config::Config;
 use yardlight_server::events::EventId;
 
 use super::scripted_recorder::{Script, ScriptedRecorder};
@@ -52,7 +53,11 @@ pub struct Fixture {
 
 impl Fixture {
     pub async fn start() -> Self {
-        let app = TestApp::start().await;
+        Self::start_with(|_| {}).await
+    }
+
+    pub async fn start_with(configure: impl FnOnce(&mut Config)) -> Self {
+        let app = TestApp::start_with(configure).await;
         let org = app.create_org().await;
         let gateway = app.pair_gateway(&org, &["Loading dock"]).await;
         let recorder = ScriptedRecorder::default();

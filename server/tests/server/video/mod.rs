@@ -1,7 +1,7 @@
 mod clip_plan;
 mod clips;
 mod exports;
-mod fixture;
+pub mod fixture;
 mod playlists;
 mod relay;
 mod retention;
