@@ -1,6 +1,7 @@
 import type { Zone } from '@/lib/alert-rules/zone';
 
-import { requireData, type Session } from '../stack/accounts';
+import type { Session } from '../stack/accounts';
+import { requireData } from '../stack/api-client';
 
 const CAMERA_NAME = 'Loading Dock';
 

@@ -17,6 +17,8 @@ export const WEEKDAY_NAMES = [
   'Saturday',
 ] as const;
 
+export const MONDAY_FIRST_WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
+
 const MONTH_GRID_WEEK_COUNT = 6;
 
 /** Both dates are inclusive. */
