@@ -15,7 +15,8 @@ const TRACKS_WITH_ONE_EVENT = `
 
 /** For a site that is always armed, and without regard to the server's own delivery decision. */
 const DUE_ALERTS = `
-  SELECT id FROM events WHERE is_type_enabled AND ai_verdict IN ('verified', 'unverified')`;
+  SELECT id, delivery_reason, delivered_at, delivered_at - started_at > 300000 AS is_delayed
+  FROM events WHERE is_type_enabled AND ai_verdict IN ('verified', 'unverified')`;
 
 const PENDING_VERDICTS = `
   SELECT id FROM events WHERE ai_verdict = 'pending'
@@ -30,6 +31,19 @@ function selectColumn(database: Database, sql: string) {
   return database.all(sql).map((row) => String(Object.values(row)[0]));
 }
 
+/** Alerts that reach the server over 5 minutes late share one summary push. */
+function listUnpushedAlerts(database: Database, phone: Phone) {
+  const pushedEventIds = new Set(phone.listPushedEventIds());
+  const summary = phone.listPushes().findLast(({ title }) => title.includes('delayed alert'));
+  return database
+    .all(DUE_ALERTS)
+    .filter((alert) => !pushedEventIds.has(String(alert.id)))
+    .filter(
+      (alert) => !(alert.is_delayed && Number(alert.delivered_at) <= Number(summary?.receivedAt)),
+    )
+    .map((alert) => `${alert.id}: ${alert.delivery_reason}`);
+}
+
 /** Checks a backup of the database, so the server can be running or killed. */
 export async function checkInvariants(stack: Stack, acknowledgedTrackIds: string[], phone: Phone) {
   const backupPath = path.join(stack.directory, 'invariants.sqlite');
@@ -38,19 +52,19 @@ export async function checkInvariants(stack: Stack, acknowledgedTrackIds: string
 
   return withDatabaseFile(backupPath, (database) => {
     const trackIds = new Set(selectColumn(database, TRACKS_WITH_ONE_EVENT));
-    const alertIds = selectColumn(database, DUE_ALERTS);
     const objectKeys = selectColumn(database, OBJECT_KEYS);
     const pushedEventIds = phone.listPushedEventIds();
     return {
       counts: {
         acknowledgedTracks: acknowledgedTrackIds.length,
-        dueAlerts: alertIds.length,
+        dueAlerts: database.all(DUE_ALERTS).length,
+        delayedAlerts: database.all(`${DUE_ALERTS} AND is_delayed`).length,
         repeatedPushes: pushedEventIds.length - new Set(pushedEventIds).size,
         objects: objectKeys.length,
       },
       violations: {
         tracksWithoutExactlyOneEvent: acknowledgedTrackIds.filter((id) => !trackIds.has(id)),
-        unpushedAlerts: alertIds.filter((id) => !pushedEventIds.includes(id)),
+        unpushedAlerts: listUnpushedAlerts(database, phone),
         pendingVerdicts: selectColumn(database, PENDING_VERDICTS),
         missingObjects: objectKeys.filter(
           (key) => !existsSync(path.join(stack.s3.bucketDirectory, key)),

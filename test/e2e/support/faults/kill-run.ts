@@ -19,6 +19,9 @@ const REPORTS_PER_TRACK = 3;
 const REPORT_INTERVAL_MS = 50;
 const DISMISSAL_INTERVAL_MS = 1000;
 const DRAIN_TIMEOUT_MS = 600_000;
+/** A summary push is scheduled, so it can follow the draining of the queues by half a minute. */
+const MAX_FINAL_CHECK_COUNT = 90;
+const FINAL_CHECK_INTERVAL_MS = 1000;
 
 /** Returns a function whose values, from 0 to 1, depend only on `seed`. */
 function createRandom(seed: number) {
@@ -106,9 +109,9 @@ export async function runKills(stack: Stack, killCount: number, seed: number) {
     const isDrained = async () => (await sumMetric(stack, 'queue_depth')) === 0;
     await waitFor('the queues to drain', isDrained, DRAIN_TIMEOUT_MS);
     await gateway.process.stop();
-    for (const queue of ['verify_track', 'send_apns_push']) {
-      const series = `queue_depth{queue="${queue}"}`;
-      await waitFor(`${queue} to drain`, async () => (await sumMetric(stack, series)) === 0);
+    for (let attempt = 0; attempt < MAX_FINAL_CHECK_COUNT; attempt++) {
+      if (Object.values((await checkState()).violations).flat().length === 0) break;
+      await sleep(FINAL_CHECK_INTERVAL_MS);
     }
     await server.process.stop();
 
