@@ -44,4 +44,5 @@ pub mod transaction;
 pub mod validation;
 pub mod verification;
 pub mod video;
+pub mod websocket;
 pub mod workers;

@@ -10,7 +10,6 @@ use aws_sdk_s3::config::{
 };
 use aws_sdk_s3::presigning::PresigningConfig;
 pub use aws_sdk_s3::primitives::ByteStream;
-use bytes::Bytes;
 use clap::Args;
 use futures_util::{StreamExt, TryStreamExt, stream};
 use url::Url;
@@ -99,14 +98,6 @@ impl Storage {
         let response = request.content_type(content_type).body(body).send();
         await_response("put", key, RESPONSE_TIMEOUT + transfer_time, response).await?;
         Ok(())
-    }
-
-    pub async fn get_object(&self, key: &str) -> Result<Bytes, StorageError> {
-        let download = async {
-            let request = self.client.get_object().bucket(&self.bucket).key(key);
-            anyhow::Ok(request.send().await?.body.collect().await?.into_bytes())
-        };
-        await_response("get", key, RESPONSE_TIMEOUT, download).await
     }
 
     /// Succeeds for a key that does not exist.

@@ -26,7 +26,7 @@ pub use context::{CameraContext, RuleContext};
 pub use description::{EventDescription, describe_event, mark_groups};
 pub use list::{EventScope, PageCursor};
 pub use pipeline::{TrackChange, apply_track_change, end_silent_events};
-pub use queries::{count_unread_events, get_event, get_org_event};
+pub use queries::{count_unread_events, get_event, get_events, get_org_event};
 pub use routes::create_router;
 pub use snapshots::{StoreSnapshot, delete_unused_frames};
 pub use state::{EventState, MAX_DETECTION_GAP};

@@ -3,10 +3,9 @@ use std::time::Duration;
 
 use anyhow::{Context, bail, ensure};
 use axum::extract::State;
-use axum::extract::ws::rejection::WebSocketUpgradeRejection;
-use axum::extract::ws::{Message, WebSocket, WebSocketUpgrade};
+use axum::extract::ws::{Message, WebSocket};
 use axum::response::Response;
-use tokio::time::{Instant, interval, timeout};
+use tokio::time::{Instant, interval};
 use yardlight_protocol::{
     ControlMessage, GatewayMessage, GatewayRequest, MAX_CAMERAS_PER_GATEWAY, Pairing,
     RemoveCameraRequest, StatusReport, Timestamp,
@@ -17,13 +16,12 @@ use super::hub::{ConnectionReceivers, ReplySender};
 use super::pairing::issue_pairing_code;
 use super::status::apply_status;
 use crate::cameras::mark_cameras_offline;
-use crate::error::{ApiError, ApiResult, ErrorCode};
+use crate::error::ApiResult;
 use crate::realtime::ServerMessage;
 use crate::state::AppState;
+use crate::websocket::{Handshake, accept_handshake, send_frame};
 
-const READ_BUFFER_BYTES: usize = 16 * 1024;
 const MAX_MESSAGE_BYTES: usize = 1024 * 1024;
-const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 /// A gateway reports every 20 s.
 const IDLE_TIMEOUT: Duration = Duration::from_secs(50);
 const TIMER_INTERVAL: Duration = Duration::from_secs(1);
@@ -38,13 +36,9 @@ const TIMER_INTERVAL: Duration = Duration::from_secs(1);
 pub(super) async fn open_gateway_socket(
     State(state): State<AppState>,
     gateway: RegisteredGateway,
-    upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
+    handshake: Handshake,
 ) -> ApiResult<Response> {
-    let upgrade = upgrade
-        .map_err(|rejection| ApiError::new(ErrorCode::BadRequest, rejection.body_text()))?
-        .read_buffer_size(READ_BUFFER_BYTES)
-        .max_frame_size(MAX_MESSAGE_BYTES)
-        .max_message_size(MAX_MESSAGE_BYTES);
+    let upgrade = accept_handshake(handshake, MAX_MESSAGE_BYTES)?;
     Ok(upgrade.on_upgrade(|socket| {
         let session = Session {
             state,
@@ -217,8 +211,7 @@ impl Session {
 
     async fn send_message(&mut self, message: ControlMessage) -> anyhow::Result<()> {
         let frame = Message::text(serde_json::to_string(&message)?);
-        let result = timeout(SEND_TIMEOUT, self.socket.send(frame)).await;
-        Ok(result.context("the gateway is not reading")??)
+        send_frame(&mut self.socket, frame).await
     }
 }
 

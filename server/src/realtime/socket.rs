@@ -1,13 +1,12 @@
 use std::collections::HashSet;
 use std::time::Duration;
 
-use anyhow::{Context, bail};
+use anyhow::bail;
 use axum::extract::State;
-use axum::extract::ws::rejection::WebSocketUpgradeRejection;
-use axum::extract::ws::{Message, WebSocket, WebSocketUpgrade};
+use axum::extract::ws::{Message, WebSocket};
 use axum::response::Response;
 use bytes::Bytes;
-use tokio::time::{Instant, interval_at, timeout};
+use tokio::time::{Instant, interval_at};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 use yardlight_protocol::SiteId;
@@ -19,9 +18,9 @@ use crate::error::{ApiError, ApiResult, ErrorCode};
 use crate::extract::Member;
 use crate::sites::get_org_site;
 use crate::state::AppState;
+use crate::websocket::{Handshake, accept_handshake, send_frame};
 
 const MAX_MESSAGE_BYTES: usize = 4096;
-const SEND_TIMEOUT: Duration = Duration::from_secs(10);
 const PING_INTERVAL: Duration = Duration::from_secs(30);
 const IDLE_TIMEOUT: Duration = Duration::from_secs(75);
 
@@ -36,13 +35,9 @@ pub fn create_router() -> OpenApiRouter<AppState> {
 async fn open_socket(
     State(state): State<AppState>,
     Member(user): Member,
-    upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
+    handshake: Handshake,
 ) -> ApiResult<Response> {
-    let upgrade = upgrade
-        .map_err(|rejection| ApiError::new(ErrorCode::BadRequest, rejection.body_text()))?
-        .read_buffer_size(MAX_MESSAGE_BYTES)
-        .max_frame_size(MAX_MESSAGE_BYTES)
-        .max_message_size(MAX_MESSAGE_BYTES);
+    let upgrade = accept_handshake(handshake, MAX_MESSAGE_BYTES)?;
     let subscription = state.realtime.subscribe(&user)?;
     Ok(upgrade.on_upgrade(async move |socket| {
         let mut connection = Connection {
@@ -54,7 +49,9 @@ async fn open_socket(
         if let Err(error) = connection.exchange_messages(subscription).await {
             tracing::debug!("closing socket: {error:#}");
             // The peer may already be gone, and the socket is dropped in either case.
-            connection.send_frame(Message::Close(None)).await.ok();
+            send_frame(&mut connection.socket, Message::Close(None))
+                .await
+                .ok();
         }
     }))
 }
@@ -87,7 +84,7 @@ impl Connection {
                     if last_received_at.elapsed() > IDLE_TIMEOUT {
                         bail!("no frame received for {IDLE_TIMEOUT:?}");
                     }
-                    self.send_frame(Message::Ping(Bytes::new())).await?;
+                    send_frame(&mut self.socket, Message::Ping(Bytes::new())).await?;
                 }
                 () = self.state.shutdown.cancelled() => bail!("the server is shutting down"),
             }
@@ -127,7 +124,7 @@ impl Connection {
                 Ok(())
             }
             Broadcast::SiteMessage(_, json) | Broadcast::OrgMessage(json) => {
-                self.send_frame(Message::Text(json)).await
+                send_frame(&mut self.socket, Message::Text(json)).await
             }
             Broadcast::Revalidate => self.revalidate_session().await,
         }
@@ -147,13 +144,7 @@ impl Connection {
     }
 
     async fn send_message(&mut self, message: ServerMessage) -> anyhow::Result<()> {
-        self.send_frame(Message::text(message.to_json())).await
-    }
-
-    async fn send_frame(&mut self, frame: Message) -> anyhow::Result<()> {
-        Ok(timeout(SEND_TIMEOUT, self.socket.send(frame))
-            .await
-            .context("the client is not reading")??)
+        send_frame(&mut self.socket, Message::text(message.to_json())).await
     }
 }
 

@@ -190,3 +190,16 @@ async fn another_org_cannot_read_the_notes_on_an_event() {
         .await
         .assert_error(404, "not_found");
 }
+
+#[tokio::test]
+async fn an_event_has_at_most_100_notes() {
+    let fixture = Fixture::start().await;
+    let event = create_forwarded_event(&fixture).await;
+    let insertion = "INSERT INTO operator_actions (event_id, kind, operator_name, note, created_at)
+                     SELECT id, 'noted', 'Dana', 'Earlier', started_at FROM events, numbers";
+    fixture.app.insert_rows(100, insertion).await;
+
+    let response = add_note(&fixture, &event, "One more").await;
+
+    response.assert_invalid_field("note");
+}

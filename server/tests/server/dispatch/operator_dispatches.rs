@@ -220,3 +220,19 @@ async fn an_operator_can_close_a_dispatch_after_the_plan_became_inactive() {
         "closed"
     );
 }
+
+#[tokio::test]
+async fn a_dispatch_has_at_most_100_notes() {
+    let fixture = Fixture::start().await;
+    let dispatch = fixture.request_police().await;
+    fixture.set_dispatch_state(&dispatch, "accepted").await;
+    let insertion = "INSERT INTO dispatch_entries (dispatch_id, kind, note, created_at)
+                     SELECT id, 'noted', 'Earlier', created_at FROM dispatches, numbers";
+    fixture.app.insert_rows(100, insertion).await;
+
+    let response = fixture
+        .update_dispatch(&dispatch, json!({ "note": "One more" }))
+        .await;
+
+    response.assert_invalid_field("note");
+}

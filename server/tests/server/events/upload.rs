@@ -43,7 +43,7 @@ async fn concurrent_copies_of_a_report_give_one_alert() {
 async fn invalid_report_is_refused_with_the_name_of_its_field() {
     let scene = Scene::start(NIGHT).await;
     type Mutation = fn(&mut TrackUpdate);
-    let cases: [(&str, Mutation); 8] = [
+    let cases: [(&str, Mutation); 9] = [
         ("report.points", |update| update.report.points.clear()),
         ("report.points", |update| {
             update.report.points = vec![update.report.points[0]; 301]
@@ -53,6 +53,9 @@ async fn invalid_report_is_refused_with_the_name_of_its_field() {
         }),
         ("report.points[0].boundingBox", |update| {
             update.report.points[0].bounding_box.x = 0.99
+        }),
+        ("report.crops", |update| {
+            update.report.crops = vec![update.report.crops[0]; 5]
         }),
         ("report.crops[0].boundingBox", |update| {
             update.report.crops[0].bounding_box.width = 0.0

@@ -40,18 +40,19 @@ async fn job_deletes_the_clip_and_thumbnail_of_only_expired_events() {
 
     expire_events(state.clone()).await.unwrap();
 
+    let get_object_status = async |key: &str| {
+        let url = state.storage.sign_url(key).await.unwrap();
+        fixture.request_url(&url).await.status
+    };
     for key in [get_text(&old_clip, "clipKey"), "thumbnail.jpg".to_owned()] {
         wait_until("the deletion", async || {
-            state.storage.get_object(&key).await.is_err()
+            get_object_status(&key).await == 404
         })
         .await;
     }
-    assert!(
-        state
-            .storage
-            .get_object(&get_text(&recent_clip, "clipKey"))
-            .await
-            .is_ok()
+    assert_eq!(
+        get_object_status(&get_text(&recent_clip, "clipKey")).await,
+        200
     );
     let event = fixture
         .org
