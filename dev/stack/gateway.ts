@@ -18,6 +18,7 @@ export interface GatewayOptions {
   /** Names the data directory: a gateway that is started under the same name stays paired. */
   name: string;
   cameras: GatewayCamera[];
+  commandPrefix?: string[];
   /** Overrides keys of the TOML file. */
   settings?: Record<string, unknown>;
 }
@@ -34,7 +35,7 @@ export type Gateway = Awaited<ReturnType<typeof startGateway>>;
 /** Starts the real yardlight-gateway and its demo cameras. */
 export async function startGateway(
   { directory, profile, relay, serverUrl }: GatewayEnvironment,
-  { name, cameras, settings }: GatewayOptions,
+  { name, cameras, commandPrefix, settings }: GatewayOptions,
 ) {
   const demoCameras = new Map<string, DemoCamera>();
   const cameraEntries = await Promise.all(
@@ -68,6 +69,7 @@ export async function startGateway(
   const process = await startProcess({
     command: getBinaryPath('gateway', profile),
     args: ['--config', configPath],
+    commandPrefix,
     logPath: path.join(directory, `logs/gateway-${name}.log`),
   });
 

@@ -47,6 +47,7 @@ export async function startOnvifRecorder(
   await once(socket.bind(0, LOOPBACK_ADDRESS), 'listening');
 
   return {
+    address: `${LOOPBACK_ADDRESS}:${listener.port}`,
     /** Lets a gateway discover the recorder. */
     gatewaySettings: {
       discovery: {

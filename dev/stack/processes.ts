@@ -14,6 +14,8 @@ export type Environment = Record<string, string | undefined>;
 interface ProcessOptions {
   command: string;
   args: string[];
+  /** A program and its arguments that run `command`, such as a tracer. */
+  commandPrefix?: string[];
   environment?: Environment;
   /** Receives standard output and standard error, across restarts. */
   logPath: string;
@@ -35,10 +37,19 @@ export class ManagedProcess {
   }
 
   async start() {
-    const { command, args, environment, logPath, port, readinessUrl } = this.options;
+    const {
+      command,
+      args,
+      commandPrefix = [],
+      environment,
+      logPath,
+      port,
+      readinessUrl,
+    } = this.options;
     mkdirSync(path.dirname(logPath), { recursive: true });
     const logDescriptor = openSync(logPath, 'a');
-    const child = spawn(command, args, {
+    const [program = command, ...programArgs] = [...commandPrefix, command, ...args];
+    const child = spawn(program, programArgs, {
       env: { ...process.env, ...environment },
       stdio: ['ignore', logDescriptor, logDescriptor],
     });

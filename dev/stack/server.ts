@@ -5,6 +5,7 @@ import { type CargoProfile, getBinaryPath, MODEL_PATH, ONNX_RUNTIME_PATH } from 
 import { type Environment, runCommand, startProcess } from './processes';
 
 interface ServerOptions {
+  commandPrefix?: string[];
   directory: string;
   port: number;
   profile: CargoProfile;
@@ -12,7 +13,13 @@ interface ServerOptions {
 }
 
 /** Starts the real yardlight-server. */
-export async function startServer({ directory, port, profile, settings }: ServerOptions) {
+export async function startServer({
+  commandPrefix,
+  directory,
+  port,
+  profile,
+  settings,
+}: ServerOptions) {
   const command = getBinaryPath('server', profile);
   const databasePath = path.join(directory, 'yardlight.sqlite');
   const metricsAddress = `${LOOPBACK_ADDRESS}:${await findFreePort()}`;
@@ -33,6 +40,7 @@ export async function startServer({ directory, port, profile, settings }: Server
   const process = await startProcess({
     command,
     args: ['serve'],
+    commandPrefix,
     environment,
     logPath,
     readinessUrl,

@@ -28,6 +28,7 @@ export interface StackOptions {
   /** This computer's address on the local network. It opens the API and S3 to that network. */
   publicHost?: string;
   profile?: CargoProfile;
+  serverCommandPrefix?: string[];
   /** Overrides the server's settings. */
   serverSettings?: Environment;
 }
@@ -73,7 +74,15 @@ export async function startStack(options: StackOptions) {
     YARDLIGHT_SMTP_URL: smtp.url,
     ...options.serverSettings,
   };
-  const server = await addService(startServer({ directory, port: serverPort, profile, settings }));
+  const server = await addService(
+    startServer({
+      commandPrefix: options.serverCommandPrefix,
+      directory,
+      port: serverPort,
+      profile,
+      settings,
+    }),
+  );
   await center.operator.loadOpenDispatches();
 
   const gateways: Gateway[] = [];

@@ -66,6 +66,7 @@ export async function addObservedSite(
     cameraId,
     gateway,
     acknowledgedTrackIds: proxy.traffic.acknowledgedTrackIds,
+    getGatewayToken: () => proxy.traffic.authorization.replace('Bearer ', ''),
     uploadReport,
     dismissAlerts,
 
