@@ -1,3 +1,4 @@
+use std::sync::Arc;
 use std::time::Duration;
 
 use anyhow::{Context, bail};
@@ -10,17 +11,22 @@ use crate::database_lock::DatabaseLock;
 use crate::jobs::{self, JobSignals};
 use crate::realtime::Realtime;
 use crate::transaction::Transaction;
+use crate::write_ahead_log::WriteAheadLog;
 
 const READ_CONNECTION_COUNT: u32 = 8;
 /// How long to wait for a lock that another process, such as an admin command, holds.
 const BUSY_TIMEOUT: Duration = Duration::from_secs(30);
+/// A checkpoint holds the write connection for two disk syncs, so it runs only every 32 MiB.
+const CHECKPOINT_PAGE_COUNT: u32 = 8192;
 
 /// One write connection and a pool of read-only ones. Writers queue for the connection, so no
 /// transaction fails because another one of this process holds SQLite's write lock.
 #[derive(Clone)]
 pub struct Database {
     reader: SqlitePool,
+    /// A write outside a `Transaction` reaches the disk with the next transaction's commit.
     pub(crate) writer: SqlitePool,
+    pub(crate) write_ahead_log: Arc<WriteAheadLog>,
     pub(crate) job_signals: JobSignals,
     pub(crate) realtime: Realtime,
 }
@@ -33,7 +39,8 @@ impl Database {
         let write_options = options
             .clone()
             .journal_mode(SqliteJournalMode::Wal)
-            .synchronous(SqliteSynchronous::Full);
+            .synchronous(SqliteSynchronous::Normal)
+            .pragma("wal_autocheckpoint", CHECKPOINT_PAGE_COUNT.to_string());
         let writer = connect_pool(write_options, 1)
             .await
             .with_context(|| config.describe_open_failure())?;
@@ -42,6 +49,7 @@ impl Database {
         let reader = connect_pool(options.read_only(true), READ_CONNECTION_COUNT).await?;
         Ok(Self {
             reader,
+            write_ahead_log: Arc::new(WriteAheadLog::locate(&writer).await?),
             writer,
             job_signals: JobSignals::default(),
             realtime,

@@ -46,3 +46,4 @@ pub mod verification;
 pub mod video;
 pub mod websocket;
 pub mod workers;
+pub mod write_ahead_log;

@@ -61,12 +61,15 @@ impl Transaction {
         self.commit_hooks.push(Box::new(hook));
     }
 
+    /// Returns when the changes are on disk.
     pub async fn commit(self) -> anyhow::Result<()> {
         // A separate task, so that a client's disconnect cannot cancel the hooks of a commit.
         let commit = tokio::spawn(async move {
             self.inner.commit().await?;
+            let sync_result = self.database.write_ahead_log.sync_commits().await;
+            // Readers see the changes even after a failed sync.
             self.commit_hooks.into_iter().for_each(|hook| hook());
-            anyhow::Ok(())
+            sync_result
         });
         commit.await?
     }

@@ -73,7 +73,9 @@ async fn unregister_push_device(
     State(state): State<AppState>,
     SignedIn(user): SignedIn,
 ) -> ApiResult<StatusCode> {
-    delete_device(&state.database.writer, user.session_id).await?;
+    let mut transaction = state.database.begin().await?;
+    delete_device(&mut *transaction, user.session_id).await?;
+    transaction.commit().await?;
     Ok(StatusCode::NO_CONTENT)
 }
 

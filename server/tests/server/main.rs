@@ -7,6 +7,7 @@ mod arming_properties;
 mod auth;
 mod camera_setup;
 mod cameras;
+mod commits;
 mod dispatch;
 mod errors;
 mod events;
