@@ -62,6 +62,8 @@ fn reads_calendar_periods() {
         this past weekend => 3/13..3/15
         two weekends ago => 3/6..3/8
         so far this month => 3/1..3/16 15:30
+        since the start of the month => 3/1..3/16 15:30
+        since the beginning of february => 2/1..3/16 15:30
         last month => 2/1..3/1
         in january => 1/1..2/1
         this year => 1/1..3/16 15:30

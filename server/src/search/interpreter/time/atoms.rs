@@ -100,3 +100,10 @@ fn classify_word(text: &str) -> Atom<'_> {
         _ => Atom::Word(text),
     }
 }
+
+pub fn skip_word<'a>(atoms: &'a [Atom<'a>], optional_words: &[&str]) -> &'a [Atom<'a>] {
+    match atoms {
+        [Atom::Word(word), rest @ ..] if optional_words.contains(word) => rest,
+        _ => atoms,
+    }
+}

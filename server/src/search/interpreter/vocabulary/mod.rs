@@ -175,7 +175,9 @@ impl From<VocabularyFile> for Vocabulary {
         Self {
             dictionary,
             ordinary_words: include_str!("ordinary_words.txt")
-                .split_whitespace()
+                .lines()
+                .filter(|line| !line.starts_with('#'))
+                .flat_map(str::split_whitespace)
                 .collect(),
             normalizer,
             terms,
