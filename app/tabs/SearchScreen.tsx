@@ -21,7 +21,7 @@ export function SearchScreen() {
       footer={
         <SearchComposer
           chat={chat}
-          onSelectSearch={(searchId) => listRef.current?.scrollToSearch(searchId)}
+          onSelectSearch={(searchId) => void listRef.current?.scrollToSearch(searchId)}
         />
       }
     >

@@ -17,8 +17,8 @@ test('Search with history', async ({ page, demo, openApp, captureScreen }) => {
   await expect(page.getByText('No matching video in this range')).toBeVisible();
   await captureScreen('search-no-results');
 
-  await askQuestion(page, 'find white cars yesterday');
-  await expect(page.getByText(/on Front Gate/)).toBeVisible();
+  await askQuestion(page, 'find white cars in the past week');
+  await expect(page.getByText(/clips, on Front Gate/)).toBeInViewport();
   await captureScreen('search-results');
 
   await page.getByRole('button', { name: 'Search history' }).click();

@@ -10,7 +10,7 @@ export function FilteredEventsRow({ insights }: { insights: Insights }) {
     <ListRow
       leading={<IconDisc icon="ai" tone="success" size={40} />}
       title={`AI filtered out ${formatCount(insights.rejectedCount, 'event')}`}
-      subtitle="Animals and false alarms. They send no alert and aren’t in the charts."
+      subtitle="Animals and false alarms, left out of alerts and charts"
       onPress={() => openEvents('Filtered out by AI', { scope: 'rejected' })}
     />
   );

@@ -15,7 +15,7 @@ import { ResultCard } from './ResultCard';
 import { SearchAnswer } from './SearchAnswer';
 
 export interface ChatListHandle {
-  scrollToSearch: (searchId: string) => void;
+  scrollToSearch: (searchId: string) => Promise<void>;
 }
 
 interface ChatListProps {
@@ -33,13 +33,16 @@ export function ChatList({ chat, searches, ref }: ChatListProps) {
     items.findIndex(({ searchId }) => searchId === id);
   const [initialScrollIndex] = useState(() => findQuestionIndex(latestSearchId));
 
-  function scrollToSearch(searchId: string | undefined) {
-    void listRef.current?.scrollToIndex({ index: findQuestionIndex(searchId), animated: true });
+  async function scrollToSearch(searchId: string | undefined) {
+    const target = { index: findQuestionIndex(searchId), animated: true };
+    await listRef.current?.scrollToIndex(target);
+    // The first call stops short if the rows below the question were not measured yet.
+    await listRef.current?.scrollToIndex(target);
   }
   useImperativeHandle(ref, () => ({ scrollToSearch }));
 
   // The newest question moves to the top when it is asked, and again when its answer has a height.
-  const scrollToLatestSearch = useEffectEvent(() => scrollToSearch(latestSearchId));
+  const scrollToLatestSearch = useEffectEvent(() => void scrollToSearch(latestSearchId));
   useEffect(() => scrollToLatestSearch(), [latestSearchId, chat.isSearching]);
 
   function renderItem(item: ChatItem) {

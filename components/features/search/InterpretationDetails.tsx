@@ -44,7 +44,7 @@ export function InterpretationDetails({
           tone="warning"
           icon="warning"
           title={describeUnsupportedTerms(unsupportedTerms)}
-          message="Yardlight can’t recognize that in video, so these results don’t show whether it happened."
+          message="It may still have happened. The search used only the tags above."
         />
       )}
       {listAnswerNotes(interpretation, results).map((note) => (

@@ -13,7 +13,7 @@ interface QuestionBubbleProps {
 export function QuestionBubble({ text, conversationStartedAt }: QuestionBubbleProps) {
   const { timeZone } = useCurrentSite();
   return (
-    <View className="gap-2 pb-1 pt-1">
+    <View className="gap-2 py-1">
       {conversationStartedAt !== undefined && (
         <Text variant="caption" color="neutral" className="text-center">
           {formatSiteDateTime(conversationStartedAt, timeZone)}
