@@ -32,10 +32,9 @@ const REQUIRED_EVIDENCE: f32 = 1.0;
 /// The detector scores vehicles lower than people.
 const VEHICLE_EVIDENCE_BONUS: f32 = 0.1;
 const MAX_EVIDENCE_PER_DETECTION: f32 = 0.9;
-/// A vehicle with a lower score is evidence only if this fraction of its box moves. Otherwise it is
-/// usually a piece of a parked vehicle with a person beside it.
-const MIN_CONFIDENT_VEHICLE_SCORE: f32 = 0.4;
-const MIN_DOUBTFUL_VEHICLE_MOVING_FRACTION: f32 = 0.5;
+/// A vehicle's detection is evidence only if its score times the moving fraction of its box reaches
+/// this. Below it, the box is usually the swinging door of a parked vehicle.
+const MIN_VEHICLE_MOTION_SCORE: f32 = 0.16;
 /// This much evidence confirms a creeping vehicle before `MIN_VEHICLE_DISPLACEMENT`, if its box
 /// has changed more than a passer-by would change it.
 const CREEPING_VEHICLE_EVIDENCE: f32 = 2.0;
@@ -146,10 +145,9 @@ impl Confirmation {
 }
 
 fn is_credible(observation: &Observation) -> bool {
-    if observation.is_vehicle() && observation.detection.score < MIN_CONFIDENT_VEHICLE_SCORE {
-        return observation.moving_fraction >= MIN_DOUBTFUL_VEHICLE_MOVING_FRACTION;
-    }
+    let motion_score = observation.detection.score * observation.moving_fraction;
     observation.is_moving()
+        && (!observation.is_vehicle() || motion_score >= MIN_VEHICLE_MOTION_SCORE)
 }
 
 /// Measures, in box sizes, the shift that opposite edges share. A box that only grows or shrinks,
@@ -170,14 +168,12 @@ fn measure_shift(from: &BoundingBox, to: &BoundingBox, edges_on_border: [bool; 4
         to.right() - from.right(),
         to.bottom() - from.bottom(),
     ];
-    let [x_shift, y_shift] =
-        [(0, 2), (1, 3)].map(
-            |(near, far)| match (edges_on_border[near], edges_on_border[far]) {
-                (true, false) => shifts[far].abs(),
-                (false, true) => shifts[near].abs(),
-                _ if shifts[near] * shifts[far] > 0.0 => shifts[near].abs().min(shifts[far].abs()),
-                _ => 0.0,
-            },
-        );
-    x_shift.hypot(y_shift)
+    let measure_axis = |near: usize, far: usize| match (edges_on_border[near], edges_on_border[far])
+    {
+        (true, false) => shifts[far].abs(),
+        (false, true) => shifts[near].abs(),
+        _ if shifts[near] * shifts[far] > 0.0 => shifts[near].abs().min(shifts[far].abs()),
+        _ => 0.0,
+    };
+    measure_axis(0, 2).hypot(measure_axis(1, 3))
 }
