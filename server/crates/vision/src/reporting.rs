@@ -169,13 +169,15 @@ impl TrackReporter {
     }
 }
 
-/// Favors a large, confident detection, and halves one that the frame's border cuts.
+/// Favors a large, confident detection, and halves one that is near the frame's border.
 fn measure_view_quality(observation: &Observation) -> f32 {
-    let bounding_box = &observation.detection.bounding_box;
-    let quality = observation.detection.score * bounding_box.area().sqrt();
-    let edges_on_border =
-        find_touched_edges(bounding_box, Window::covering(observation.frame.size()));
-    if edges_on_border.contains(&true) {
+    let subject = &observation.detection.bounding_box;
+    let quality = observation.detection.score * subject.area().sqrt();
+    // A thumbnail can center the subject only if it has room on both sides.
+    let width = subject.width + subject.height;
+    let surroundings = BoundingBox::from_center(subject.center(), width, subject.height);
+    let frame_window = Window::covering(observation.frame.size());
+    if find_touched_edges(&surroundings, frame_window).contains(&true) {
         quality / 2.0
     } else {
         quality
