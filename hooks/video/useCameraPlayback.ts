@@ -77,6 +77,7 @@ export function useCameraPlayback(camera: Camera, initialTime: number | undefine
     startTime,
     isLive,
     isPaused,
+    canPause: !isLive || camera.status === 'online',
     isScrubbing,
     recordingKey,
     setRecording,

@@ -42,7 +42,7 @@ export function EventCard({ event, timeZone, onPress, onDismiss }: EventCardProp
         <Badge
           variant="overlay"
           label={durationMs === null ? 'Ongoing' : formatClockDuration(durationMs)}
-          className="absolute bottom-1 right-1"
+          className="absolute bottom-1 right-1 rounded px-1 py-0"
         />
       </EventThumbnail>
       <View className="flex-1 gap-0.5">

@@ -16,6 +16,7 @@ export function StepControls({
 }) {
   const { isOnline } = useConnectivity();
   const isDisabled = !useCurrentSite().isGatewayOnline || !isOnline;
+  const isPauseDisabled = isDisabled || !playback.canPause;
   const stepProps = { variant: isOverVideo ? 'overlay' : 'ghost', iconSize: 28 } as const;
   return (
     <>
@@ -30,8 +31,8 @@ export function StepControls({
         variant={isOverVideo ? 'overlay' : 'primary'}
         iconSize={28}
         className="h-[52px] w-[52px]"
-        isPaused={playback.isPaused || isDisabled}
-        isDisabled={isDisabled}
+        isPaused={playback.isPaused || isPauseDisabled}
+        isDisabled={isPauseDisabled}
         onPress={playback.togglePause}
       />
       <IconButton
