@@ -36,7 +36,7 @@ export function SiteListScreen() {
         </>
       }
     >
-      <Text color="neutral" numberOfLines={1} className="min-h-5">
+      <Text color="neutral" numberOfLines={1} className="mt-1.5 min-h-5">
         {user?.orgName}
       </Text>
       <PastDueBanner />

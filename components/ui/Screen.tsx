@@ -88,7 +88,10 @@ export function Screen({
           style={{ paddingBottom: bottomInset }}
         >
           <View
-            className="gap-2 bg-background px-4 py-3"
+            className={mergeClasses(
+              'gap-2 border-border bg-background px-4 py-3',
+              tabBarHeight === undefined && 'border-t',
+            )}
             onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}

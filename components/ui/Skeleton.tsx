@@ -12,7 +12,7 @@ import { mergeClasses } from '@/lib/theme/merge-classes';
 
 /** A placeholder block, sized by `className`. Put it inside a SkeletonGroup. */
 export function Skeleton({ className }: { className?: string }) {
-  return <View className={mergeClasses('rounded-lg bg-neutral/[0.16]', className)} />;
+  return <View className={mergeClasses('rounded-lg bg-neutral/25', className)} />;
 }
 
 /** Pulses its Skeleton blocks together, and reads as one "Loading" element. */

@@ -25,7 +25,7 @@ function StatusStepRow({ step, isLast }: { step: StatusStep; isLast: boolean }) 
     <View accessible className="flex-row gap-3">
       <View className="items-center">
         <IconDisc icon={step.icon} tone={step.isPending ? 'neutral' : step.tone} />
-        {!isLast && <View className="my-0.5 w-0.5 flex-1 rounded-full bg-neutral/20" />}
+        {!isLast && <View className="my-0.5 w-0.5 flex-1 rounded-full bg-neutral/30" />}
       </View>
       <View className={mergeClasses('flex-1 justify-center', !isLast && 'min-h-[52px] pb-4')}>
         <Text variant="label" color={step.isPending ? 'muted' : 'default'}>

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/lib/api/types';
 import type { Tone } from '@/lib/theme/colors';
 import { DAY_MS } from '@/lib/time/durations';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 const MAX_SHOWN_COUNT = 999;
 
@@ -28,12 +29,7 @@ function CountTile({ label, count, tone, onPress }: CountTileProps) {
       <Text variant="title" color={tone} isTabular maxFontSizeMultiplier={1.4}>
         {countText ?? '–'}
       </Text>
-      <Text
-        variant="caption"
-        color="neutral"
-        maxFontSizeMultiplier={1.6}
-        className="tracking-[-0.1px]"
-      >
+      <Text variant="caption" color="neutral" maxFontSizeMultiplier={1.6}>
         {label}
       </Text>
     </Card>
@@ -43,6 +39,7 @@ function CountTile({ label, count, tone, onPress }: CountTileProps) {
 /** Each tile opens the events that it counts. */
 export function CountTiles({ counts }: { counts: Schemas['EventCounts'] | undefined }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
 
   function openLastDay(title: string, scope: Schemas['EventScope']) {
     const from = new Date(Date.now() - DAY_MS).toISOString();
@@ -60,7 +57,7 @@ export function CountTiles({ counts }: { counts: Schemas['EventCounts'] | undefi
         }
       />
       <CountTile
-        label="Last 24 hours"
+        label={isNarrow ? 'Last 24 h' : 'Last 24 hours'}
         count={counts?.listedCount}
         tone="info"
         onPress={() => openLastDay('Recent alerts', 'alerts')}

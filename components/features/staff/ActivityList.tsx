@@ -61,7 +61,7 @@ export function ActivityList() {
         <QueryState
           query={activityQuery}
           skeleton={<ListSkeleton />}
-          errorTitle="The activity log didn’t load"
+          errorTitle="Activity didn’t load"
         >
           {() => (
             <EmptyState
