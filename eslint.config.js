@@ -21,6 +21,12 @@ const RESTRICTED_IMPORTS = [
   { name: 'react-native', importNames: ['Alert'], message: 'Use ConfirmSheet or showToast.' },
 ];
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  'newlines-between': 'always',
+};
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -37,6 +43,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx,mts}'],
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
       '@typescript-eslint/no-non-null-assertion': 'error',
@@ -47,6 +54,7 @@ module.exports = defineConfig([
       ],
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'import/order': ['error', IMPORT_ORDER],
     },
   },
   {

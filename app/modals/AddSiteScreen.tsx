@@ -1,7 +1,7 @@
 import { PairingCodeField } from '@/components/features/sites/PairingCodeField';
 import { SiteFields } from '@/components/features/sites/SiteFields';
-import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { useOpenSite } from '@/hooks/sites/useOpenSite';

@@ -1,5 +1,3 @@
-import { RequestHelpButton } from '@/components/features/dispatch/RequestHelpButton';
-import { EventMonitoringSection } from '@/components/features/monitoring/EventMonitoringSection';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { View } from 'react-native';
 
@@ -7,7 +5,9 @@ import { AlertDetailSkeleton } from '@/components/features/alerts/AlertDetailSke
 import { EventActions } from '@/components/features/alerts/EventActions';
 import { EventSummary } from '@/components/features/alerts/EventSummary';
 import { EventTimeline } from '@/components/features/alerts/EventTimeline';
+import { RequestHelpButton } from '@/components/features/dispatch/RequestHelpButton';
 import { SaveEventClipButton } from '@/components/features/export/SaveEventClipButton';
+import { EventMonitoringSection } from '@/components/features/monitoring/EventMonitoringSection';
 import { EventClipPlayer } from '@/components/features/video/EventClipPlayer';
 import { EventVideoLinks } from '@/components/features/video/EventVideoLinks';
 import { DetailHeader } from '@/components/ui/DetailHeader';

@@ -6,8 +6,8 @@ import { RulePreviewCard } from '@/components/features/alert-rules/RulePreviewCa
 import { RuleSwitches } from '@/components/features/alert-rules/RuleSwitches';
 import { ZoneField } from '@/components/features/alert-rules/ZoneField';
 import { RemovedCameraState } from '@/components/features/cameras/RemovedCameraState';
-import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { QueryState } from '@/components/ui/QueryState';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { Screen } from '@/components/ui/Screen';

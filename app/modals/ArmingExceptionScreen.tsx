@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ExceptionFields } from '@/components/features/arming/ExceptionFields';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
@@ -12,7 +13,6 @@ import { useExceptionForm } from '@/hooks/arming/useExceptionForm';
 import { usePermissions } from '@/hooks/auth/usePermissions';
 import type { RootStackParams } from '@/lib/navigation/params';
 import { showToast } from '@/lib/stores/toast-store';
-import { FormFooter } from '@/components/ui/FormFooter';
 
 export function ArmingExceptionScreen({
   route,

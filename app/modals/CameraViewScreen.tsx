@@ -1,10 +1,11 @@
-import { RequestHelpButton } from '@/components/features/dispatch/RequestHelpButton';
 import { useNavigation } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import { ScrollView, View } from 'react-native';
 
+import { CameraLoader } from '@/components/features/cameras/CameraLoader';
 import { CameraNotices } from '@/components/features/cameras/CameraNotices';
 import { CameraViewSkeleton } from '@/components/features/cameras/CameraViewSkeleton';
+import { RequestHelpButton } from '@/components/features/dispatch/RequestHelpButton';
 import { SaveRangeButton } from '@/components/features/export/SaveRangeButton';
 import { ActivityStrip } from '@/components/features/timeline/ActivityStrip';
 import { TimelineFooter } from '@/components/features/timeline/TimelineFooter';
@@ -22,7 +23,6 @@ import { useFullScreen } from '@/hooks/video/useFullScreen';
 import { useTimelineViewport } from '@/hooks/video/useTimelineViewport';
 import type { Camera } from '@/lib/api/types';
 import type { RootStackParams } from '@/lib/navigation/params';
-import { CameraLoader } from '@/components/features/cameras/CameraLoader';
 
 export function CameraViewScreen({ route }: StackScreenProps<RootStackParams, 'CameraView'>) {
   const { cameraId, at } = route.params;

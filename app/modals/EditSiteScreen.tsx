@@ -2,8 +2,8 @@ import { SiteContactsRow } from '@/components/features/dispatch/SiteContactsRow'
 import { GatewayStatusRow } from '@/components/features/sites/GatewayStatusRow';
 import { PairingCodeField } from '@/components/features/sites/PairingCodeField';
 import { SiteFields } from '@/components/features/sites/SiteFields';
-import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';

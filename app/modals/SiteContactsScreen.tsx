@@ -2,8 +2,8 @@ import {
   SiteContactsFields,
   SiteContactsSkeleton,
 } from '@/components/features/dispatch/SiteContactsFields';
-import { FormFooter } from '@/components/ui/FormFooter';
 import { DetailHeader } from '@/components/ui/DetailHeader';
+import { FormFooter } from '@/components/ui/FormFooter';
 import { QueryState } from '@/components/ui/QueryState';
 import { ReadOnlyNotice } from '@/components/ui/ReadOnlyNotice';
 import { Screen } from '@/components/ui/Screen';

@@ -1,8 +1,8 @@
 import { useEventSubscriptions } from '@/hooks/alerts/useEventSubscriptions';
+import { useArmingSubscriptions } from '@/hooks/arming/useArmingSubscriptions';
 import { useDispatchSubscriptions } from '@/hooks/dispatch/useDispatchSubscriptions';
 import { useMonitoringSubscriptions } from '@/hooks/monitoring/useMonitoringSubscriptions';
 import { usePlanSubscriptions } from '@/hooks/plan/usePlanSubscriptions';
-import { useArmingSubscriptions } from '@/hooks/arming/useArmingSubscriptions';
 import { usePushSubscriptions } from '@/hooks/push/usePushSubscriptions';
 import { useSiteSubscriptions } from '@/hooks/sites/useSiteSubscriptions';
 import { useConnectionRecovery } from '@/hooks/useConnectionRecovery';

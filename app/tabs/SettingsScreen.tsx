@@ -1,14 +1,14 @@
-import { HelpRequestsSettingsRow } from '@/components/features/dispatch/HelpRequestsSettingsRow';
-import { SiteContactsRow } from '@/components/features/dispatch/SiteContactsRow';
-import { MonitoringSection } from '@/components/features/monitoring/MonitoringSection';
 import { useNavigation } from '@react-navigation/native';
 
 import { BusinessSection } from '@/components/features/account/BusinessSection';
 import { AlertRulesRow } from '@/components/features/alert-rules/AlertRulesRow';
 import { ArmingSettingsRow } from '@/components/features/arming/ArmingSettingsRow';
 import { SignOutRow } from '@/components/features/auth/SignOutRow';
-import { TestAlertRow } from '@/components/features/push/TestAlertRow';
 import { ManageCamerasRow } from '@/components/features/camera-setup/ManageCamerasRow';
+import { HelpRequestsSettingsRow } from '@/components/features/dispatch/HelpRequestsSettingsRow';
+import { SiteContactsRow } from '@/components/features/dispatch/SiteContactsRow';
+import { MonitoringSection } from '@/components/features/monitoring/MonitoringSection';
+import { TestAlertRow } from '@/components/features/push/TestAlertRow';
 import { SiteHeader } from '@/components/features/sites/SiteHeader';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';

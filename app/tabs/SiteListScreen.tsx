@@ -1,8 +1,8 @@
-import { PastDueBanner } from '@/components/features/plan/PastDueBanner';
 import { useNavigation } from '@react-navigation/native';
 
 import { PasskeyOffer } from '@/components/features/account/PasskeyOffer';
 import { AccountButton } from '@/components/features/auth/AccountButton';
+import { PastDueBanner } from '@/components/features/plan/PastDueBanner';
 import { SiteListSkeleton } from '@/components/features/sites/SiteCard';
 import { SiteList } from '@/components/features/sites/SiteList';
 import { Button } from '@/components/ui/Button';

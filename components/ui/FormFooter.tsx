@@ -1,7 +1,8 @@
+import { usePermissions } from '@/hooks/auth/usePermissions';
+
 import { Button } from './Button';
 import { DisabledReason } from './DisabledReason';
 import { ErrorBanner } from './ErrorBanner';
-import { usePermissions } from '@/hooks/auth/usePermissions';
 
 interface FormFooterProps {
   form: { formError: string | undefined; isSaving: boolean; submitForm: () => unknown };

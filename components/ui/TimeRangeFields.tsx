@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { TimeField } from './TimeField';
 import type { TimeOfDayRange } from '@/lib/time/time-of-day-range';
+
+import { TimeField } from './TimeField';
 
 interface TimeRangeFieldsProps {
   value: TimeOfDayRange;

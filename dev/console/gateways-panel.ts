@@ -1,6 +1,7 @@
 import { html } from 'hono/html';
 
 import type { Gateway } from '../stack/gateway';
+
 import type { ConsolePanel } from './console';
 
 export function createGatewaysPanel(gateways: Gateway[]): ConsolePanel {

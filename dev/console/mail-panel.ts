@@ -2,6 +2,7 @@ import { Hono } from 'hono';
 import { html } from 'hono/html';
 
 import type { CapturedEmail, SmtpSink } from '../stack/smtp-sink';
+
 import type { ConsolePanel } from './console';
 
 const VISIBLE_EMAIL_COUNT = 10;

@@ -2,6 +2,7 @@ import { html } from 'hono/html';
 
 import type { Dispatch, MonitoringSetting, Schemas } from '../../lib/api/types';
 import { CENTER_CONDITIONS, type MonitoringCenter } from '../stack/monitoring-center';
+
 import type { ConsolePanel } from './console';
 import { createOperatorRoutes } from './operator-routes';
 

@@ -5,6 +5,7 @@ import { html } from 'hono/html';
 import { z } from 'zod';
 
 import { CENTER_CONDITIONS, type MonitoringCenter } from '../stack/monitoring-center';
+
 import { renderDocument } from './console';
 
 const noteSchema = z

@@ -3,6 +3,7 @@ import { cors } from 'hono/cors';
 import { html } from 'hono/html';
 
 import type { CapturedPush, PushInbox } from '../push/inbox';
+
 import type { ConsolePanel } from './console';
 
 const VISIBLE_PUSH_COUNT = 10;

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { findFreePort } from '../stack/network';
 import { PROJECT_DIRECTORY } from '../stack/paths';
 import { startProcess } from '../stack/processes';
+
 import { runInForeground } from './commands';
 
 const EXPO_ENVIRONMENT = {

@@ -7,6 +7,7 @@ import { startDemoGateways } from '../seed/demo-gateways';
 import { seedDemoData } from '../seed/seed';
 import { PROJECT_DIRECTORY } from '../stack/paths';
 import { startStack } from '../stack/stack';
+
 import { buildBinaries } from './commands';
 import { fillBundlerCache, runExpo } from './expo';
 import { parseOptions } from './options';

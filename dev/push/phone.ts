@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import type { Schemas } from '../../lib/api/types';
 import { type ApiClient, requireData } from '../stack/api-client';
 import { waitFor } from '../stack/wait';
+
 import type { ProviderFailure, PushInbox } from './inbox';
 
 export type Phone = Awaited<ReturnType<typeof registerPhone>>;

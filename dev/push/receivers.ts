@@ -8,6 +8,7 @@ import { createAdaptorServer } from '@hono/node-server';
 import type { Schemas } from '../../lib/api/types';
 import type { ApiClient } from '../stack/api-client';
 import { LOOPBACK_ADDRESS, startListener } from '../stack/network';
+
 import { APNS_ACCOUNT, createApnsReceiver } from './apns-receiver';
 import { createFcmReceiver, FCM_ACCOUNT } from './fcm-receiver';
 import { PushInbox } from './inbox';

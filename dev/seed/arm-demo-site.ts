@@ -2,6 +2,7 @@ import { signIn } from '../stack/accounts';
 import { requireData } from '../stack/api-client';
 import { DEFAULT_SITE } from '../stack/sites';
 import type { Stack } from '../stack/stack';
+
 import { TEST_LOGINS } from './test-logins';
 
 /** Applies "Arm now" to the first demo site, so that its alerts are also sent in business hours. */

@@ -1,13 +1,14 @@
 import { addViewer, createOrg, type OrgOptions, signIn } from '../stack/accounts';
 import { createSite, MONDAY_TO_SATURDAY, type SiteInput } from '../stack/sites';
 import type { Stack } from '../stack/stack';
+
 import { armDemoSite } from './arm-demo-site';
 import { saveDemoContacts } from './demo-contacts';
 import { addDemoExceptions } from './demo-exceptions';
 import type { DemoGateways } from './demo-gateways';
+import { addDemoZone } from './demo-zone';
 import { seedHistory } from './history/seed-history';
 import { TEST_LOGINS } from './test-logins';
-import { addDemoZone } from './demo-zone';
 
 const ORGS: OrgOptions[] = [
   { name: 'Lakeside Auto Group', ownerEmail: TEST_LOGINS.owner.email, hasMonitoringAddon: true },

@@ -6,6 +6,7 @@ import { Hono } from 'hono';
 import { Webhook as WebhookVerifier, WebhookVerificationError } from 'standardwebhooks';
 
 import type { Dispatch, MonitoringSetting, Schemas } from '../../lib/api/types';
+
 import { createApiClient, requireData } from './api-client';
 import { findFreePort, LOOPBACK_ADDRESS, startListener } from './network';
 

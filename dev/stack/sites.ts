@@ -1,4 +1,5 @@
 import type { components } from '../../lib/api/schema';
+
 import type { Session } from './accounts';
 import { requireData } from './api-client';
 import type { Gateway } from './gateway';

@@ -7,6 +7,7 @@ import { createMailPanel } from '../console/mail-panel';
 import { createOperatorPanel } from '../console/operator-panel';
 import { createPushesPanel } from '../console/pushes-panel';
 import { startPushReceivers } from '../push/receivers';
+
 import { startApiProxy } from './api-proxy';
 import { startDemoCamera, type VideoSource } from './demo-camera';
 import { type Gateway, type GatewayOptions, startGateway } from './gateway';

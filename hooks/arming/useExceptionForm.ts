@@ -5,13 +5,13 @@ import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { ArmingException } from '@/lib/api/types';
 import { applyServerErrors } from '@/lib/forms/apply-server-errors';
 import { showToast } from '@/lib/stores/toast-store';
+import { ALL_DAY } from '@/lib/time/time-of-day-range';
 import {
   createArmingExceptionSchema,
   type ArmingExceptionValues,
 } from '@/lib/validation/arming-exception';
 
 import { useSaveException } from './useArmingMutations';
-import { ALL_DAY } from '@/lib/time/time-of-day-range';
 
 const NEW_EXCEPTION_VALUES: ArmingExceptionValues = {
   armed: true,

@@ -2,12 +2,11 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import type { Camera } from '@/lib/api/types';
 import { SECOND_MS } from '@/lib/time/durations';
 import { getLiveDelayMs, POSITION_INTERVAL_MS, type RecordingHandle } from '@/lib/video/player';
 import { RETENTION_MS } from '@/lib/video/time-range';
-
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 /** A recording this close to the live picture would end at once, so live video replaces it. */
 const LIVE_MARGIN_MS = 4 * SECOND_MS;

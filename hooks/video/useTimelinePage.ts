@@ -1,9 +1,8 @@
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useApi } from '@/hooks/useApi';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/durations';
 import { RETENTION_MS, serializeRange, type TimeRange } from '@/lib/video/time-range';
-
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 
 export const TIMELINE_REFRESH_MS = 10 * SECOND_MS;
 /** A longer event continues as a new one, so none that starts earlier reaches into a page. */

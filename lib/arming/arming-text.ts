@@ -4,9 +4,9 @@ import { formatCalendarDate } from '@/lib/time/calendar-dates';
 import { DAY_MS } from '@/lib/time/durations';
 import { formatInTimeZone, formatZoneAbbreviation } from '@/lib/time/site-time';
 import { formatTimeOfDay } from '@/lib/time/time-of-day';
+import { ALL_DAY, formatTimeRange } from '@/lib/time/time-of-day-range';
 
 import { ALWAYS_ARMED_SLOTS, isSameWeek } from './weekly-periods';
-import { ALL_DAY, formatTimeRange } from '@/lib/time/time-of-day-range';
 
 type ArmedState = Pick<Site, 'armed' | 'armedChangesAt'>;
 

@@ -1,7 +1,7 @@
 import type { Api } from '@/lib/api/client';
 
-import type { PlanService } from './plan-service';
 import type { PasskeyService } from './passkeys';
+import type { PlanService } from './plan-service';
 import type { PushService } from './push';
 import type { ScreenOrientation } from './screen-orientation';
 import type { VideoSharing } from './video-sharing';

@@ -9,13 +9,13 @@ import {
   groupSlots,
   type WeeklySlot,
 } from '@/lib/arming/weekly-periods';
+import { formatTimeRange } from '@/lib/time/time-of-day-range';
 import { createArmingExceptionSchema } from '@/lib/validation/arming-exception';
 
 import { mockApi, mockApiError } from '../support/api-server';
 import { buildSite, buildUser } from '../support/factories';
 import { pressButton, pressControl, typeText } from '../support/interactions';
 import { renderApp } from '../support/render';
-import { formatTimeRange } from '@/lib/time/time-of-day-range';
 
 const buildSlot = (weekday: number, start: string, end: string): WeeklySlot => ({
   weekday,

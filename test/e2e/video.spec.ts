@@ -4,12 +4,12 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 
 import { requireData } from '@/dev/stack/api-client';
+import type { Stack } from '@/dev/stack/stack';
 import { waitFor } from '@/dev/stack/wait';
 
 import { readBurnedInTime, startClockCamera } from './support/clock-camera';
 import { test as base, expect } from './support/fixtures';
 import { createTestOrg } from './support/test-org';
-import type { Stack } from '@/dev/stack/stack';
 
 const MIN_RECORDING_MS = 22_000;
 

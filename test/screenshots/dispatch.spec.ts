@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { saveDemoContacts } from '@/dev/seed/demo-contacts';
 import { DEFAULT_SITE } from '@/dev/stack/sites';
+import { formatSiteTime } from '@/lib/time/site-time';
 import {
   addDockSite,
   requestDispatch,
@@ -9,10 +10,10 @@ import {
   waitForMonitoredEvent,
 } from '@/test/e2e/support/dispatch';
 
-import { test } from './support/fixtures';
 import { openSettings } from '../e2e/support/arming';
+
 import { REQUEST_STATES } from './support/api-states';
-import { formatSiteTime } from '@/lib/time/site-time';
+import { test } from './support/fixtures';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).first().click();

@@ -1,4 +1,5 @@
 import { openSettings } from '../e2e/support/arming';
+
 import { REQUEST_STATES } from './support/api-states';
 import { expect, test } from './support/fixtures';
 

@@ -1,4 +1,5 @@
 import { locateResultCards, openSiteTab } from '../e2e/support/search';
+
 import { REQUEST_STATES } from './support/api-states';
 import { expect, test } from './support/fixtures';
 

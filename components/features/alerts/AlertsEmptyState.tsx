@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ALL_ACTIVITY_FILTER, type AlertFilter } from '@/lib/alerts/alert-filters';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { ALL_ACTIVITY_FILTER, type AlertFilter } from '@/lib/alerts/alert-filters';
 
 interface AlertsEmptyStateProps {
   selectedFilter: AlertFilter;

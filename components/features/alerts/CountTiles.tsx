@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Schemas } from '@/lib/api/types';
 import type { Tone } from '@/lib/theme/colors';
 import { DAY_MS } from '@/lib/time/durations';
-import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 
 const MAX_SHOWN_COUNT = 999;
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { QueryState } from '@/components/ui/QueryState';
+import { RowEntrance } from '@/components/ui/RowEntrance';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { EventListState } from '@/hooks/alerts/useEventList';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
@@ -15,7 +16,6 @@ import { formatSiteDay, formatZoneAbbreviation } from '@/lib/time/site-time';
 
 import { EventListSkeleton } from './EventCard';
 import { EventRow } from './EventRow';
-import { RowEntrance } from '@/components/ui/RowEntrance';
 
 function DayHeadingRow({ heading, action }: { heading: DayHeading; action: ReactNode }) {
   const { timeZone } = useCurrentSite();

@@ -3,6 +3,7 @@ import { DateRangeField } from '@/components/ui/DateRangeField';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
 import type { ExceptionForm } from '@/hooks/arming/useExceptionForm';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useNow } from '@/hooks/useNow';
@@ -11,8 +12,6 @@ import { formatCalendarDate } from '@/lib/time/calendar-dates';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { getSiteDate } from '@/lib/time/site-time';
 import { getEndDate } from '@/lib/validation/arming-exception';
-
-import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
 
 const STATE_LABEL = 'Keep the site';
 const STATE_OPTIONS = [

@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
 import { WeekdayField } from '@/components/ui/WeekdayField';
 import type { WeeklyPeriod } from '@/lib/arming/weekly-periods';
 import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
-
-import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
 import { ALL_DAY, isAllDay, isOvernight, type TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 export const DEFAULT_RANGE: TimeOfDayRange = { start: '18:00', end: '08:00' };

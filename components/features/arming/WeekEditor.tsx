@@ -20,10 +20,10 @@ import {
   type WeeklySlot,
 } from '@/lib/arming/weekly-periods';
 import { showToast } from '@/lib/stores/toast-store';
+import { formatTimeRange, isOvernight } from '@/lib/time/time-of-day-range';
 
 import { DEFAULT_RANGE, PeriodForm } from './PeriodForm';
 import { WeekCard } from './WeekCard';
-import { formatTimeRange, isOvernight } from '@/lib/time/time-of-day-range';
 
 const NEW_PERIOD: WeeklyPeriod = { weekdays: [1, 2, 3, 4, 5], ...DEFAULT_RANGE };
 

@@ -5,8 +5,8 @@ import { ManageCamerasRow } from '@/components/features/camera-setup/ManageCamer
 import { DisabledReason } from '@/components/ui/DisabledReason';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useConnectivity } from '@/hooks/useConnectivity';
-import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
+import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { Camera } from '@/lib/api/types';
 import { arrangeTileRows, selectStreamingCameraIds } from '@/lib/video/camera-grid';
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { RemovedCameraState } from './RemovedCameraState';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -8,6 +7,8 @@ import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { useCameras } from '@/hooks/cameras/useCameras';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { Camera } from '@/lib/api/types';
+
+import { RemovedCameraState } from './RemovedCameraState';
 
 const FORM_SKELETON = (
   <SkeletonGroup className="px-4">

@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { useDispatches } from '@/hooks/dispatch/useDispatches';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { DispatchRow } from './DispatchRow';
-import { NextPageButton } from '@/components/ui/NextPageButton';
 
 export function DispatchList({ siteId }: { siteId: string }) {
   const query = useDispatches(siteId);

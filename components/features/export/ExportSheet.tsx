@@ -17,9 +17,9 @@ import {
   type ExportedVideo,
   type ExportSource,
 } from '@/hooks/video/useVideoExport';
+import { formatByteCount } from '@/lib/format-byte-count';
 import { formatClockDuration } from '@/lib/time/durations';
 import { listExportDetails } from '@/lib/video/export-details';
-import { formatByteCount } from '@/lib/format-byte-count';
 
 type ExportDetails = ReturnType<typeof listExportDetails>;
 

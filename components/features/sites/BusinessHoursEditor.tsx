@@ -16,9 +16,9 @@ import {
   setOpeningRange,
 } from '@/lib/sites/business-hours';
 import { mergeClasses } from '@/lib/theme/merge-classes';
+import type { TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 import { OpeningHoursForm } from './OpeningHoursForm';
-import type { TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 interface BusinessDayRowProps {
   day: BusinessDay;

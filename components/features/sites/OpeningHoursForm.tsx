@@ -2,14 +2,14 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
+import { WeekdayField } from '@/components/ui/WeekdayField';
 import {
   BUSINESS_DAY_NAMES,
   BUSINESS_DAYS,
   DEFAULT_OPENING_RANGE,
   type BusinessDay,
 } from '@/lib/sites/business-hours';
-import { WeekdayField } from '@/components/ui/WeekdayField';
-import { TimeRangeFields } from '@/components/ui/TimeRangeFields';
 import { ALL_DAY, isAllDay, isOvernight, type TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
 const DAY_OPTIONS = BUSINESS_DAYS.map((value) => ({ value, name: BUSINESS_DAY_NAMES[value] }));

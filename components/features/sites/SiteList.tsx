@@ -3,12 +3,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { RowEntrance } from '@/components/ui/RowEntrance';
 import { usePermissions } from '@/hooks/auth/usePermissions';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { Site } from '@/lib/api/types';
 
 import { SiteCard } from './SiteCard';
-import { RowEntrance } from '@/components/ui/RowEntrance';
 
 interface SiteListProps {
   sites: Site[];

@@ -12,9 +12,9 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useSites } from '@/hooks/sites/useSites';
 import type { Site } from '@/lib/api/types';
+import { getArmedAppearance } from '@/lib/arming/arming-text';
 import { formatCount } from '@/lib/format-count';
 import { selectSite } from '@/lib/stores/site-store';
-import { getArmedAppearance } from '@/lib/arming/arming-text';
 
 function summarizeSite({ armed, unreadAlertCount }: Site): string {
   const alerts =

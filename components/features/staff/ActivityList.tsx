@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconDisc } from '@/components/ui/IconDisc';
+import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +15,6 @@ import type { Schemas } from '@/lib/api/types';
 import { ACTIVITY_ACTIONS } from '@/lib/staff/activity-actions';
 import { formatAge, MINUTE_MS } from '@/lib/time/durations';
 import { formatSiteDateTime } from '@/lib/time/site-time';
-import { NextPageButton } from '@/components/ui/NextPageButton';
 
 function ActivityRow({ entry }: { entry: Schemas['ActivityEntry'] }) {
   const { label, icon, tone } = ACTIVITY_ACTIONS[entry.action];

@@ -6,9 +6,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useConnectivity } from '@/hooks/useConnectivity';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import type { CameraPlayback } from '@/hooks/video/useCameraPlayback';
 import type { FullScreen } from '@/hooks/video/useFullScreen';
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { usePlayheadTime } from '@/hooks/video/usePlayheadTime';
 import type { TimelineViewport } from '@/hooks/video/useTimelineViewport';
 import type { Camera, Schemas } from '@/lib/api/types';
@@ -27,12 +27,12 @@ import { OverlayTextButton } from './OverlayTextButton';
 import { PreviewFrame } from './PreviewFrame';
 import { RecordedVideo } from './RecordedVideo';
 import { StepControls } from './StepControls';
+import { VideoBadges } from './VideoBadges';
 import { VideoControlBar } from './VideoControlBar';
 import { VideoFrame } from './VideoFrame';
 import { VideoMessage } from './VideoMessage';
-import { ZoomableView } from './ZoomableView';
-import { VideoBadges } from './VideoBadges';
 import { VideoSpinner } from './VideoSpinner';
+import { ZoomableView } from './ZoomableView';
 
 interface CameraVideoProps {
   camera: Camera;

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Badge } from '@/components/ui/Badge';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useConnectivity } from '@/hooks/useConnectivity';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useClipPlayback } from '@/hooks/video/useClipPlayback';
 import type { FullScreen } from '@/hooks/video/useFullScreen';
-import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import type { SiteEvent } from '@/lib/api/types';
 import { serializeTime } from '@/lib/video/time-range';
 import { CLIP_EXPIRED, describeMissingClip } from '@/lib/video/video-problems';
@@ -14,12 +14,12 @@ import { ClipVideo } from './ClipVideo';
 import { EventSnapshot } from './EventSnapshot';
 import { PlayPauseButton } from './PlayPauseButton';
 import { SeekBar } from './SeekBar';
+import { VideoBadges } from './VideoBadges';
 import { VideoControlBar } from './VideoControlBar';
 import { VideoFrame } from './VideoFrame';
 import { VideoMessage } from './VideoMessage';
-import { ZoomableView } from './ZoomableView';
-import { VideoBadges } from './VideoBadges';
 import { VideoSpinner } from './VideoSpinner';
+import { ZoomableView } from './ZoomableView';
 
 interface EventClipPlayerProps {
   event: SiteEvent;

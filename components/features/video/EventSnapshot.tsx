@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { CachedImage } from '@/components/ui/CachedImage';
-import { useEventSnapshot } from '@/hooks/video/useEventSnapshot';
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { useEventSnapshot } from '@/hooks/video/useEventSnapshot';
 import { EVENT_TYPES } from '@/lib/alerts/event-types';
 import type { SiteEvent } from '@/lib/api/types';
 

@@ -5,6 +5,7 @@ import type { Database } from 'node-sqlite3-wasm';
 
 import { SECOND_MS } from '../../../lib/time/durations';
 import { insertRow } from '../../stack/database';
+
 import type { Sighting } from './insert-tracks';
 import type { SceneMedia } from './media';
 

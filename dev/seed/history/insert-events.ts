@@ -4,6 +4,7 @@ import type { Database } from 'node-sqlite3-wasm';
 
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../lib/time/durations';
 import { insertRow } from '../../stack/database';
+
 import { insertTracks, type Sighting } from './insert-tracks';
 import type { Scene } from './scenes';
 

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { getFootagePath } from '../../stack/paths';
 import { runCommand } from '../../stack/processes';
+
 import type { Keyframe, Scene } from './scenes';
 
 export type SceneMedia = Awaited<ReturnType<typeof extractSceneMedia>>;

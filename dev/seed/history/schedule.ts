@@ -2,6 +2,7 @@
 import { addCalendarDays, formatCalendarDate } from '../../../lib/time/calendar-dates';
 import { HOUR_MS, MINUTE_MS } from '../../../lib/time/durations';
 import { getSiteDate, parseSiteDateTime } from '../../../lib/time/site-time';
+
 import {
   DOCK_WORKER,
   FALSE_ALARM,

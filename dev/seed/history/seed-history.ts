@@ -11,6 +11,7 @@ import { RETENTION_DAYS, RETENTION_MS } from '../../../lib/video/time-range';
 import type { Session } from '../../stack/accounts';
 import { editDatabase } from '../../stack/database';
 import type { Stack } from '../../stack/stack';
+
 import { attachMedia } from './attach-media';
 import { insertExpiredSearch } from './expired-search';
 import { insertEvents } from './insert-events';

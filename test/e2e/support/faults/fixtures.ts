@@ -1,4 +1,5 @@
 import { test as base } from '../fixtures';
+
 import { addObservedSite, type ObservedSite } from './observed-site';
 
 export const test = base.extend<{ site: ObservedSite }>({

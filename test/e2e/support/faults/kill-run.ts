@@ -6,6 +6,7 @@ import { waitFor } from '@/dev/stack/wait';
 
 import { sumMetric } from '../metrics';
 import { createTestOrg } from '../test-org';
+
 import { checkInvariants, listDatabaseErrors } from './invariants';
 import { addObservedSite, EMPTY_LOT_CAMERA, type ObservedSite } from './observed-site';
 import { buildTrack, extractPicture, type Picture } from './scripted-tracks';

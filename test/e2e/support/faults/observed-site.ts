@@ -6,6 +6,7 @@ import { createSite, waitForCameras } from '@/dev/stack/sites';
 import type { Stack } from '@/dev/stack/stack';
 
 import type { TestOrg } from '../test-org';
+
 import { buildTrack, encodeUpload, extractPicture, type TrackUpload } from './scripted-tracks';
 
 export type ObservedSite = Awaited<ReturnType<typeof addObservedSite>>;

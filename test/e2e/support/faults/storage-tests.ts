@@ -5,6 +5,7 @@ import { editDatabase } from '@/dev/stack/database';
 import { waitFor } from '@/dev/stack/wait';
 
 import type { TestOrg } from '../test-org';
+
 import { expect, type test as faultTest } from './fixtures';
 import type { ObservedSite } from './observed-site';
 
