@@ -43,12 +43,12 @@ function renderCameraView(at?: string, options?: RenderOptions) {
 
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
-function dragTimeline(translationX: number) {
+function dragTimeline(translationX: number, velocityX = 0) {
   return act(async () =>
     fireGestureHandler(getByGestureTestId('timeline-pan'), [
       { state: State.ACTIVE, translationX: 0 },
       { translationX },
-      { state: State.END, translationX, velocityX: 0 },
+      { state: State.END, translationX, velocityX },
     ]),
   );
 }
@@ -225,6 +225,20 @@ describe('timeline', () => {
 
     await waitFor(() => expect(requests).toHaveLength(1));
     expect((NOW - Date.parse(requests[0]?.query.from ?? '')) / DAY_MS).toBeCloseTo(90);
+  });
+
+  test('a fling continues past the point of release', async () => {
+    const requests = mockRecording();
+    await renderCameraView(EARLIER);
+    await loadPlayer(`recording/${EARLIER}`);
+
+    await dragTimeline(8, 1000);
+    await advanceTime(SECOND_MS);
+
+    await waitFor(() => expect(requests).toHaveLength(2));
+    expect(Date.parse(requests[1]?.query.from ?? '')).toBeLessThan(
+      Date.parse(EARLIER) - 30 * MINUTE_MS,
+    );
   });
 
   test('a screen reader moves it by one tick', async () => {

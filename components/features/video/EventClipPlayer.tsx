@@ -47,7 +47,7 @@ export function EventClipPlayer({
     toggleFullScreen: () =>
       navigation.navigate('ClipPlayback', {
         eventId: event.id,
-        at: serializeTime(playback.time),
+        at: playback.positionMs < playback.durationMs ? serializeTime(playback.time) : undefined,
         isFullScreenOnly: true,
       }),
   };
