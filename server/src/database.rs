@@ -5,6 +5,7 @@ use anyhow::{Context, bail};
 use sqlx::SqlitePool;
 use sqlx::migrate::MigrateError;
 use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
+use tokio::sync::Mutex;
 
 use crate::config::DatabaseConfig;
 use crate::database_lock::DatabaseLock;
@@ -26,6 +27,7 @@ pub struct Database {
     reader: SqlitePool,
     /// A write outside a `Transaction` reaches the disk with the next transaction's commit.
     pub(crate) writer: SqlitePool,
+    low_priority_queue: Arc<Mutex<()>>,
     pub(crate) write_ahead_log: Arc<WriteAheadLog>,
     pub(crate) job_signals: JobSignals,
     pub(crate) realtime: Realtime,
@@ -51,6 +53,7 @@ impl Database {
             reader,
             write_ahead_log: Arc::new(WriteAheadLog::locate(&writer).await?),
             writer,
+            low_priority_queue: Arc::default(),
             job_signals: JobSignals::default(),
             realtime,
         })
@@ -65,6 +68,15 @@ impl Database {
     pub async fn begin(&self) -> sqlx::Result<Transaction> {
         let inner = self.writer.begin_with("BEGIN IMMEDIATE").await?;
         Ok(Transaction::new(inner, self.clone()))
+    }
+
+    /// `begin` for the bulk of the gateways' uploads. Only one such caller at a time waits for the
+    /// write connection, so verdicts, pushes and users' requests do not queue behind all of them.
+    pub async fn begin_with_low_priority(&self) -> sqlx::Result<Transaction> {
+        let _queue_guard = tokio::time::timeout(BUSY_TIMEOUT, self.low_priority_queue.lock())
+            .await
+            .map_err(|_| sqlx::Error::PoolTimedOut)?;
+        self.begin().await
     }
 
     pub async fn close(&self) {

@@ -71,7 +71,7 @@ pub(super) async fn upload_camera_snapshot(
         .put_object(&key, "image/jpeg", jpeg.into())
         .await?;
 
-    let mut transaction = state.database.begin().await?;
+    let mut transaction = state.database.begin_with_low_priority().await?;
     sqlx::query!(
         "UPDATE cameras SET snapshot_at = ? WHERE id = ?",
         now,

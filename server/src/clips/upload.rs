@@ -31,12 +31,12 @@ struct StoredClip {
 pub async fn upload_clip(state: &AppState, event_id: EventId) -> anyhow::Result<()> {
     let request = load_request(state.database.reader(), event_id, state.now()).await?;
     let Some(plan) = request.plan.filter(|plan| plan.due_at <= state.now()) else {
-        let mut transaction = state.database.begin().await?;
+        let mut transaction = state.database.begin_with_low_priority().await?;
         request_clips(&mut transaction, event_id, state.now()).await?;
         return transaction.commit().await;
     };
     let clip = copy_to_storage(state, event_id, &request, plan).await?;
-    let mut transaction = state.database.begin().await?;
+    let mut transaction = state.database.begin_with_low_priority().await?;
     record_answer(&mut transaction, event_id, plan.range, state.now()).await?;
     if let Some(clip) = clip {
         attach_clip(state, &mut transaction, event_id, clip).await?;

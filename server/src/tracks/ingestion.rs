@@ -25,7 +25,7 @@ pub async fn ingest_report(
     replace_future_times(&mut report, received_at);
     let context = CameraContext::load(state, camera_id).await?;
 
-    let mut transaction = state.database.begin().await?;
+    let mut transaction = state.database.begin_with_low_priority().await?;
     let stored_track = find_track(&mut transaction, camera_id, report.track_id).await?;
     let stored_summary = stored_track.as_ref().map(|track| track.summary.clone());
     let mut track = match stored_track {

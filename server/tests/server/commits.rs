@@ -1,6 +1,8 @@
 use std::path::PathBuf;
+use std::pin::pin;
 
 use futures_util::future::try_join_all;
+use futures_util::poll;
 use yardlight_server::config::DatabaseConfig;
 use yardlight_server::database::Database;
 use yardlight_server::realtime::Realtime;
@@ -58,4 +60,29 @@ async fn log_is_found_behind_a_symbolic_link() {
     let database = open_database(link_path).await;
 
     assert!(insert_row(&database).await.is_ok());
+}
+
+#[tokio::test]
+async fn transaction_waits_behind_only_one_of_low_priority() {
+    let directory = tempfile::tempdir().unwrap();
+    let database = open_database(directory.path().join("test.sqlite")).await;
+    let open_transaction = database.begin().await.unwrap();
+    let mut uploads = pin!(try_join_all((0..10).map(async |_| {
+        let mut transaction = database.begin_with_low_priority().await?;
+        let insertion = sqlx::query("INSERT INTO numbers VALUES (1)");
+        insertion.execute(&mut *transaction).await?;
+        transaction.commit().await
+    })));
+    let mut request = pin!(commit_statement(
+        &database,
+        "INSERT INTO numbers VALUES (2)"
+    ));
+    assert!(poll!(&mut uploads).is_pending() && poll!(&mut request).is_pending());
+
+    drop(open_transaction);
+    tokio::try_join!(uploads, request).unwrap();
+
+    let order_query = sqlx::query_scalar("SELECT rowid FROM numbers WHERE number = 2");
+    let position: i64 = order_query.fetch_one(database.reader()).await.unwrap();
+    assert_eq!(position, 2);
 }
