@@ -33,7 +33,7 @@ export function SaveRangeButton({
       {isNarrow ? (
         <IconButton
           {...buttonProps}
-          className="h-auto w-14 rounded-xl border border-border bg-card"
+          className="h-12 w-14 rounded-xl border border-border bg-card"
         />
       ) : (
         <Button {...buttonProps} variant="outline" />
