@@ -29,7 +29,10 @@ pub async fn ingest_report(
     let stored_track = find_track(&mut transaction, camera_id, report.track_id).await?;
     let stored_summary = stored_track.as_ref().map(|track| track.summary.clone());
     let mut track = match stored_track {
-        Some(track) if report.sequence <= track.progress.last_sequence => return Ok(()),
+        Some(track) if report.sequence <= track.progress.last_sequence => {
+            // The first copy may be committed but not yet on disk.
+            return Ok(transaction.commit().await?);
+        }
         Some(track) => track,
         None => start_track(&mut transaction, &report).await?,
     };
