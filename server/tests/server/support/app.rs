@@ -88,6 +88,10 @@ impl TestApp {
     /// Shuts the server down, and starts a new one on the same database and port.
     pub async fn restart(self) -> Self {
         let config = self.state.config.clone();
+        self.restart_with(config).await
+    }
+
+    pub async fn restart_with(self, config: Config) -> Self {
         self.server.shut_down().await;
         let listener = TcpListener::bind(config.listen_address).await.unwrap();
         let mut server = Server::open(config, self.clock.clone()).await.unwrap();

@@ -2,6 +2,7 @@ mod camera_faults;
 mod clips;
 mod clock_video;
 mod parser_properties;
+mod releases;
 mod segments;
 mod storage;
 mod test_recorder;

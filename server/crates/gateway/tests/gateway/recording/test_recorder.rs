@@ -83,7 +83,10 @@ pub struct TestRecorder {
 impl TestRecorder {
     /// The server has not yet confirmed the clock, which reads `at_second(0)`.
     pub async fn open() -> Self {
-        let data_directory = TempDir::new().unwrap();
+        Self::open_in(TempDir::new().unwrap()).await
+    }
+
+    pub async fn open_in(data_directory: TempDir) -> Self {
         let settings = RecorderSettings {
             recording_directory: data_directory.path().join("recordings"),
             quota_bytes: None,

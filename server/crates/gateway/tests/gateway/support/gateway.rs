@@ -26,7 +26,11 @@ impl TestGateway {
     }
 
     pub fn start(server: TestServer, cameras_config: &str) -> Self {
-        let directory = TempDir::new().unwrap();
+        Self::start_in(TempDir::new().unwrap(), server, cameras_config)
+    }
+
+    /// The data directory is `data` in `directory`.
+    pub fn start_in(directory: TempDir, server: TestServer, cameras_config: &str) -> Self {
         let process = spawn_process(directory.path(), &server, cameras_config);
         Self {
             server,
