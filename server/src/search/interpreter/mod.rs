@@ -20,7 +20,7 @@ pub use criteria::{SearchCriteria, SearchObject, SearchTerms};
 
 use crate::sites::{BusinessHours, SiteTimeZone};
 use cameras::CameraVocabulary;
-use spelling::{Dictionary, SpellChecker};
+use spelling::SpellChecker;
 use vocabulary::VOCABULARY;
 
 /// When and where a question is asked.
@@ -60,16 +60,4 @@ pub fn interpret_question(
         Some(previous) => follow_up::merge_criteria(previous, criteria, &tokens),
         None => criteria,
     }
-}
-
-/// Returns the words of `word_list` that the spelling stage would take for misspellings. They are
-/// the content of `vocabulary/ordinary_words.txt`.
-pub fn find_ordinary_words(word_list: &str) -> Vec<String> {
-    let camera_words = Dictionary::default();
-    let words = words::split_words(word_list);
-    let checker = SpellChecker::new(&camera_words);
-    let corrected = words
-        .iter()
-        .filter(|word| checker.suggest_correction(word).is_some());
-    corrected.map(|word| word.text.clone()).collect()
 }

@@ -95,7 +95,7 @@ impl<'a> SpellChecker<'a> {
     }
 
     /// Returns the one or two known words that `word` is a misspelling of.
-    pub fn suggest_correction(&self, word: &'a Word) -> Option<Vec<&'a str>> {
+    fn suggest_correction(&self, word: &'a Word) -> Option<Vec<&'a str>> {
         let is_correctable = word.text.len() >= MIN_CORRECTED_LENGTH
             && word.text.bytes().all(|byte| byte.is_ascii_lowercase());
         if !is_correctable || self.contains_word(&word.text) || self.contains_base_form(word) {
