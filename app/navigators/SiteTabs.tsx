@@ -8,6 +8,7 @@ import { InsightsScreen } from '@/app/tabs/InsightsScreen';
 import { SearchScreen } from '@/app/tabs/SearchScreen';
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
 import { Icon } from '@/components/ui/Icon';
+import { useCameras } from '@/hooks/cameras/useCameras';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { playHaptic } from '@/lib/haptics';
@@ -36,6 +37,8 @@ export function SiteTabs() {
   const site = useCurrentSite();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  // Fills the offline cache even if the Cameras tab is never opened.
+  useCameras(site.id);
   return (
     <Tabs.Navigator
       screenListeners={{ tabPress: () => playHaptic('selection') }}
