@@ -1,9 +1,10 @@
-import { locateResultCards, openSiteTab } from '../e2e/support/search';
+import { askQuestion, locateResultCards, openSiteTab } from '../e2e/support/search';
 
 import { REQUEST_STATES } from './support/api-states';
 import { expect, test } from './support/fixtures';
 
-// docs/images/screens.jpg is made of these screenshots.
+// Every test that uses `demo` is in this file, which runs last: its cameras stop only with the worker.
+
 test('the demo site', async ({ page, demo, openApp, captureScreen }) => {
   await openApp(demo.owner);
   await openSiteTab(page, 'Alerts');
@@ -30,6 +31,55 @@ test('the demo site', async ({ page, demo, openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Alert rules' }).click();
   await expect(page.getByText(/^Preview of/)).toBeVisible();
   await captureScreen('demo-zone');
+});
+
+test('Search with history', async ({ page, demo, openApp, captureScreen }) => {
+  await openApp(demo.owner);
+  await openSiteTab(page, 'Search');
+  await expect(locateResultCards(page)).toContainText(['Expired']);
+  await captureScreen('search-expired-result');
+
+  await askQuestion(page, 'someone stealing catalytic converters last night');
+  await expect(page.getByText(/clips, on/)).toBeVisible();
+  await captureScreen('search-unsupported-words');
+
+  await askQuestion(page, 'blue trucks at the gate in the last 6 months');
+  await expect(page.getByText('No matching video in this range')).toBeVisible();
+  await captureScreen('search-no-results');
+
+  await askQuestion(page, 'find white cars in the past week');
+  await expect(page.getByText(/clips, on Front Gate/)).toBeInViewport();
+  await captureScreen('search-results');
+
+  await page.getByRole('button', { name: 'Search history' }).click();
+  await captureScreen('search-history');
+  await page.getByRole('button', { name: 'Clear history' }).click();
+  await captureScreen('search-clear-history');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: 'Dates' }).click();
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await captureScreen('search-dates');
+  await page.getByRole('button', { name: 'Use for my next question' }).click();
+  await captureScreen('search-dates-picked');
+
+  await page.context().setOffline(true);
+  await expect(page.getByText(/Search is unavailable/)).toBeVisible();
+  await captureScreen('search-offline');
+});
+
+test('Insights', async ({ page, demo, openApp, captureScreen }) => {
+  await openApp(demo.owner);
+  await openSiteTab(page, 'Insights');
+  for (const dayCount of [7, 30, 90]) {
+    await page.getByRole('radio', { name: `${dayCount} days` }).click();
+    await expect(page.getByLabel(`Last ${dayCount} days`)).toBeVisible();
+    await captureScreen(`insights-${dayCount}-days`);
+  }
+  await page.getByText(/AI filtered out/).scrollIntoViewIfNeeded();
+  await captureScreen('insights-cameras');
+  await page.getByRole('button', { name: /^Peak/ }).click();
+  await captureScreen('insights-hour-events');
 });
 
 for (const [state, interceptRequests] of REQUEST_STATES) {
