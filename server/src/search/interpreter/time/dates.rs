@@ -89,4 +89,3 @@ pub fn parse_year<'a>(atoms: &'a [Atom<'a>]) -> (Option<i16>, &'a [Atom<'a>]) {
         _ => (None, atoms),
     }
 }
-

@@ -131,4 +131,3 @@ pub fn choose_reading(
             )
         })
 }
-

@@ -216,4 +216,3 @@ pub fn parse_count<'a>(atoms: &'a [Atom<'a>]) -> Parsed<'a, i16> {
         _ => None,
     }
 }
-
