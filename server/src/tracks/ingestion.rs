@@ -25,7 +25,11 @@ pub async fn ingest_report(
     replace_future_times(&mut report, received_at);
     let context = CameraContext::load(state, camera_id).await?;
 
-    let mut transaction = state.database.begin_with_low_priority().await?;
+    // A track's first report is the one that usually raises its alert.
+    let mut transaction = match report.sequence {
+        0 => state.database.begin().await?,
+        _ => state.database.begin_with_low_priority().await?,
+    };
     let stored_track = find_track(&mut transaction, camera_id, report.track_id).await?;
     let stored_summary = stored_track.as_ref().map(|track| track.summary.clone());
     let mut track = match stored_track {

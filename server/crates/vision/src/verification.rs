@@ -8,7 +8,6 @@ use crate::error::VisionError;
 use crate::frame::FrameSize;
 use crate::images::{Window, crop_image, scale_image};
 use crate::snapshots::decode_snapshot;
-use crate::statistics::compute_mean;
 
 /// One way of presenting a crop to the detector.
 struct View {
@@ -21,14 +20,14 @@ struct View {
 /// Both views differ from the gateway's, so that a chance error is not repeated.
 const VIEWS: [View; 2] = [
     View {
-        context: 1.7,
-        input_side: 192.0,
-        is_mirrored: false,
-    },
-    View {
         context: 2.0,
         input_side: 160.0,
         is_mirrored: true,
+    },
+    View {
+        context: 1.7,
+        input_side: 192.0,
+        is_mirrored: false,
     },
 ];
 
@@ -68,7 +67,8 @@ pub enum Verdict {
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Verification {
-    /// The mean detector score over all crops and views, from 0 to 1.
+    /// The mean detector score over all crops and views, from 0 to 1. Once it is high enough for
+    /// `Verdict::Verified`, the remaining views are skipped and count as 0.
     pub score: f32,
     pub verdict: Verdict,
 }
@@ -82,14 +82,16 @@ pub fn verify_crops(
     if crops.is_empty() {
         return Err(VisionError::NoCrops);
     }
-    let mut scores = Vec::new();
+    let view_count = (crops.len() * VIEWS.len()) as f32;
+    let mut score = 0.0;
     for crop in crops {
         let (image, subject) = decode_snapshot(crop.jpeg, crop.bounding_box)?;
         for view in &VIEWS {
-            scores.push(score_view(detector, kind, &image, &subject, view)?);
+            if decide_verdict(kind, score) != Verdict::Verified {
+                score += score_view(detector, kind, &image, &subject, view)? / view_count;
+            }
         }
     }
-    let score = compute_mean(&scores);
     let verdict = decide_verdict(kind, score);
     Ok(Verification { score, verdict })
 }
