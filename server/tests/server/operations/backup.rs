@@ -4,6 +4,9 @@ use std::path::{Path, PathBuf};
 use std::process::Output;
 
 use tempfile::TempDir;
+use yardlight_server::config::DatabaseConfig;
+use yardlight_server::database::Database;
+use yardlight_server::realtime::Realtime;
 
 use crate::support::TestApp;
 use crate::support::command::{assert_failure, run_subcommand};
@@ -37,11 +40,17 @@ async fn backup_during_a_write_transaction_has_only_committed_rows() {
 
 #[tokio::test]
 async fn only_the_file_owner_can_read_the_database_and_its_backup() {
+    // `TestApp` copies its database from a template, so this test has the server create one.
+    let directory = TempDir::new().unwrap();
+    let config = DatabaseConfig {
+        database_path: directory.path().join("new.sqlite"),
+    };
+    Database::open(&config, Realtime::default()).await.unwrap();
     let app = TestApp::start().await;
 
     let backup_path = write_backup(&app).await;
 
-    for path in [&app.state.config.database.database_path, &backup_path] {
+    for path in [&config.database_path, &backup_path] {
         let mode = fs::metadata(path).unwrap().permissions().mode();
         assert_eq!(mode & 0o777, 0o600, "{path:?}");
     }

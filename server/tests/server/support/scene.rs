@@ -83,8 +83,9 @@ impl Scene {
             let times: Vec<_> = chunk.iter().map(|&second| self.get_time(second)).collect();
             let update = track.build_update(&times, closes && last_second == *seconds.end());
             self.upload_track(update).await.expect_success();
+            // The next report moves the clock past this one's verification timeout.
+            self.app.wait_for_idle_jobs().await;
         }
-        self.app.wait_for_idle_jobs().await;
     }
 
     pub async fn upload_track(&self, update: TrackUpdate) -> TestResponse {
