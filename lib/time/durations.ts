@@ -26,6 +26,13 @@ export function formatDuration(durationMs: number): string {
   return formatCount(Math.floor(durationMs / SECOND_MS), 'second');
 }
 
+/** Formats the length of an event, such as "24 seconds" or "1 minute 30 seconds". */
+export function formatMinutesAndSeconds(durationMs: number): string {
+  const remainderMs = durationMs % MINUTE_MS;
+  const hasBothUnits = durationMs > MINUTE_MS && durationMs < HOUR_MS && remainderMs >= SECOND_MS;
+  return (hasBothUnits ? [durationMs, remainderMs] : [durationMs]).map(formatDuration).join(' ');
+}
+
 /** Returns "just now" or "5 minutes ago". */
 export function formatAge(instant: Instant, now: number): string {
   const ageMs = now - new Date(instant).getTime();

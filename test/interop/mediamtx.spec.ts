@@ -31,14 +31,12 @@ test('a person on a MediaMTX stream gives a verified alert with a clip', async (
     return (await requireData(org.owner.api.GET('/sites/{siteId}/events', { params }))).events;
   }
 
-  await expect
-    .poll(listEvents, { timeout: 90_000 })
-    .toContainEqual(
-      expect.objectContaining({
-        type: 'intrusion',
-        aiVerdict: 'verified',
-        isUnread: true,
-        clipKey: expect.any(String),
-      }),
-    );
+  await expect.poll(listEvents, { timeout: 90_000 }).toContainEqual(
+    expect.objectContaining({
+      type: 'intrusion',
+      aiVerdict: 'verified',
+      isUnread: true,
+      clipKey: expect.any(String),
+    }),
+  );
 });

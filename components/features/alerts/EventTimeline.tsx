@@ -4,7 +4,7 @@ import { describeDelivery } from '@/lib/alerts/delivery';
 import { getEventDurationMs, USER_STATES } from '@/lib/alerts/event-status';
 import { EVENT_TYPES, type EventType } from '@/lib/alerts/event-types';
 import type { SiteEvent } from '@/lib/api/types';
-import { formatDuration } from '@/lib/time/durations';
+import { formatMinutesAndSeconds } from '@/lib/time/durations';
 import { formatSiteDateTime, formatSiteTimeWithSeconds } from '@/lib/time/site-time';
 
 const DETECTION_TITLES: Record<EventType, string> = {
@@ -28,7 +28,7 @@ export function EventTimeline({ event, timeZone }: { event: SiteEvent; timeZone:
       title: DETECTION_TITLES[event.type],
       detail: formatDetail(
         event.startedAt,
-        durationMs === null ? 'Ongoing' : `For ${formatDuration(durationMs)}`,
+        durationMs === null ? 'Ongoing' : `For ${formatMinutesAndSeconds(durationMs)}`,
       ),
     },
     { ...delivery, detail: formatDetail(event.delivery.at, delivery.detail) },
