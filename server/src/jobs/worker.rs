@@ -81,6 +81,8 @@ impl JobWorker {
             shutdown.cancelled().await;
             Ok(())
         };
+        // Without a terminator, `run_with_signal` keeps waiting for the signal after its worker ends.
+        let monitor = monitor.with_terminator(std::future::pending());
         Ok(monitor.run_with_signal(shutdown_signal).await?)
     }
 

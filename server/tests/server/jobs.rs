@@ -132,3 +132,27 @@ async fn new_worker_requeues_the_job_of_a_killed_one() {
 
     job.assert_reaches_attempt(2).await;
 }
+
+#[tokio::test]
+async fn worker_resumes_after_a_failed_database_write() {
+    let app = TestApp::start().await;
+    app.execute_sql(
+        "CREATE TRIGGER fail_write BEFORE UPDATE ON Jobs
+         BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+    )
+    .await;
+    let job = CountingJob::new(&app, FirstAttempt::Succeeds);
+    job.commit(&app, Duration::ZERO).await;
+    start_worker(&app);
+    wait_until("the worker to restart", async || {
+        sqlx::query_scalar("SELECT count(*) > 1 FROM Workers WHERE worker_type = 'counting'")
+            .fetch_one(app.state.database.reader())
+            .await
+            .unwrap()
+    })
+    .await;
+
+    app.execute_sql("DROP TRIGGER fail_write").await;
+
+    job.assert_reaches_attempt(1).await;
+}
