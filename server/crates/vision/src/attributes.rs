@@ -5,6 +5,8 @@ use std::collections::BTreeMap;
 use yardlight_protocol::{Color, ObjectClass};
 
 use crate::color::measure_color;
+use crate::detections::find_touched_edges;
+use crate::images::Window;
 use crate::track::Observation;
 
 /// The detector sees a bag from few angles, so a small share of the detections is enough.
@@ -22,9 +24,11 @@ pub struct AttributeVotes {
 impl AttributeVotes {
     pub fn add_observation(&mut self, observation: &Observation) {
         let detection = &observation.detection;
-        let color = measure_color(&observation.frame, detection);
         *self.class_weights.entry(detection.class).or_default() += detection.score;
-        *self.color_weights.entry(color).or_default() += detection.score;
+        if !is_torso_cut_off(observation) {
+            let color = measure_color(&observation.frame, detection);
+            *self.color_weights.entry(color).or_default() += detection.score;
+        }
         self.bag_count += u32::from(detection.has_bag);
         self.detection_count += 1;
     }
@@ -41,6 +45,14 @@ impl AttributeVotes {
         self.bag_count >= MIN_BAG_COUNT
             && self.bag_count as f32 >= self.detection_count as f32 * MIN_BAG_FRACTION
     }
+}
+
+/// The clothing area of a person who is partly outside the frame shows mostly background.
+fn is_torso_cut_off(observation: &Observation) -> bool {
+    let detection = &observation.detection;
+    let frame_window = Window::covering(observation.frame.size());
+    let [left, top, right, _] = find_touched_edges(&detection.bounding_box, frame_window);
+    detection.class == ObjectClass::Person && (left || top || right)
 }
 
 fn find_heaviest<Key: Copy>(weights: &BTreeMap<Key, f32>) -> Option<Key> {

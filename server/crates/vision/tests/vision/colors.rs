@@ -36,3 +36,17 @@ fn person_has_the_color_of_the_jacket() {
     let frames = read_clip("loading-dock-person", 5.0..13.0);
     assert_eq!(find_colors(frames, ObjectKind::Person), [Some(Color::Red)]);
 }
+
+#[test]
+fn person_who_is_entering_the_frame_gets_no_wrong_color() {
+    // Each start time samples other frames of the 15 fps clip.
+    for start_seconds in [4.0, 4.07, 4.14] {
+        let frames = read_clip("loading-dock-person", start_seconds..9.0);
+        let tracks = find_alerts(frames, ObjectKind::Person);
+
+        let mut updates = tracks[0].updates.iter();
+        let first_color = updates.find_map(|update| update.report.color);
+
+        assert_eq!(first_color, Some(Color::Red), "from {start_seconds} s");
+    }
+}
