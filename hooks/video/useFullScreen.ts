@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
@@ -8,6 +8,7 @@ import type { OrientationLock } from '@/lib/services/screen-orientation';
 /** Full screen follows the phone's rotation until the user toggles it. Other screens are portrait. */
 export function useFullScreen(initialLock: OrientationLock = 'sensor') {
   const { screenOrientation } = useServices();
+  const isFocused = useIsFocused();
   const [isFullScreen, setIsFullScreen] = useState(initialLock === 'landscape');
 
   const applyLock = useCallback(
@@ -18,16 +19,16 @@ export function useFullScreen(initialLock: OrientationLock = 'sensor') {
     [screenOrientation],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      applyLock(initialLock);
-      const unsubscribe = screenOrientation.subscribe(setIsFullScreen);
-      return () => {
-        unsubscribe();
-        applyLock('portrait');
-      };
-    }, [applyLock, initialLock, screenOrientation]),
-  );
+  // useFocusEffect would run a new screen's effect before the cleanup of the screen under it.
+  useEffect(() => {
+    if (!isFocused) return;
+    applyLock(initialLock);
+    const unsubscribe = screenOrientation.subscribe(setIsFullScreen);
+    return () => {
+      unsubscribe();
+      applyLock('portrait');
+    };
+  }, [applyLock, initialLock, isFocused, screenOrientation]);
 
   // Android's back button leaves full screen, unless the screen was opened in it.
   useFocusEffect(

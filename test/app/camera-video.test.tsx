@@ -149,6 +149,18 @@ describe('live video', () => {
     expect(await loadPlayer(LIVE_URI)).toBe(player);
   });
 
+  test('rotation stays unlocked when it opens from another video screen', async () => {
+    mockApi('get', '/events/{eventId}', buildEvent({ clipExpired: true }));
+    const { fakeServices } = await renderApp({
+      routes: [{ name: 'ClipPlayback', params: { eventId: buildEvent().id } }],
+    });
+
+    await pressButton('Watch live');
+    await loadPlayer(LIVE_URI);
+
+    expect(fakeServices.screenOrientation.lock).toBe('sensor');
+  });
+
   test('low quality plays the substream', async () => {
     await renderCameraView();
 
