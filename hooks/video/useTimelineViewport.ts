@@ -60,15 +60,17 @@ export function useTimelineViewport(playback: CameraPlayback) {
     .maxPointers(1)
     .activeOffsetX([-6, 6])
     .failOffsetY([-16, 16])
+    // A touch stops the inertia of an earlier drag, even if it does not become a drag itself.
+    .onBegin(() => cancelAnimation(playhead))
     .onStart(() => {
-      cancelAnimation(playhead);
       isPlayheadDragged.set(true);
       scheduleOnRN(startScrubbing);
     })
     .onChange(({ changeX }) => {
       playhead.set(clampToRetention(playhead.get() - changeX * msPerPoint.get()));
     })
-    .onEnd(({ velocityX }, wasReleased) => {
+    .onFinalize(({ velocityX }, wasReleased) => {
+      if (!isPlayheadDragged.get()) return;
       if (!wasReleased || Math.abs(velocityX) < MIN_INERTIA_VELOCITY) {
         scheduleOnRN(seekTo, playhead.get());
         return;
