@@ -13,6 +13,7 @@ import { TimelineHeader } from '@/components/features/timeline/TimelineHeader';
 import { TimelineScrubber } from '@/components/features/timeline/TimelineScrubber';
 import { TransportControls } from '@/components/features/timeline/TransportControls';
 import { CameraVideo } from '@/components/features/video/CameraVideo';
+import { CompactText } from '@/components/ui/CompactText';
 import { DetailHeader } from '@/components/ui/DetailHeader';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -76,12 +77,14 @@ function CameraView({ camera, initialTime }: { camera: Camera; initialTime: numb
       />
       {!fullScreen.isFullScreen && (
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-3 pt-3">
-          <TimelineHeader playback={playback} />
-          <View>
-            <TimelineScrubber cameraId={camera.id} playback={playback} viewport={viewport} />
-            <TimelineFooter camera={camera} viewport={viewport} />
-            <TransportControls playback={playback} onOpenAdjacentEvent={openAdjacentEvent} />
-          </View>
+          <CompactText>
+            <TimelineHeader playback={playback} />
+            <View>
+              <TimelineScrubber cameraId={camera.id} playback={playback} viewport={viewport} />
+              <TimelineFooter camera={camera} viewport={viewport} />
+              <TransportControls playback={playback} onOpenAdjacentEvent={openAdjacentEvent} />
+            </View>
+          </CompactText>
           <CameraNotices camera={camera} />
           <ActivityStrip cameraId={camera.id} playback={playback} onOpenEvent={openEvent} />
         </ScrollView>

@@ -13,6 +13,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useEvent } from '@/hooks/alerts/useEvent';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useFullScreen } from '@/hooks/video/useFullScreen';
 import type { RootStackParams } from '@/lib/navigation/params';
 
@@ -22,6 +23,7 @@ export function ClipPlaybackScreen({
 }: StackScreenProps<RootStackParams, 'ClipPlayback'>) {
   const { eventId, at, isFullScreenOnly } = route.params;
   const site = useCurrentSite();
+  const bottomInset = useBottomInset();
   const eventQuery = useEvent(eventId);
   const { isFullScreen, toggleFullScreen } = useFullScreen(
     isFullScreenOnly ? 'landscape' : 'sensor',
@@ -39,7 +41,8 @@ export function ClipPlaybackScreen({
 
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={!loadedEvent}
+      contentClassName="px-0"
       header={fullScreen.isFullScreen && loadedEvent ? undefined : header}
     >
       <QueryState
@@ -58,7 +61,7 @@ export function ClipPlaybackScreen({
             {!fullScreen.isFullScreen && (
               <ScrollView
                 alwaysBounceVertical={false}
-                contentContainerClassName="gap-3 px-4 pb-12 pt-3"
+                contentContainerStyle={{ gap: 12, padding: 16, paddingBottom: bottomInset + 16 }}
               >
                 <EventSummary event={event} site={site} />
                 <EventTimeline event={event} timeZone={site.timeZone} />

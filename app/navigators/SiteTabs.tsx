@@ -47,6 +47,8 @@ export function SiteTabs() {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
+        // The bar has a fixed height. iOS has this default, but Android does not.
+        tabBarAllowFontScaling: false,
         tabBarBadgeStyle: {
           fontFamily: FONT_FAMILIES.semibold,
           fontWeight: 'normal',

@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -8,6 +9,7 @@ import { ToastViewport } from '@/components/ui/ToastViewport';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { ServicesContext } from '@/hooks/useServices';
+import { useThemeColors } from '@/hooks/useThemeColors';
 import { restoreSession } from '@/lib/auth/session';
 import type { Services } from '@/lib/services/services';
 import { setNetworkConnected } from '@/lib/stores/connectivity-store';
@@ -20,11 +22,14 @@ export function AppProviders({ services, children }: { services: Services; child
   const { isRestored, token } = useSessionStore();
   const { isOnline } = useConnectivity();
   const isAppActive = useIsAppActive();
+  const { background } = useThemeColors();
 
   useEffect(() => void restoreSession(services), [services]);
   useEffect(() => services.network.subscribe(setNetworkConnected), [services]);
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
   useEffect(() => focusManager.setFocused(isAppActive), [isAppActive]);
+  // The native root view, which is white by default, shows during rotations and transitions.
+  useEffect(() => void setBackgroundColorAsync(background), [background]);
 
   return (
     <GestureHandlerRootView>

@@ -19,7 +19,7 @@ export function SignInCodeScreen({
       <IconButton icon="back" label="Back" className="-ml-4" onPress={navigation.goBack} />
       <IconDisc icon="mail" tone="info" size={64} />
       <View className="gap-2 pb-4 pt-3">
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="screenTitle">
           Check your e-mail
         </Text>
         <Text variant="bodyLarge" color="muted">

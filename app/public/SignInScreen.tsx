@@ -13,7 +13,7 @@ export function SignInScreen({ navigation }: StackScreenProps<PublicStackParams,
     <Screen hasGradient contentClassName="gap-4 px-6 pt-16">
       <AppLogo />
       <View className="gap-2 pb-3 pt-2">
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="screenTitle">
           Sign in to Yardlight
         </Text>
         <Text variant="bodyLarge" color="muted">

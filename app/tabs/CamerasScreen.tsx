@@ -9,7 +9,12 @@ import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 export function CamerasScreen() {
   const camerasQuery = useCameras(useCurrentSite().id);
   return (
-    <Screen hasGradient isScrollable={false} header={<SiteHeader title="Cameras" />}>
+    <Screen
+      hasGradient
+      isScrollable={!camerasQuery.data?.length}
+      contentClassName="px-0"
+      header={<SiteHeader title="Cameras" />}
+    >
       <QueryState
         query={camerasQuery}
         skeleton={<CameraGridSkeleton />}

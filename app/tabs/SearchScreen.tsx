@@ -13,10 +13,13 @@ export function SearchScreen() {
   const chat = useSearchChat();
   const listRef = useRef<ChatListHandle>(null);
   const { data, error, refetch } = chat.history.query;
+  // A new question does not wait for the history.
+  const chatQuery = { data: data ?? (chat.pendingSearch && []), error, refetch };
   return (
     <Screen
       hasGradient
-      isScrollable={false}
+      isScrollable={!chatQuery.data}
+      contentClassName="px-0"
       header={<SiteHeader title="Search" />}
       footer={
         <SearchComposer
@@ -26,8 +29,7 @@ export function SearchScreen() {
       }
     >
       <QueryState
-        // A new question does not wait for the history.
-        query={{ data: data ?? (chat.pendingSearch && []), error, refetch }}
+        query={chatQuery}
         skeleton={<ChatSkeleton />}
         errorTitle="Your searches didn’t load"
       >

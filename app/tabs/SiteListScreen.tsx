@@ -44,8 +44,7 @@ export function SiteListScreen() {
   );
 
   return (
-    <Screen hasGradient isScrollable={false} header={header}>
-      <PasskeyOffer />
+    <Screen hasGradient isScrollable={!sitesQuery.data} contentClassName="px-0" header={header}>
       <QueryState
         query={sitesQuery}
         skeleton={<SiteListSkeleton />}
@@ -54,6 +53,7 @@ export function SiteListScreen() {
         {(sites) => (
           <SiteList
             sites={sites}
+            header={<PasskeyOffer />}
             onOpenSite={openSite}
             onAddSite={openAddSite}
             onRefresh={sitesQuery.refetch}

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import type { Tone } from '@/lib/theme/colors';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import type { IconName } from '@/lib/theme/icons';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import { TONE_CLASSES } from '@/lib/theme/tones';
 
 import { Icon } from './Icon';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 export interface BadgeProps {
   label: string;
@@ -36,7 +37,7 @@ export function Badge({ label, tone = 'neutral', icon, variant = 'tint', classNa
       <Text
         variant="caption"
         color={color}
-        maxFontSizeMultiplier={variant === 'overlay' ? 1.3 : MAX_FONT_SCALE}
+        {...(variant !== 'tint' && { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE })}
         className="shrink font-semibold"
       >
         {label}

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { Tone } from '@/lib/theme/colors';
 import type { IconName } from '@/lib/theme/icons';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+import { AdaptiveRow } from './AdaptiveRow';
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -30,6 +32,7 @@ export function Banner({
   onPress,
   className,
 }: BannerProps) {
+  const hasLargeText = useHasLargeText();
   return (
     <Card
       tone={tone}
@@ -39,14 +42,16 @@ export function Banner({
         className,
       )}
     >
-      <Icon name={icon} color={tone} />
-      <View className="flex-1">
-        {title !== undefined && <Text variant="label">{title}</Text>}
-        {message !== undefined && (
-          <Text color={title === undefined ? 'default' : 'neutral'}>{message}</Text>
-        )}
-      </View>
-      {action && <Button variant="outline" size="small" className="max-w-[45%]" {...action} />}
+      {!hasLargeText && <Icon name={icon} color={tone} />}
+      <AdaptiveRow className="flex-1 gap-2.5">
+        <View className="w-full shrink">
+          {title !== undefined && <Text variant="label">{title}</Text>}
+          {message !== undefined && (
+            <Text color={title === undefined ? 'default' : 'neutral'}>{message}</Text>
+          )}
+        </View>
+        {action && <Button variant="outline" size="small" {...action} />}
+      </AdaptiveRow>
       {onPress && <Icon name="chevronRight" color="neutral" />}
     </Card>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import {
   addCalendarMonths,
@@ -64,7 +65,7 @@ function CalendarDay({
         isTabular
         variant={isEndpoint || date === today ? 'heading' : 'bodyLarge'}
         color={isEndpoint ? 'onPrimary' : unselectedColor}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {formatCalendarDate(date, 'd')}
       </Text>
@@ -102,7 +103,7 @@ export function Calendar(props: CalendarProps) {
             key={name}
             variant="caption"
             color="muted"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             className="flex-1 text-center font-medium"
           >
             {name.slice(0, 3)}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
 import type { Tone } from '@/lib/theme/colors';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import type { IconName } from '@/lib/theme/icons';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import { TONE_CLASSES } from '@/lib/theme/tones';
@@ -49,7 +50,11 @@ export function ChoiceTiles<Value extends string>({
             style={isSelected && { borderColor: colors[tone] }}
           >
             <Icon name={option.icon} size={32} color={tone} />
-            <Text variant="label" className="text-center">
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              className="text-center"
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -18,7 +18,7 @@ export function DetailHeader({ title, subtitle, trailing }: DetailHeaderProps) {
     <View className="flex-row items-center gap-1 px-2 py-2">
       <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />
       <View className="flex-1 pr-2">
-        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="title" numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (

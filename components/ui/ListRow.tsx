@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { IconName } from '@/lib/theme/icons';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+import { Badge, type BadgeProps } from './Badge';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
@@ -15,7 +17,9 @@ export interface ListRowProps {
   icon?: IconName;
   /** Drawn before the text, such as a thumbnail or an IconDisc. */
   leading?: ReactNode;
-  /** Drawn after the text. Defaults to a chevron when `onPress` is set. */
+  /** Drawn after the text, or under it with large text. */
+  badge?: BadgeProps;
+  /** Drawn last. Defaults to a chevron when `onPress` is set and `badge` is not. */
   trailing?: ReactNode;
   onPress?: () => void;
   /** `plain` has no frame, for rows inside a Card or a Sheet. */
@@ -29,22 +33,29 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  badge,
   onPress,
-  trailing = onPress && <Icon name="chevronRight" color="muted" />,
+  trailing = onPress && !badge && <Icon name="chevronRight" color="muted" />,
   variant = 'card',
   isDestructive = false,
   className,
 }: ListRowProps) {
+  // Large text takes the width of `icon` and `leading`, which repeat what it says.
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'muted'} />}
-      {leading}
+      {icon && !hasLargeText && (
+        <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'muted'} />
+      )}
+      {!hasLargeText && leading}
       <View className="flex-1">
         <Text variant="heading" color={isDestructive ? 'danger' : 'default'}>
           {title}
         </Text>
         {subtitle !== undefined && <Text color="muted">{subtitle}</Text>}
+        {badge && hasLargeText && <Badge {...badge} className="mt-1" />}
       </View>
+      {badge && !hasLargeText && <Badge {...badge} className="self-center" />}
       {trailing}
     </>
   );

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { useToastOffset } from '@/hooks/useToastOffset';
 import { applyOpacity } from '@/lib/theme/colors';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+import { CompactText } from './CompactText';
 import { OfflineBanner } from './OfflineBanner';
 
 /** Space between the focused input and the keyboard or footer, for the field's error. */
@@ -55,7 +57,7 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
-  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const bottomInset = useBottomInset();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const footerHeight = footer ? measuredFooterHeight : 0;
   const refreshControl = useRefreshControl(onRefresh);
@@ -67,8 +69,10 @@ export function Screen({
       style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {hasGradient && <HeaderGradient />}
-      {header}
-      {header !== undefined && <OfflineBanner />}
+      <CompactText>
+        {header}
+        {header !== undefined && <OfflineBanner />}
+      </CompactText>
       {isScrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
@@ -94,7 +98,7 @@ export function Screen({
             )}
             onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <CompactText>{footer}</CompactText>
           </View>
         </KeyboardStickyView>
       ) : null}

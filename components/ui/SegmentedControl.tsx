@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { Pressable } from './Pressable';
@@ -51,6 +52,7 @@ export function SegmentedControl<Value extends string | number>({
             >
               <Text
                 color={isSelected ? 'default' : 'neutral'}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 className={mergeClasses(
                   'text-center',
                   isSelected ? 'font-semibold' : 'font-medium',

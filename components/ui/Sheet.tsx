@@ -1,10 +1,12 @@
 import { memo, useEffect, useId, type ReactNode } from 'react';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { openSheet, useSheetStore } from '@/lib/stores/sheet-store';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/lib/theme/font-scale';
 
+import { CompactText } from './CompactText';
 import { IconButton } from './IconButton';
+import { SheetLayer } from './SheetLayer';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 import { ToastViewport } from './ToastViewport';
@@ -59,7 +61,7 @@ export function Sheet({
     <Freeze isFrozen={!isOpen}>
       <View className="flex-row items-start pb-3 pl-5 pr-2">
         <View className="flex-1 gap-0.5 pt-2">
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="title">
             {title}
           </Text>
           {subtitle !== undefined && <Text color="muted">{subtitle}</Text>}
@@ -70,15 +72,14 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        <SheetPanel isOpen={isPresented} onClose={onClose} header={header}>
+    <SheetLayer onClose={onClose}>
+      {/* A sheet that opens from a header or a footer does not inherit its limit. */}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <SheetPanel
+          isOpen={isPresented}
+          onClose={onClose}
+          header={<CompactText>{header}</CompactText>}
+        >
           <Freeze isFrozen={!isOpen}>
             {isScrollable ? (
               <ScrollView
@@ -92,11 +93,15 @@ export function Sheet({
             ) : (
               <View className="shrink gap-4 px-5">{children}</View>
             )}
-            {footer ? <View className="gap-2 px-5 pt-4">{footer}</View> : null}
+            {footer ? (
+              <View className="gap-2 px-5 pt-4">
+                <CompactText>{footer}</CompactText>
+              </View>
+            ) : null}
           </Freeze>
         </SheetPanel>
         <ToastViewport sheetId={sheetId} />
-      </GestureHandlerRootView>
-    </Modal>
+      </MaxFontScaleContext>
+    </SheetLayer>
   );
 }

@@ -23,7 +23,7 @@ export function TabHeader({ title, children, trailing }: TabHeaderProps) {
           hasLargeText && 'flex-wrap pb-2',
         )}
       >
-        <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="screenTitle">
           {title}
         </Text>
         <View className="max-w-full shrink flex-row items-center gap-2">{trailing}</View>

@@ -1,9 +1,9 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/lib/theme/font-scale';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import type { ContentColor } from '@/lib/theme/tones';
-
-export const MAX_FONT_SCALE = 2;
 
 const VARIANT_CLASSES = {
   screenTitle: 'font-bold text-3xl tracking-[-0.6px]',
@@ -14,6 +14,15 @@ const VARIANT_CLASSES = {
   body: 'font-normal text-sm',
   label: 'font-semibold text-sm',
   caption: 'font-normal text-xs',
+};
+
+type Variant = keyof typeof VARIANT_CLASSES;
+
+/** Titles grow less than body text, as the system's do, so that a long word still fits a line. */
+const TITLE_MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  screenTitle: 1.3,
+  metric: 1.4,
+  title: 1.6,
 };
 
 const COLOR_CLASSES: Record<ContentColor, string> = {
@@ -30,7 +39,7 @@ const COLOR_CLASSES: Record<ContentColor, string> = {
 };
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: Variant;
   /** Use `neutral` instead of `muted` on a filled or tinted surface. */
   color?: ContentColor;
   /** Gives all digits one width, for times and counters. */
@@ -45,9 +54,10 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  const maxFontScale = use(MaxFontScaleContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(maxFontScale, TITLE_MAX_FONT_SCALES[variant] ?? maxFontScale)}
       className={mergeClasses(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
       style={[isTabular && { fontVariant: ['tabular-nums'] }, style]}
       {...props}

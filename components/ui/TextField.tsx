@@ -2,12 +2,12 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useThemeColors } from '@/hooks/useThemeColors';
+import { MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import type { IconName } from '@/lib/theme/icons';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { Field, FIELD_FRAME_CLASSES, type FieldProps } from './Field';
 import { Icon } from './Icon';
-import { MAX_FONT_SCALE } from './Text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'editable'> {
   icon?: IconName;

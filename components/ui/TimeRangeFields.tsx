@@ -1,7 +1,6 @@
-import { View } from 'react-native';
-
 import type { TimeOfDayRange } from '@/lib/time/time-of-day-range';
 
+import { AdaptiveRow } from './AdaptiveRow';
 import { TimeField } from './TimeField';
 
 interface TimeRangeFieldsProps {
@@ -24,22 +23,22 @@ export function TimeRangeFields({
   endError,
 }: TimeRangeFieldsProps) {
   return (
-    <View className="flex-row gap-3">
+    <AdaptiveRow className="items-start">
       <TimeField
         label={startLabel}
-        className="flex-1"
+        className="w-full shrink"
         hint={startHint}
         value={value.start}
         onChange={(start) => onChange({ start, end: value.end })}
       />
       <TimeField
         label={endLabel}
-        className="flex-1"
+        className="w-full shrink"
         hint={endHint}
         error={endError}
         value={value.end}
         onChange={(end) => onChange({ start: value.start, end })}
       />
-    </View>
+    </AdaptiveRow>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +8,7 @@ import { useSheetStore } from '@/lib/stores/sheet-store';
 import { hideToast, useToastStore, type Toast } from '@/lib/stores/toast-store';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+import { CompactText } from './CompactText';
 import { Icon } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
@@ -67,12 +69,16 @@ export function ToastViewport({ sheetId }: { sheetId?: string }) {
   if (!toast || !isTopLayer) return null;
   const position = sheetId === undefined ? { bottom: bottomOffset + 12 } : { top: insets.top + 12 };
   return (
-    <Animated.View
-      key={toast.message}
-      entering={FadeInDown.duration(200)}
+    <KeyboardStickyView
+      enabled={sheetId === undefined}
+      offset={{ opened: insets.bottom }}
       style={{ position: 'absolute', left: 16, right: 16, ...position }}
     >
-      <ToastCard toast={toast} />
-    </Animated.View>
+      <Animated.View key={toast.message} entering={FadeInDown.duration(200)}>
+        <CompactText>
+          <ToastCard toast={toast} />
+        </CompactText>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }

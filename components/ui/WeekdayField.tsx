@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { Field } from './Field';
@@ -42,7 +43,7 @@ export function WeekdayField<Day>({ options, value, onChange }: WeekdayFieldProp
                 <Text
                   variant="caption"
                   color={isSelected ? 'onPrimary' : 'default'}
-                  maxFontSizeMultiplier={1.3}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                   className="font-semibold"
                 >
                   {name.slice(0, 3)}

@@ -5,6 +5,7 @@ import { Pressable, ScrollView, StyleSheet, View, type NativeScrollEvent } from 
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { playHaptic } from '@/lib/haptics';
 import { applyOpacity } from '@/lib/theme/colors';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 
 import { Text } from './Text';
 
@@ -90,7 +91,7 @@ export function WheelPicker<Value extends string | number>({
               isTabular
               variant={option.value === value ? 'title' : 'bodyLarge'}
               color={option.value === value ? 'default' : 'muted'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
               {option.label}
             </Text>

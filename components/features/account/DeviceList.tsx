@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -26,7 +25,7 @@ function DeviceRow({ session, isOnline }: { session: Session; isOnline: boolean 
         icon="device"
         title={name}
         subtitle={alertStatus}
-        trailing={<Badge tone="info" label="This phone" className="self-center" />}
+        badge={{ tone: 'info', label: 'This phone' }}
       />
     );
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { CameraSnapshot } from '@/components/features/cameras/CameraSnapshot';
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -23,19 +24,21 @@ export function CameraRuleCard({ camera, rule }: CameraRule) {
       className="gap-2.5 p-2.5"
       onPress={() => navigation.navigate('AlertRule', { cameraId: camera.id })}
     >
-      <View className="flex-row items-center gap-3">
+      <AdaptiveRow>
         <CameraSnapshot camera={camera} contentFit="fill" className={THUMBNAIL_CLASSES}>
           {rule.zone && <ZoneOverlay zone={rule.zone} size={THUMBNAIL_SIZE} />}
         </CameraSnapshot>
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
-            {camera.name}
-          </Text>
-          <Text color="muted">{rule.zone ? 'Zone' : 'Whole picture'}</Text>
-          {rule.afterHoursOnly && <Text color="muted">After hours only</Text>}
+        <View className="w-full shrink flex-row items-center gap-3">
+          <View className="flex-1">
+            <Text variant="heading" numberOfLines={2}>
+              {camera.name}
+            </Text>
+            <Text color="muted">{rule.zone ? 'Zone' : 'Whole picture'}</Text>
+            {rule.afterHoursOnly && <Text color="muted">After hours only</Text>}
+          </View>
+          <Icon name="chevronRight" color="muted" />
         </View>
-        <Icon name="chevronRight" color="muted" />
-      </View>
+      </AdaptiveRow>
       <View className="flex-row flex-wrap gap-1.5">
         {enabledToggles.map(({ name, label, icon, tone }) => (
           <Badge key={name} label={label} icon={icon} tone={tone} />

@@ -12,8 +12,6 @@ import { formatCalendarDate } from '@/lib/time/calendar-dates';
 
 const MAX_BAR_HEIGHT = 26;
 const MIN_BAR_HEIGHT = 2;
-/** The card stays on screen above the Save button, so its text must leave room for the form. */
-const MAX_FONT_SCALE = 1.3;
 
 function describeState({ data, error }: RulePreviewQuery) {
   if (error?.fields?.zone) return { title: 'No preview', detail: 'Fix the zone first' };
@@ -66,10 +64,10 @@ export function RulePreviewCard({ query }: { query: RulePreviewQuery }) {
   return (
     <Card tone="info" className="min-h-16 flex-row items-center gap-2.5 rounded-xl px-3 py-2">
       <View accessible className="flex-1">
-        <Text variant="heading" isTabular maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="heading" isTabular>
           {title}
         </Text>
-        <Text variant="caption" color="neutral" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="caption" color="neutral">
           {detail}
         </Text>
       </View>

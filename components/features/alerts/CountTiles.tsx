@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import type { Schemas } from '@/lib/api/types';
 import type { Tone } from '@/lib/theme/colors';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { DAY_MS } from '@/lib/time/durations';
 
 const MAX_SHOWN_COUNT = 999;
@@ -26,10 +27,10 @@ function CountTile({ label, count, tone, onPress }: CountTileProps) {
       onPress={onPress}
       className="flex-1 rounded-xl py-2.5 pl-2.5 pr-0"
     >
-      <Text variant="title" color={tone} isTabular maxFontSizeMultiplier={1.4}>
+      <Text variant="title" color={tone} isTabular maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {countText ?? '–'}
       </Text>
-      <Text variant="caption" color="neutral" maxFontSizeMultiplier={1.6}>
+      <Text variant="caption" color="neutral" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {label}
       </Text>
     </Card>

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { ThumbnailRow } from '@/components/ui/ThumbnailRow';
 import { getEventDurationMs, getEventStatus } from '@/lib/alerts/event-status';
 import { EVENT_TYPES } from '@/lib/alerts/event-types';
 import type { SiteEvent } from '@/lib/api/types';
@@ -29,6 +30,15 @@ export function EventCard({ event, timeZone, onPress, onDismiss }: EventCardProp
   const time = formatSiteTime(event.startedAt, timeZone);
   const durationMs = getEventDurationMs(event);
   const description = `${label}, ${event.cameraName}, ${time}, ${status.label}`;
+  const thumbnail = (
+    <EventThumbnail event={event}>
+      <Badge
+        variant="overlay"
+        label={durationMs === null ? 'Ongoing' : formatClockDuration(durationMs)}
+        className="absolute bottom-1 right-1 rounded px-1 py-0"
+      />
+    </EventThumbnail>
+  );
   return (
     <Card
       aria-label={event.isUnread ? `${description}, new` : description}
@@ -36,16 +46,9 @@ export function EventCard({ event, timeZone, onPress, onDismiss }: EventCardProp
       onAccessibilityAction={onDismiss}
       gradientTone={event.isUnread ? tone : undefined}
       onPress={onPress}
-      className="flex-row items-center gap-3 p-2 pr-3"
+      className="p-2 pr-3"
     >
-      <EventThumbnail event={event}>
-        <Badge
-          variant="overlay"
-          label={durationMs === null ? 'Ongoing' : formatClockDuration(durationMs)}
-          className="absolute bottom-1 right-1 rounded px-1 py-0"
-        />
-      </EventThumbnail>
-      <View className="flex-1 gap-0.5">
+      <ThumbnailRow thumbnail={thumbnail}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <View className="flex-row items-center gap-1">
             <Icon name={icon} size={16} color={tone} />
@@ -68,7 +71,7 @@ export function EventCard({ event, timeZone, onPress, onDismiss }: EventCardProp
             </Text>
           )}
         </View>
-      </View>
+      </ThumbnailRow>
     </Card>
   );
 }
@@ -78,16 +81,12 @@ export function EventListSkeleton() {
     <SkeletonGroup className="px-4 pt-2.5">
       <Skeleton className="h-3.5 w-24" />
       {[0, 1, 2, 3].map((index) => (
-        <View
-          key={index}
-          className="flex-row items-center gap-3 rounded-2xl border border-border p-2 pr-3"
-        >
-          <Skeleton className={THUMBNAIL_CLASSES} />
-          <View className="flex-1 gap-2">
+        <View key={index} className="rounded-2xl border border-border p-2 pr-3">
+          <ThumbnailRow thumbnail={<Skeleton className={THUMBNAIL_CLASSES} />} className="gap-2">
             <Skeleton className="h-3.5 w-2/5" />
             <Skeleton className="h-4 w-3/4" />
             <Skeleton className="h-5 w-1/3" />
-          </View>
+          </ThumbnailRow>
         </View>
       ))}
     </SkeletonGroup>

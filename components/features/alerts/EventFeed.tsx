@@ -8,6 +8,7 @@ import { RowEntrance } from '@/components/ui/RowEntrance';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import type { EventListState } from '@/hooks/alerts/useEventList';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useNow } from '@/hooks/useNow';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { insertDayHeadings, type DayHeading } from '@/lib/alerts/day-headings';
@@ -50,6 +51,7 @@ export function EventFeed({
   onRefresh = list.reloadList,
 }: EventFeedProps) {
   const { timeZone } = useCurrentSite();
+  const bottomInset = useBottomInset();
   const items = useMemo(
     () => insertDayHeadings(list.events ?? [], timeZone),
     [list.events, timeZone],
@@ -85,7 +87,7 @@ export function EventFeed({
         </QueryState>
       }
       ListFooterComponent={
-        <View className="px-4 pb-10">
+        <View className="px-4 pb-4" style={{ marginBottom: bottomInset }}>
           {list.hasMore && (
             <Button
               label="Show older"

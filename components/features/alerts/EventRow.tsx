@@ -8,6 +8,7 @@ import { useEventUserState } from '@/hooks/alerts/useEventUserState';
 import { useOpenEvent } from '@/hooks/alerts/useOpenEvent';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import type { SiteEvent } from '@/lib/api/types';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 
 import { EventCard } from './EventCard';
 
@@ -20,7 +21,7 @@ function renderDismissAction() {
       className="mb-3 mr-4 w-24 items-center justify-center gap-1 rounded-2xl bg-muted"
     >
       <Icon name="check" size={24} color="neutral" />
-      <Text variant="label" color="neutral" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" color="neutral" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         Dismiss
       </Text>
     </View>

@@ -6,7 +6,7 @@ import { fetchEvent } from '@/lib/alerts/event-cache';
 import type { SiteEvent } from '@/lib/api/types';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
-export const THUMBNAIL_CLASSES = 'aspect-[3/2] w-[37%] rounded-xl';
+export const THUMBNAIL_CLASSES = 'aspect-[3/2] w-full rounded-xl';
 
 interface EventThumbnailProps {
   event: Pick<SiteEvent, 'id' | 'thumbnailUrl' | 'snapshotAt' | 'clipExpired'>;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -25,7 +26,7 @@ function OverrideButton({ isArmed }: { isArmed: boolean }) {
         label={isArmed ? 'Disarm for…' : 'Arm now'}
         variant={isArmed ? 'outline' : 'primary'}
         size="small"
-        className="max-w-[50%]"
+
         isDisabled={!canEdit}
         isLoading={startOverride.isPending}
         onPress={() => (isArmed ? setIsSheetOpen(true) : startOverride.mutate({ armed: true }))}
@@ -39,16 +40,14 @@ function OverrideNotice() {
   const { isOwner, canEdit } = usePermissions();
   const endOverride = useEndOverride();
   return (
-    <View className="min-h-11 flex-row items-center gap-2 border-t border-neutral/20">
-      <Text color="neutral" className="flex-1">
-        Set manually
-      </Text>
+    <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2 border-t border-neutral/20">
+      <Text color="neutral">Set manually</Text>
       {isOwner && (
         <Button
           label="Resume schedule"
           variant="link"
           size="small"
-          className="-mr-2 max-w-[70%]"
+          className="-mx-2 shrink"
           isDisabled={!canEdit}
           isLoading={endOverride.isPending}
           onPress={endOverride.mutate}
@@ -64,14 +63,14 @@ export function ArmingStatusCard({ schedule }: { schedule: ArmingSchedule }) {
   const { icon, tone, title, detail } = describeArmedState(schedule, timeZone, useNow(MINUTE_MS));
   return (
     <Card tone={tone} className="py-0">
-      <View className="flex-row items-center gap-3 py-3">
+      <AdaptiveRow className="py-3">
         <Icon name={icon} size={26} color={tone} />
-        <View accessible aria-live="polite" className="flex-1">
+        <View accessible aria-live="polite" className="w-full shrink">
           <Text variant="heading">{title}</Text>
           <Text color="neutral">{detail}</Text>
         </View>
         {isOwner && <OverrideButton isArmed={schedule.armed} />}
-      </View>
+      </AdaptiveRow>
       {schedule.exceptions.some(({ isOverride }) => isOverride) && <OverrideNotice />}
     </Card>
   );

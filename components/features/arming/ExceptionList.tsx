@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { usePermissions } from '@/hooks/auth/usePermissions';
@@ -23,7 +22,7 @@ function ExceptionRow({ exception, today }: { exception: ArmingException; today:
     <ListRow
       title={exception.note || period}
       subtitle={details.filter(Boolean).join('\n') || undefined}
-      trailing={<Badge {...getArmedAppearance(exception.armed)} className="self-center" />}
+      badge={getArmedAppearance(exception.armed)}
       onPress={isOwner ? () => navigation.navigate('ArmingException', { exception }) : undefined}
     />
   );

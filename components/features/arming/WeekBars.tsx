@@ -1,9 +1,10 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useNow } from '@/hooks/useNow';
 import type { WeeklySlot } from '@/lib/arming/weekly-periods';
+import { MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { formatInTimeZone } from '@/lib/time/site-time';

@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { ThumbnailRow } from '@/components/ui/ThumbnailRow';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import type { Camera } from '@/lib/api/types';
 import { describeCameraStatus, listCameraProblems } from '@/lib/cameras/camera-status';
@@ -16,21 +17,25 @@ export function CameraRow({ camera }: { camera: Camera }) {
   const [problem] = listCameraProblems(camera);
   return (
     <Card
-      className="flex-row items-center gap-3 p-2.5 pr-4"
+      className="p-2.5"
       onPress={() => navigation.navigate('CameraSettings', { cameraId: camera.id })}
     >
-      <CameraSnapshot camera={camera} className="h-14 w-[84px] rounded-lg" />
-      <View className="flex-1 gap-1">
-        <Text variant="heading" numberOfLines={2}>
-          {camera.name}
-        </Text>
-        {problem && isGatewayOnline ? (
-          <Badge label={problem.title} icon={problem.icon} tone={problem.tone} />
-        ) : (
-          <Badge {...describeCameraStatus(camera, isGatewayOnline)} />
-        )}
-      </View>
-      <Icon name="chevronRight" color="muted" />
+      <ThumbnailRow
+        thumbnail={<CameraSnapshot camera={camera} className="aspect-video rounded-[10px]" />}
+        className="flex-row items-center"
+      >
+        <View className="flex-1 gap-1">
+          <Text variant="heading" numberOfLines={2}>
+            {camera.name}
+          </Text>
+          {problem && isGatewayOnline ? (
+            <Badge label={problem.title} icon={problem.icon} tone={problem.tone} />
+          ) : (
+            <Badge {...describeCameraStatus(camera, isGatewayOnline)} />
+          )}
+        </View>
+        <Icon name="chevronRight" color="muted" />
+      </ThumbnailRow>
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { useController, useFormContext } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -42,13 +41,12 @@ export function ChannelCard({ channel, index, progress, isDisabled }: ChannelCar
         leading={<IconDisc icon="camera" tone="info" />}
         title={getValues(`channels.${index}.name`)}
         subtitle={title}
-        trailing={
-          progress.state === 'adding' ? (
-            <Spinner label="Connecting" />
-          ) : (
-            <Badge tone="success" icon="check" label="Added" className="self-center" />
-          )
+        badge={
+          progress.state === 'added'
+            ? { tone: 'success', icon: 'check', label: 'Added' }
+            : undefined
         }
+        trailing={progress.state === 'adding' && <Spinner label="Connecting" />}
       />
     );
   return (

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -54,15 +53,10 @@ export function DiscoveredDeviceList({
           leading={<IconDisc icon="camera" tone="info" />}
           title={getDeviceName(device)}
           subtitle={describeDevice(device)}
-          trailing={
-            device.addedCameraCount > 0 ? (
-              <Badge
-                tone="success"
-                icon="check"
-                label={`${device.addedCameraCount} added`}
-                className="self-center"
-              />
-            ) : undefined
+          badge={
+            device.addedCameraCount > 0
+              ? { tone: 'success', icon: 'check', label: `${device.addedCameraCount} added` }
+              : undefined
           }
           onPress={() => onSelect(device)}
         />

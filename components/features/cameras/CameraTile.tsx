@@ -13,14 +13,12 @@ import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useConnectivity } from '@/hooks/useConnectivity';
 import { useNow } from '@/hooks/useNow';
 import type { Camera } from '@/lib/api/types';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { formatAge, MINUTE_MS } from '@/lib/time/durations';
 import type { PlayerStatus } from '@/lib/video/player';
 import { formatLastSeen } from '@/lib/video/video-problems';
 
 import { CameraSnapshot } from './CameraSnapshot';
-
-/** A tile does not grow with the text size. */
-const MAX_FONT_SCALE = 1.3;
 
 /** Shows the camera's snapshot, and its substream while `isStreaming`. */
 export function CameraTile({ camera, isStreaming }: { camera: Camera; isStreaming: boolean }) {
@@ -45,14 +43,14 @@ export function CameraTile({ camera, isStreaming }: { camera: Camera; isStreamin
       {lastSeen ? (
         <View className="flex-1 items-center justify-center px-2">
           <Icon name="cameraOff" size={24} color="neutral" />
-          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {camera.name}
           </Text>
           <Text
             variant="caption"
             color="neutral"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             className="text-center"
           >
             {lastSeen}
@@ -81,7 +79,7 @@ export function CameraTile({ camera, isStreaming }: { camera: Camera; isStreamin
               variant="label"
               color="white"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               className="px-0.5"
             >
               {camera.name}

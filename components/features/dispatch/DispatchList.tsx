@@ -5,23 +5,18 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { ListSkeleton } from '@/components/ui/Skeleton';
-import { useDispatches } from '@/hooks/dispatch/useDispatches';
+import type { useDispatches } from '@/hooks/dispatch/useDispatches';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 
 import { DispatchRow } from './DispatchRow';
 
-export function DispatchList({ siteId }: { siteId: string }) {
-  const query = useDispatches(siteId);
+export function DispatchList({ query }: { query: ReturnType<typeof useDispatches> }) {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(query.refetch);
   const loadNextPage = () => void query.fetchNextPage({ cancelRefetch: false });
 
   return (
-    <QueryState
-      query={query}
-      skeleton={<ListSkeleton className="px-4" />}
-      errorTitle="Help requests didn’t load"
-    >
+    <QueryState query={query} skeleton={<ListSkeleton />} errorTitle="Help requests didn’t load">
       {(dispatches) =>
         dispatches.length === 0 ? (
           <EmptyState

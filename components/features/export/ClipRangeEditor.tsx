@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { CompactText } from '@/components/ui/CompactText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -44,8 +45,10 @@ export function ClipRangeEditor({ cameraId, range, onChange }: ClipRangeEditorPr
   return (
     <>
       <View className="flex-row gap-3">
-        <RangeBound {...boundProps} bound="from" />
-        <RangeBound {...boundProps} bound="to" />
+        <CompactText>
+          <RangeBound {...boundProps} bound="from" />
+          <RangeBound {...boundProps} bound="to" />
+        </CompactText>
       </View>
       <View className="gap-2">
         <SectionLabel label={`Length ${formatClockDuration(range.to - range.from)}`} />

@@ -1,5 +1,4 @@
-import { View } from 'react-native';
-
+import { AdaptiveRow } from '@/components/ui/AdaptiveRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DisabledReason } from '@/components/ui/DisabledReason';
@@ -34,14 +33,14 @@ export function MonitoringCard({ site, setting }: { site: Site; setting: Monitor
       {period ? (
         <>
           <OnDemandCountdown period={period} timeZone={site.timeZone} now={now} />
-          <View className="flex-row gap-2">
+          <AdaptiveRow className="gap-2">
             <Button
               {...buttonProps}
               label="Add 2 hours"
               variant="outline"
               isLoading={actions.isExtending}
               onPress={() => actions.extendOnDemand(period.until)}
-              className="flex-1"
+              className="w-full shrink"
             />
             <Button
               {...buttonProps}
@@ -49,9 +48,9 @@ export function MonitoringCard({ site, setting }: { site: Site; setting: Monitor
               variant="outline"
               isLoading={actions.isStopping}
               onPress={actions.stopOnDemand}
-              className="flex-1"
+              className="w-full shrink"
             />
-          </View>
+          </AdaptiveRow>
         </>
       ) : (
         <>

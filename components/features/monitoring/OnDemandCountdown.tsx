@@ -1,5 +1,6 @@
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { formatClockDuration } from '@/lib/time/durations';
 import { formatSiteTimeWithZone } from '@/lib/time/site-time';
 
@@ -25,7 +26,12 @@ export function OnDemandCountdown({
         title="On demand"
         subtitle={`Until ${formatSiteTimeWithZone(until, timeZone)}`}
         trailing={
-          <Text role="timer" variant="title" isTabular maxFontSizeMultiplier={1.3}>
+          <Text
+            role="timer"
+            variant="title"
+            isTabular
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {formatClockDuration(remainingMs)}
           </Text>
         }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import type { BadgeProps } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -18,9 +18,9 @@ const FEATURE_BADGES = {
 
 function FactRow({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible className="flex-row justify-between gap-4">
+    <View accessible className="flex-row flex-wrap justify-between gap-x-4">
       <Text color="muted">{label}</Text>
-      <Text variant="label" className="shrink text-right">
+      <Text variant="label" className="shrink">
         {value}
       </Text>
     </View>
@@ -28,13 +28,7 @@ function FactRow({ label, value }: { label: string; value: string }) {
 }
 
 function FeatureRow({ status, ...props }: ListRowProps & { status: keyof typeof FEATURE_BADGES }) {
-  return (
-    <ListRow
-      {...props}
-      variant="plain"
-      trailing={<Badge {...FEATURE_BADGES[status]} className="self-center" />}
-    />
-  );
+  return <ListRow {...props} variant="plain" badge={FEATURE_BADGES[status]} />;
 }
 
 export function PlanDetails({ plan }: { plan: Plan }) {

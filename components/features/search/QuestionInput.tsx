@@ -3,9 +3,9 @@ import { TextInput, View } from 'react-native';
 
 import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { MAX_QUESTION_LENGTH } from '@/lib/search/search-types';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 
 const LABEL = 'Ask about your video';
 
@@ -43,7 +43,7 @@ export function QuestionInput({ onSubmit, canSubmit, leading }: QuestionInputPro
             onSubmitEditing={submitQuestion}
             enterKeyHint="search"
             enablesReturnKeyAutomatically
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             className="min-w-0 flex-1 self-stretch py-2 pl-0 pr-2 font-normal text-[16px] text-foreground"
           />
           <IconButton

@@ -6,14 +6,13 @@ import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { ThumbnailRow } from '@/components/ui/ThumbnailRow';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useNow } from '@/hooks/useNow';
 import { MATCH_CAVEATS } from '@/lib/search/answer-text';
 import type { SearchResult } from '@/lib/search/search-types';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { formatSiteDateTime } from '@/lib/time/site-time';
-
-const CARD_CLASSES = 'flex-row items-center gap-3 p-2';
 
 function listBadges({ confidence, quality, clipExpired }: SearchResult): BadgeProps[] {
   const caveat = MATCH_CAVEATS[quality];
@@ -36,10 +35,9 @@ export function ResultCard({ result }: { result: SearchResult }) {
       onPress={() =>
         navigation.navigate('ClipPlayback', { eventId: result.eventId, at: result.at })
       }
-      className={CARD_CLASSES}
+      className="p-2"
     >
-      <EventThumbnail event={{ ...result, id: result.eventId }} />
-      <View className="flex-1 gap-0.5">
+      <ThumbnailRow thumbnail={<EventThumbnail event={{ ...result, id: result.eventId }} />}>
         <Text variant="heading" numberOfLines={2}>
           {result.cameraName}
         </Text>
@@ -49,20 +47,19 @@ export function ResultCard({ result }: { result: SearchResult }) {
             <Badge key={badge.label} {...badge} />
           ))}
         </View>
-      </View>
+      </ThumbnailRow>
     </Card>
   );
 }
 
 export function ResultCardSkeleton() {
   return (
-    <Card className={CARD_CLASSES}>
-      <Skeleton className={THUMBNAIL_CLASSES} />
-      <View className="flex-1 gap-2">
+    <Card className="p-2">
+      <ThumbnailRow thumbnail={<Skeleton className={THUMBNAIL_CLASSES} />} className="gap-2">
         <Skeleton className="h-4 w-1/2" />
         <Skeleton className="h-3 w-4/5" />
         <Skeleton className="h-5 w-2/5" />
-      </View>
+      </ThumbnailRow>
     </Card>
   );
 }

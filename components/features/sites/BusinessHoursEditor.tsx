@@ -34,10 +34,12 @@ function BusinessDayRow({ day, range, onPress }: BusinessDayRowProps) {
         day !== BUSINESS_DAYS[0] && 'border-t',
       )}
     >
-      <Text className="font-medium">{BUSINESS_DAY_NAMES[day]}</Text>
-      <Text color={range ? 'default' : 'muted'} className="flex-1 text-right">
-        {formatOpeningRange(range)}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+        <Text className="font-medium">{BUSINESS_DAY_NAMES[day]}</Text>
+        <Text color={range ? 'default' : 'muted'} className="shrink">
+          {formatOpeningRange(range)}
+        </Text>
+      </View>
       {onPress && <Icon name="chevronRight" color="muted" />}
     </View>
   );

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,18 +13,21 @@ import { SiteCard } from './SiteCard';
 
 interface SiteListProps {
   sites: Site[];
+  /** Scrolls with the list. */
+  header: ReactElement;
   onOpenSite: (siteId: string) => void;
   onAddSite: () => void;
   onRefresh: () => Promise<unknown>;
 }
 
-export function SiteList({ sites, onOpenSite, onAddSite, onRefresh }: SiteListProps) {
+export function SiteList({ sites, header, onOpenSite, onAddSite, onRefresh }: SiteListProps) {
   const { isOwner, isViewer } = usePermissions();
   const insets = useSafeAreaInsets();
   return (
     <FlashList
       data={sites}
       keyExtractor={({ id }) => id}
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}
       renderItem={({ item: site, index }) => (
@@ -33,6 +37,7 @@ export function SiteList({ sites, onOpenSite, onAddSite, onRefresh }: SiteListPr
           </View>
         </RowEntrance>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
           icon="site"

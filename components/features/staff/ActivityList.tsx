@@ -9,6 +9,7 @@ import { ListSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useSites } from '@/hooks/sites/useSites';
 import { useActivityLog } from '@/hooks/staff/useActivityLog';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import { useNow } from '@/hooks/useNow';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import type { Schemas } from '@/lib/api/types';
@@ -46,6 +47,7 @@ function ActivityRow({ entry }: { entry: Schemas['ActivityEntry'] }) {
 }
 
 export function ActivityList() {
+  const bottomInset = useBottomInset();
   const activityQuery = useActivityLog();
   const { data: entries, hasNextPage, isFetching, fetchNextPage } = activityQuery;
   return (
@@ -73,7 +75,7 @@ export function ActivityList() {
         </QueryState>
       }
       ListFooterComponent={
-        <View className="pb-10 pt-2">
+        <View className="pb-4 pt-2" style={{ marginBottom: bottomInset }}>
           <NextPageButton label="Show older entries" query={activityQuery} />
         </View>
       }

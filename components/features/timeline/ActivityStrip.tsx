@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 
 import { EventThumbnail } from '@/components/features/alerts/EventThumbnail';
 import { Banner } from '@/components/ui/Banner';
+import { CompactText } from '@/components/ui/CompactText';
 import { Pressable } from '@/components/ui/Pressable';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
@@ -101,13 +102,15 @@ function ActivityCard({ event, onPress }: { event: SiteEvent; onPress: () => voi
       onPress={onPress}
       className="w-28 gap-1"
     >
-      <EventThumbnail event={event} className="aspect-[8/5] w-full" />
-      <Text variant="caption" color="muted" isTabular>
-        <Text variant="caption" color={tone} className="font-semibold">
-          {label}
-        </Text>{' '}
-        {formatInTimeZone(event.startedAt, timeZone, 'h:mm')}
-      </Text>
+      <EventThumbnail event={event} className="aspect-[8/5]" />
+      <CompactText>
+        <Text variant="caption" color="muted" isTabular>
+          <Text variant="caption" color={tone} className="font-semibold">
+            {label}
+          </Text>{' '}
+          {formatInTimeZone(event.startedAt, timeZone, 'h:mm')}
+        </Text>
+      </CompactText>
     </Pressable>
   );
 }

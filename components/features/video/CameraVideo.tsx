@@ -12,6 +12,7 @@ import type { FullScreen } from '@/hooks/video/useFullScreen';
 import { usePlayheadTime } from '@/hooks/video/usePlayheadTime';
 import type { TimelineViewport } from '@/hooks/video/useTimelineViewport';
 import type { Camera, Schemas } from '@/lib/api/types';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { SECOND_MS } from '@/lib/time/durations';
 import {
   formatSiteDay,
@@ -123,7 +124,13 @@ function FullScreenControls({ playback }: { playback: CameraPlayback }) {
     <>
       <StepControls playback={playback} isOverVideo />
       <View className="flex-1 px-2">
-        <Text variant="label" color="white" isTabular numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="label"
+          color="white"
+          isTabular
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
           {formatSiteDay(time, timeZone)}, {formatSiteTimeWithSeconds(time, timeZone)}{' '}
           {formatZoneAbbreviation(time, timeZone)}
         </Text>

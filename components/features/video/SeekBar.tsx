@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { formatClockDuration, SECOND_MS } from '@/lib/time/durations';
 
 const ACCESSIBILITY_STEP_MS = 5 * SECOND_MS;
@@ -65,7 +66,7 @@ export function SeekBar({ positionMs, durationMs, onSeek }: SeekBarProps) {
         variant="caption"
         color="white"
         isTabular
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         className="pl-3"
       >
         {times.join(' / ')}
