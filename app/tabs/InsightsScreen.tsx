@@ -26,7 +26,7 @@ export function InsightsScreen() {
         skeleton={<InsightsSkeleton />}
         errorTitle="Insights didn’t load"
       >
-        {(insights) => <InsightsCards insights={insights} />}
+        {(insights) => <InsightsCards key={dayCount} insights={insights} />}
       </QueryState>
     </Screen>
   );

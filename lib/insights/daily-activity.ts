@@ -19,14 +19,14 @@ export function formatDay({ date }: DayActivity): string {
   return formatCalendarDate(date, 'EEE, MMM d');
 }
 
-export function findBusiestDay(days: DayActivity[]): DayActivity {
+function findBusiestDay(days: DayActivity[]): DayActivity {
   return days.reduce((busiest, day) =>
     countEvents([day]) >= countEvents([busiest]) ? day : busiest,
   );
 }
 
 /** Returns "12 events. Vehicles 8, People 4". */
-export function describeCounts(days: DayActivity[]): string {
+function describeCounts(days: DayActivity[]): string {
   const typeCounts = STACKED_TYPES.filter((type) => countEvents(days, [type]) > 0).map(
     (type) => `${EVENT_TYPES[type].pluralLabel} ${countEvents(days, [type])}`,
   );

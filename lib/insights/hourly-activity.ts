@@ -1,5 +1,5 @@
 import { formatCount } from '@/lib/format-count';
-import { WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
+import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
 import { formatTimeOfDay, serializeTimeOfDay } from '@/lib/time/time-of-day';
 
 const SUMMARIZED_CELL_COUNT = 3;
@@ -21,18 +21,24 @@ export function formatHourCell({ weekday, hour }: HourCell): string {
   return `${WEEKDAY_NAMES[weekday]}, ${formatHour(hour)} to ${formatHour(hour + 1)}`;
 }
 
-/** Lists the cells that have events, busiest first. */
-export function rankHourCells(hourlyCounts: number[][]): HourCell[] {
-  return hourlyCounts
-    .flatMap((counts, weekday) => counts.map((eventCount, hour) => ({ weekday, hour, eventCount })))
-    .filter(({ eventCount }) => eventCount > 0)
-    .sort((first, second) => second.eventCount - first.eventCount);
+/** Returns "Fri, 5 PM to 6 PM". */
+export function formatShortHourCell(cell: HourCell): string {
+  return formatHourCell(cell).replace(/^(\w{3})\w+/, '$1');
+}
+
+/** Lists every hour of the week, from Monday's first. */
+export function listHourCells(hourlyCounts: number[][]): HourCell[] {
+  return MONDAY_FIRST_WEEKDAYS.flatMap((weekday) =>
+    (hourlyCounts[weekday] ?? []).map((eventCount, hour) => ({ weekday, hour, eventCount })),
+  );
 }
 
 /** The heat map as text, for screen readers. */
-export function summarizeHourCells(rankedCells: HourCell[]): string {
-  const cells = rankedCells
+export function summarizeHourCells(cells: HourCell[]): string {
+  const busiestCells = cells
+    .filter(({ eventCount }) => eventCount > 0)
+    .sort((first, second) => second.eventCount - first.eventCount)
     .slice(0, SUMMARIZED_CELL_COUNT)
     .map((cell) => `${formatHourCell(cell)}, ${formatCount(cell.eventCount, 'event')}`);
-  return `Events by weekday and hour. Busiest: ${cells.join('; ')}.`;
+  return `Events by weekday and hour. Busiest: ${busiestCells.join('; ')}.`;
 }

@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { describeChange } from '@/lib/insights/daily-activity';
 import { mockApi } from '@/test/support/api-server';
@@ -14,6 +16,25 @@ async function openInsights(insights = buildInsights()) {
   const eventRequests = mockEvents([]);
   await renderApp({ routes: [{ name: 'SiteTabs', params: { screen: 'Insights' } }] });
   return { insightsRequests, eventRequests };
+}
+
+/** `position` is in a chart of 240 by 70 points, where a heat map cell is 10 by 10. */
+async function touchChart(
+  chartId: string,
+  gesture: 'tap' | 'drag',
+  position: { x: number; y: number },
+) {
+  const chart = await screen.findByTestId(chartId, { includeHiddenElements: true });
+  await act(async () =>
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 240, height: 70 } } }),
+  );
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`${chartId}-${gesture}`), [
+      { state: State.BEGAN, ...position },
+      { state: State.ACTIVE, ...position },
+      { state: State.END, ...position },
+    ]),
+  );
 }
 
 test('loads the chosen period', async () => {
@@ -38,9 +59,13 @@ test('each chart has a text summary for screen readers', async () => {
 });
 
 test.each([
-  ['a bar', /^Mon, Mar 15/, { from: '2027-03-15T05:00:00.000Z', to: '2027-03-16T05:00:00.000Z' }],
+  [
+    'the peak day',
+    /^Peak day: Mon, Mar 15/,
+    { from: '2027-03-15T05:00:00.000Z', to: '2027-03-16T05:00:00.000Z' },
+  ],
   ['a type', 'People: 4 events', { type: 'person' }],
-  ['the peak hour', /^Peak/, { weekday: '1', hour: '9' }],
+  ['the peak hour', /^Peak hour/, { weekday: '1', hour: '9' }],
   ['a camera', 'Front Gate: 12 events', { cameraId: 'camera-1' }],
   ['the filtered count', /AI filtered out 3 events/, { scope: 'rejected' }],
 ])('tapping %s opens its events', async (_description, name, expectedFilter) => {
@@ -53,14 +78,46 @@ test.each([
   );
 });
 
-test('tapping a heat map cell opens its events', async () => {
+test.each([
+  [
+    'a bar',
+    'daily-chart',
+    { x: 50, y: 0 },
+    { from: '2027-03-11T05:00:00.000Z', to: '2027-03-12T05:00:00.000Z' },
+  ],
+  ['a heat map cell', 'heat-map', { x: 235, y: 65 }, { weekday: '0', hour: '23' }],
+])('tapping %s opens its events', async (_description, chartId, position, expectedFilter) => {
   const { eventRequests } = await openInsights();
 
-  fireEvent.press(await screen.findByTestId('hour-cell-0-23', { includeHiddenElements: true }));
+  await touchChart(chartId, 'tap', position);
 
   await waitFor(() =>
-    expect(eventRequests[0]?.query).toMatchObject({ ...PERIOD_FILTER, weekday: '0', hour: '23' }),
+    expect(eventRequests[0]?.query).toMatchObject({ ...PERIOD_FILTER, ...expectedFilter }),
   );
+});
+
+test('a drag selects the cell under the finger', async () => {
+  await openInsights();
+
+  await touchChart('heat-map', 'drag', { x: 175, y: 45 });
+
+  expect(await screen.findByRole('button', { name: 'Fri, 5 PM to 6 PM, 0 events' })).toBeVisible();
+});
+
+test('a drag past the edge of a chart selects its last bar', async () => {
+  await openInsights();
+
+  await touchChart('daily-chart', 'drag', { x: 400, y: -50 });
+
+  expect(await screen.findByRole('button', { name: 'Tue, Mar 16, 0 events' })).toBeVisible();
+});
+
+test('Next hour selects the following cell', async () => {
+  await openInsights();
+
+  await pressButton('Next hour');
+
+  expect(await screen.findByRole('button', { name: /^Mon, 10 AM to 11 AM/ })).toBeVisible();
 });
 
 test('a period without events has an empty state', async () => {

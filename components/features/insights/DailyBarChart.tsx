@@ -1,20 +1,16 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
+import type { ChartSelection } from '@/hooks/insights/useChartSelection';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { EVENT_TYPES } from '@/lib/alerts/event-types';
-import {
-  countEvents,
-  describeCounts,
-  findBusiestDay,
-  formatDay,
-  STACKED_TYPES,
-} from '@/lib/insights/daily-activity';
+import { STACKED_TYPES } from '@/lib/insights/daily-activity';
 import type { DayActivity } from '@/lib/insights/insights-types';
 import { formatCalendarDate } from '@/lib/time/calendar-dates';
 
 import { AxisLabel } from './AxisLabel';
+import { ChartTouchArea } from './ChartTouchArea';
 
 const CHART_HEIGHT = 112;
 /** The share of a day's column that its bar fills. */
@@ -38,10 +34,10 @@ function DayAxis({ days }: { days: DayActivity[] }) {
 
 interface DailyBarChartProps {
   days: DayActivity[];
-  onPressDay: (day: DayActivity) => void;
+  selection: ChartSelection;
 }
 
-export function DailyBarChart({ days, onPressDay }: DailyBarChartProps) {
+export function DailyBarChart({ days, selection }: DailyBarChartProps) {
   const colors = useThemeColors();
   const [width, setWidth] = useState(0);
   const columnWidth = width / days.length;
@@ -60,6 +56,14 @@ export function DailyBarChart({ days, onPressDay }: DailyBarChartProps) {
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View
+        className="absolute -top-1.5 rounded-t-md bg-neutral/25"
+        style={{
+          left: selection.index * columnWidth,
+          width: columnWidth,
+          height: CHART_HEIGHT + 6,
+        }}
+      />
+      <View
         aria-hidden
         className="overflow-hidden border-b border-border"
         style={{ height: CHART_HEIGHT + 1 }}
@@ -67,7 +71,7 @@ export function DailyBarChart({ days, onPressDay }: DailyBarChartProps) {
         {width > 0 && (
           <BarChart
             stackData={stackData}
-            maxValue={countEvents([findBusiestDay(days)])}
+            maxValue={selection.maxCount}
             width={width}
             height={CHART_HEIGHT}
             barWidth={columnWidth * BAR_WIDTH_RATIO}
@@ -87,18 +91,7 @@ export function DailyBarChart({ days, onPressDay }: DailyBarChartProps) {
       <View aria-hidden className="flex-row justify-between pt-1">
         <DayAxis days={days} />
       </View>
-      {/* The chart's own bars have no accessibility labels, and a short one is too small to tap. */}
-      <View className="absolute inset-0 flex-row">
-        {days.map((day) => (
-          <Pressable
-            key={day.date}
-            role="button"
-            aria-label={`${formatDay(day)}: ${describeCounts([day])}`}
-            onPress={() => onPressDay(day)}
-            className="flex-1 rounded-md active:bg-neutral/20"
-          />
-        ))}
-      </View>
+      <ChartTouchArea testID="daily-chart" selection={selection} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
+import { useChartSelection } from '@/hooks/insights/useChartSelection';
 import { useOpenCountedEvents } from '@/hooks/insights/useOpenCountedEvents';
 import { EVENT_TYPES } from '@/lib/alerts/event-types';
 import { formatCount, formatNumber } from '@/lib/format-count';
@@ -18,6 +19,7 @@ import type { DayActivity, Insights } from '@/lib/insights/insights-types';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import { TONE_CLASSES } from '@/lib/theme/tones';
 
+import { ChartSelectionRow } from './ChartSelectionRow';
 import { DailyBarChart } from './DailyBarChart';
 
 export function DailyEventsCard({ insights }: { insights: Insights }) {
@@ -33,8 +35,15 @@ export function DailyEventsCard({ insights }: { insights: Insights }) {
     );
   }
 
+  const selection = useChartSelection({
+    items: days,
+    countItemEvents: (day) => countEvents([day]),
+    formatItem: formatDay,
+    onOpen: openDay,
+  });
+
   return (
-    <Card className="pb-1">
+    <Card className="pb-3">
       <View className="mb-3 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View
           accessible
@@ -47,7 +56,7 @@ export function DailyEventsCard({ insights }: { insights: Insights }) {
         </View>
         {change && <Badge {...change} className="self-center" />}
       </View>
-      <DailyBarChart days={days} onPressDay={openDay} />
+      <DailyBarChart days={days} selection={selection} />
       <View className="flex-row flex-wrap justify-between gap-x-1">
         {STACKED_TYPES.map((type) => {
           const { pluralLabel, tone } = EVENT_TYPES[type];
@@ -57,7 +66,7 @@ export function DailyEventsCard({ insights }: { insights: Insights }) {
               key={type}
               aria-label={`${pluralLabel}: ${formatCount(typeCount, 'event')}`}
               onPress={() => openEvents(pluralLabel, { type })}
-              className="min-h-14 justify-center"
+              className="min-h-14 min-w-11 justify-center"
             >
               <View className="flex-row items-center gap-1">
                 <View className={mergeClasses('h-2 w-2 rounded-full', TONE_CLASSES[tone].fill)} />
@@ -70,6 +79,7 @@ export function DailyEventsCard({ insights }: { insights: Insights }) {
           );
         })}
       </View>
+      <ChartSelectionRow selection={selection} unit="day" />
     </Card>
   );
 }

@@ -1,56 +1,66 @@
-import { Pressable, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import type { ChartSelection } from '@/hooks/insights/useChartSelection';
 import { useThemeColors } from '@/hooks/useThemeColors';
-import { formatHour, type HourCell } from '@/lib/insights/hourly-activity';
+import { formatHour, type HourCell, summarizeHourCells } from '@/lib/insights/hourly-activity';
 import { applyOpacity } from '@/lib/theme/colors';
 import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
 
 import { AxisLabel } from './AxisLabel';
+import { ChartTouchArea } from './ChartTouchArea';
 
 const LABELED_HOURS = [0, 6, 12, 18];
 /** Keeps an hour with one event distinct from an hour with none. */
 const MIN_CELL_OPACITY = 0.18;
 
 interface HourHeatMapProps {
-  hourlyCounts: number[][];
-  maxCount: number;
-  /** Read by screen readers instead of the 168 cells. */
-  summary: string;
-  onPressCell: (cell: HourCell) => void;
+  cells: HourCell[];
+  selection: ChartSelection;
 }
 
-export function HourHeatMap({ hourlyCounts, maxCount, summary, onPressCell }: HourHeatMapProps) {
+export function HourHeatMap({ cells, selection }: HourHeatMapProps) {
   const colors = useThemeColors();
 
   function getCellColor(eventCount: number) {
     if (eventCount === 0) return applyOpacity(colors.neutral, 0.1);
     return applyOpacity(
       colors.info,
-      MIN_CELL_OPACITY + ((1 - MIN_CELL_OPACITY) * eventCount) / maxCount,
+      MIN_CELL_OPACITY + ((1 - MIN_CELL_OPACITY) * eventCount) / selection.maxCount,
     );
   }
 
   return (
-    <View accessible role="img" aria-label={summary}>
-      {MONDAY_FIRST_WEEKDAYS.map((weekday) => (
-        <View key={weekday} aria-hidden className="flex-row items-center">
-          <AxisLabel label={WEEKDAY_NAMES[weekday].charAt(0)} className="w-4" />
-          {hourlyCounts[weekday]?.map((eventCount, hour) => (
-            <Pressable
-              key={hour}
-              testID={`hour-cell-${weekday}-${hour}`}
-              tabIndex={-1}
-              onPress={() => onPressCell({ weekday, hour, eventCount })}
-              className="h-[18px] flex-1 p-px active:opacity-40"
-            >
-              <View
-                className="flex-1 rounded-[3px]"
-                style={{ backgroundColor: getCellColor(eventCount) }}
-              />
-            </Pressable>
+    <View accessible role="img" aria-label={summarizeHourCells(cells)}>
+      <View aria-hidden className="flex-row">
+        <View className="w-4 justify-around">
+          {MONDAY_FIRST_WEEKDAYS.map((weekday) => (
+            <AxisLabel key={weekday} label={WEEKDAY_NAMES[weekday].charAt(0)} />
           ))}
         </View>
-      ))}
+        <View className="flex-1">
+          {MONDAY_FIRST_WEEKDAYS.map((weekday) => (
+            <View key={weekday} className="h-5 flex-row">
+              {cells
+                .filter((cell) => cell.weekday === weekday)
+                .map((cell) => (
+                  <View
+                    key={cell.hour}
+                    style={[styles.cell, { backgroundColor: getCellColor(cell.eventCount) }]}
+                  >
+                    {cell === cells[selection.index] && (
+                      <View className="absolute -inset-0.5 rounded-[5px] border-2 border-foreground" />
+                    )}
+                  </View>
+                ))}
+            </View>
+          ))}
+          <ChartTouchArea
+            testID="heat-map"
+            selection={selection}
+            rowCount={MONDAY_FIRST_WEEKDAYS.length}
+          />
+        </View>
+      </View>
       <View aria-hidden className="flex-row pl-4 pt-1">
         {LABELED_HOURS.map((hour) => (
           <AxisLabel key={hour} label={formatHour(hour)} className="flex-1" />
@@ -59,3 +69,7 @@ export function HourHeatMap({ hourlyCounts, maxCount, summary, onPressCell }: Ho
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flex: 1, margin: 1, borderRadius: 3 },
+});
