@@ -3,7 +3,6 @@
 mod access;
 mod activity;
 mod arming;
-mod arming_properties;
 mod auth;
 mod camera_setup;
 mod cameras;
