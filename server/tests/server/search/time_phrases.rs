@@ -35,6 +35,20 @@ fn reads_days_and_their_parts() {
 }
 
 #[test]
+fn early_morning_starts_at_midnight() {
+    assert_interpretations(
+        "
+        early morning => 3/16..3/16 09:00
+        early this morning => 3/16..3/16 09:00
+        early yesterday morning => 3/15..3/15 09:00
+        early last friday morning => 3/12..3/12 09:00
+        friday early in the morning => 3/12..3/12 09:00
+        since early this morning => 3/16..3/16 15:30
+    ",
+    );
+}
+
+#[test]
 fn takes_the_latest_weekday_that_has_begun() {
     assert_interpretations(
         "

@@ -8,6 +8,9 @@ use super::clock::parse_clock;
 use super::expression::{DayPart, Period, TimeOfDay, Unit};
 use super::periods::{parse_count, parse_period, starts_with_time_of_day};
 
+/// How many atoms before "morning" the word "early" can be.
+const MAX_MODIFIER_DISTANCE: usize = 3;
+
 #[derive(Clone, Debug, PartialEq)]
 pub enum PartValue {
     Period(Period),
@@ -57,7 +60,7 @@ pub fn find_parts(atoms: &[Atom]) -> Vec<Part> {
                 let end = atoms.len() - rest.len();
                 parts.push(Part {
                     preposition,
-                    value,
+                    value: apply_early_modifier(value, &atoms[..index]),
                     atom_range: index..end,
                 });
                 index = end;
@@ -66,6 +69,18 @@ pub fn find_parts(atoms: &[Atom]) -> Vec<Part> {
         }
     }
     parts
+}
+
+/// A day can stand between the two words, as in "early last sunday morning".
+fn apply_early_modifier(value: PartValue, preceding: &[Atom]) -> PartValue {
+    let mut nearest_atoms = preceding.iter().rev().take(MAX_MODIFIER_DISTANCE);
+    let is_early = nearest_atoms.any(|atom| matches!(atom, Word("early")));
+    match value {
+        PartValue::DayPart(DayPart::Morning) if is_early => {
+            PartValue::DayPart(DayPart::EarlyMorning)
+        }
+        value => value,
+    }
 }
 
 fn find_preposition(preceding: &[Atom]) -> Option<Preposition> {
@@ -105,9 +120,6 @@ fn parse_part<'a>(
         return Some((PartValue::Time(time), rest));
     }
     let (day_part, rest) = match atoms {
-        [Word("early"), Atom::DayPart(DayPart::Morning), rest @ ..] => {
-            (DayPart::EarlyMorning, rest)
-        }
         [Atom::DayPart(day_part), rest @ ..] => (*day_part, rest),
         [Atom::Unit(Unit::Night), rest @ ..] => (DayPart::Night, rest),
         [Word("this"), Word("am"), rest @ ..] => (DayPart::Morning, rest),
