@@ -14,7 +14,7 @@ import { parseOptions } from './options';
 import { checkPortsAreFree, checkPrerequisites } from './prerequisites';
 import { formatSummary } from './summary';
 
-const PORTS = { api: 4000, console: 4010, expo: 8081 };
+const PORTS = { api: 4000, console: 4010, rtsp: 4554, expo: 8081 };
 const DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, '.data/dev');
 const SEED_MARKER_PATH = path.join(DATA_DIRECTORY, 'seeded');
 
@@ -35,6 +35,7 @@ async function runDevelopmentEnvironment() {
     directory: DATA_DIRECTORY,
     apiPort: PORTS.api,
     consolePort: PORTS.console,
+    rtspPort: PORTS.rtsp,
     publicHost,
     serverSettings: { YARDLIGHT_PASSKEY_ORIGIN: `http://localhost:${PORTS.expo}` },
   });

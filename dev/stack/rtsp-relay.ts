@@ -25,13 +25,13 @@ type PacketEmitter = EventEmitter<Record<string, [packet: Buffer]>>;
 export type RtspRelay = Awaited<ReturnType<typeof startRtspRelay>>;
 
 /** A minimal RTSP server over TCP: forwards each publisher's packets to the readers of its path. */
-export async function startRtspRelay() {
+export async function startRtspRelay(listenPort = 0) {
   const streams = new Map<string, Stream>();
   const packets: PacketEmitter = new EventEmitter();
   const server = net.createServer({ noDelay: true }, (socket) =>
     serveConnection(socket, streams, packets),
   );
-  const { port, stop } = await startListener(server);
+  const { port, stop } = await startListener(server, listenPort);
   return {
     getStreamUrl: (streamName: string) => `rtsp://${LOOPBACK_ADDRESS}:${port}/${streamName}`,
     isPublished: (streamName: string) => streams.has(streamName),

@@ -26,6 +26,8 @@ export interface StackOptions {
   directory: string;
   apiPort?: number;
   consolePort?: number;
+  /** A gateway stores the address of each camera that is added in the app, port included. */
+  rtspPort?: number;
   /** This computer's address on the local network. It opens the API and S3 to that network. */
   publicHost?: string;
   profile?: CargoProfile;
@@ -61,7 +63,7 @@ export async function startStack(options: StackOptions) {
   const center = await addService(
     startMonitoringCenter(`http://${LOOPBACK_ADDRESS}:${serverPort}`),
   );
-  const relay = await addService(startRtspRelay());
+  const relay = await addService(startRtspRelay(options.rtspPort));
   const s3 = await addService(startS3(directory, listenAddress, profile));
   const smtp = await addService(startSmtpSink());
 
