@@ -12,8 +12,6 @@ export const RECORDER_LOGIN = { username: 'admin', password: 'demo-4321' };
 
 const SCOPES = ['name/Demo%20recorder', 'hardware/NVR-4'];
 
-export type OnvifRecorder = Awaited<ReturnType<typeof startOnvifRecorder>>;
-
 /**
  * An ONVIF recorder with a demo camera on each channel. It answers discovery probes on a
  * loopback port, so nothing is sent to the local network.

@@ -5,8 +5,6 @@ import { pipeline, Transform } from 'node:stream';
 
 import { findFreePort, LOOPBACK_ADDRESS, startListener } from '@/dev/stack/network';
 
-export type FaultProxy = Awaited<ReturnType<typeof startFaultProxy>>;
-
 /** For each protocol, a server that answers everything with a temporary error. */
 const ERROR_SERVERS = {
   http: () => http.createServer((_, response) => response.writeHead(503).end()),
