@@ -11,6 +11,8 @@ use crate::database::store_as_json;
 const CLIP_PADDING: Duration = Duration::from_secs(5);
 /// The time in which a frame reaches the gateway's disk.
 const RECORDING_DELAY: Duration = Duration::from_secs(1);
+/// The first clip of an alert waits for this much video of the event, so that it shows the subject.
+const MIN_SUBJECT_DURATION: Duration = Duration::from_millis(500);
 /// Keeps the first upload short when an event alerts long after it starts, as loitering does.
 const MAX_FIRST_CLIP_DURATION: Duration = Duration::from_secs(10);
 /// Leaves time for the verdict, so that an alert's first clip does not wait for a substream clip.
@@ -88,7 +90,8 @@ pub fn plan_clip(
         (None, Some(span)) => (now, span.to + span.duration().max(CLIP_PADDING)),
         (None, None) if event.is_alert => {
             queue = ClipQueue::FirstAlertClip;
-            (now.min(from + MAX_FIRST_CLIP_DURATION), now)
+            let due_at = event.started_at + MIN_SUBJECT_DURATION + RECORDING_DELAY;
+            (now.min(from + MAX_FIRST_CLIP_DURATION), due_at)
         }
         (None, None) => (now, event.started_at + BACKGROUND_DELAY),
     };

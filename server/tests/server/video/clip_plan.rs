@@ -25,13 +25,22 @@ fn build_open_alert() -> ClipEvent {
 }
 
 #[test]
-fn new_alert_is_requested_at_once() {
-    let plan = plan_clip(build_open_alert(), None, at_second(101)).unwrap();
+fn first_clip_of_an_alert_waits_until_its_subject_is_on_disk() {
+    let plan = plan_clip(build_open_alert(), None, at_second(100)).unwrap();
 
-    assert_eq!(plan.range, build_range(StreamKind::Main, 95, 101));
+    assert_eq!(plan.due_at, at_second(101) + SECOND / 2);
+}
+
+#[test]
+fn first_clip_of_an_alert_runs_to_the_present_in_its_own_queue() {
+    let plan = plan_clip(build_open_alert(), None, at_second(102)).unwrap();
+
     assert_eq!(
-        (plan.queue, plan.due_at),
-        (ClipQueue::FirstAlertClip, at_second(101))
+        (plan.range, plan.queue),
+        (
+            build_range(StreamKind::Main, 95, 102),
+            ClipQueue::FirstAlertClip
+        )
     );
 }
 
