@@ -1,14 +1,14 @@
-//! Decoded frames from ffmpeg. Its `tee` muxer writes the `framecrc` header lines, then for each
-//! frame one `framecrc` line and the raw pixels.
+//! Decoded frames from ffmpeg. Its `tee` muxer writes a comment and a YUV4MPEG2 header line, then
+//! for each frame a line with its time in milliseconds, the line `FRAME` and the raw pixels.
 
 use std::time::Duration;
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
 use tokio::io::{AsyncBufReadExt, AsyncRead, AsyncReadExt, BufReader};
 use yardlight_vision::{ANALYSIS_FPS, ANALYSIS_LONG_SIDE, Frame, FrameSize};
 
-const DIMENSIONS_PREFIX: &str = "#dimensions 0:";
-const PRESENTATION_TIME_COLUMN: usize = 2;
+const HEADER_PREFIX: &str = "YUV4MPEG2 ";
+const FRAME_MARKER: &[u8; 6] = b"FRAME\n";
 
 /// Returns the ffmpeg output options that write what `FrameReader` reads to `file_descriptor`.
 pub fn build_frame_output_arguments(file_descriptor: u8) -> Vec<String> {
@@ -19,8 +19,8 @@ pub fn build_frame_output_arguments(file_descriptor: u8) -> Vec<String> {
          :force_original_aspect_ratio=decrease:force_divisible_by=2"
     );
     let outputs = format!(
-        "[f=framecrc:flush_packets=1]pipe:{file_descriptor}|\
-         [f=rawvideo:flush_packets=1]pipe:{file_descriptor}"
+        "[f=mkvtimestamp_v2:flush_packets=1]pipe:{file_descriptor}|\
+         [f=yuv4mpegpipe:flush_packets=1]pipe:{file_descriptor}"
     );
     #[rustfmt::skip]
     let arguments = [
@@ -32,7 +32,8 @@ pub fn build_frame_output_arguments(file_descriptor: u8) -> Vec<String> {
         // The encoder's frame threads would each hold a frame back.
         "-threads", "1",
         "-pix_fmt", "yuv420p",
-        "-c:v", "rawvideo",
+        // Unlike `rawvideo`, this encoder does not copy the pixels.
+        "-c:v", "wrapped_avframe",
         "-f", "tee", &outputs,
     ];
     arguments.map(String::from).into()
@@ -57,6 +58,9 @@ impl<R: AsyncRead + Unpin> FrameReader<R> {
             return Ok(None);
         };
         let size = self.size.context("ffmpeg wrote no frame dimensions")?;
+        let mut marker = [0; FRAME_MARKER.len()];
+        self.reader.read_exact(&mut marker).await?;
+        ensure!(&marker == FRAME_MARKER, "invalid frame marker {marker:?}");
         let mut pixels = vec![0; size.byte_count()];
         self.reader.read_exact(&mut pixels).await?;
         Ok(Some((stream_time, Frame::from_yuv420p(size, pixels)?)))
@@ -68,27 +72,29 @@ impl<R: AsyncRead + Unpin> FrameReader<R> {
             if self.reader.read_line(&mut line).await? == 0 {
                 return Ok(None);
             }
-            if let Some(dimensions) = line.strip_prefix(DIMENSIONS_PREFIX) {
-                self.size = parse_dimensions(dimensions);
+            if let Some(header) = line.strip_prefix(HEADER_PREFIX) {
+                self.size = parse_frame_size(header);
             } else if !line.starts_with('#') {
                 let time = parse_frame_time(&line)
-                    .with_context(|| format!("invalid frame line {line:?}"))?;
+                    .with_context(|| format!("invalid frame time {line:?}"))?;
                 return Ok(Some(time));
             }
         }
     }
 }
 
-fn parse_dimensions(text: &str) -> Option<FrameSize> {
-    let (width, height) = text.trim().split_once('x')?;
+fn parse_frame_size(header: &str) -> Option<FrameSize> {
+    let parse_parameter = |tag: char| {
+        let mut parameters = header.split_whitespace();
+        parameters.find_map(|parameter| parameter.strip_prefix(tag)?.parse().ok())
+    };
     Some(FrameSize {
-        width: width.parse().ok()?,
-        height: height.parse().ok()?,
+        width: parse_parameter('W')?,
+        height: parse_parameter('H')?,
     })
 }
 
 fn parse_frame_time(line: &str) -> Option<Duration> {
-    let column = line.split(',').nth(PRESENTATION_TIME_COLUMN)?;
-    let millis: i64 = column.trim().parse().ok()?;
+    let millis: i64 = line.trim().parse().ok()?;
     Some(Duration::from_millis(millis.try_into().unwrap_or(0)))
 }

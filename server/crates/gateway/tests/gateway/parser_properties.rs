@@ -95,9 +95,9 @@ proptest! {
     fn no_pixels_are_mistaken_for_a_frame_line(
         frames in vec((any::<u32>(), vec(any::<u8>(), FRAME_SIZE.byte_count())), 0..4),
     ) {
-        let mut output = format!("#tb 0: 1/1000\n#dimensions 0: {FRAME_SIZE}\n").into_bytes();
+        let mut output = b"# timecode format v2\nYUV4MPEG2 W16 H16 F1000:1 Ip\n".to_vec();
         for (millis, pixels) in &frames {
-            output.extend(format!("0, {millis}, {millis}, 200, 384, 0x00000000\n").bytes());
+            output.extend(format!("{millis}\nFRAME\n").bytes());
             output.extend(pixels);
         }
 
