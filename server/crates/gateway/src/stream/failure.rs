@@ -15,6 +15,7 @@ const FAILURE_PATTERNS: &[(&str, CameraFailure)] = &[
     ),
     ("Connection to tcp://", CameraFailure::Unreachable),
     ("Failed to resolve hostname", CameraFailure::Unreachable),
+    ("certificate", CameraFailure::Unreachable),
 ];
 
 #[derive(Clone, Debug, PartialEq, thiserror::Error)]

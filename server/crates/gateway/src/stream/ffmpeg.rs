@@ -1,30 +1,41 @@
-use std::net::Ipv4Addr;
+use std::net::IpAddr;
 use std::path::{Path, PathBuf};
 
 use anyhow::{Context, ensure};
 use tokio::process::Command;
 use yardlight_protocol::StreamUrl;
 
+/// Every local user can read a command line, so the URL and its login are in a script for the
+/// `concat` demuxer, on standard input.
 #[rustfmt::skip]
 const INPUT_ARGUMENTS: &[&str] = &[
     "-nostdin",
     "-v", "repeat+error",
-    "-rtsp_transport", "tcp",
-    "-timeout", "5000000",
-    "-allowed_media_types", "video",
+    "-protocol_whitelist", "pipe,tcp,tls",
     "-codec_whitelist", "h264,hevc",
     "-threads", "1",
-    // Probing ends at the first keyframe, which can be a minute away.
     "-fpsprobesize", "0",
-    "-analyzeduration", "70M",
-    "-probesize", "80M",
+    "-f", "concat",
+    // Allows a URL and options in the script.
+    "-safe", "0",
+    "-i", "pipe:0",
+];
+
+const RTSP_OPTIONS: &[(&str, &str)] = &[
+    ("rtsp_transport", "tcp"),
+    ("timeout", "5000000"),
+    ("allowed_media_types", "video"),
+    // Probing ends at the first keyframe, which can be a minute away.
+    ("fpsprobesize", "0"),
+    ("analyzeduration", "70M"),
+    ("probesize", "80M"),
 ];
 
 /// The installed ffmpeg program.
 #[derive(Clone)]
 pub struct Ffmpeg {
     path: PathBuf,
-    /// Older releases verify no certificate, and refuse the option.
+    /// Releases before 8.0 verify no certificate, and lack the option.
     has_tls_verify_option: bool,
 }
 
@@ -52,15 +63,30 @@ impl Ffmpeg {
         })
     }
 
-    /// Returns a command that reads `url`, to which the caller adds outputs.
-    pub(super) fn build_input_command(&self, url: &StreamUrl) -> Command {
+    /// Returns a command that reads the script of `build_input_script`. The caller adds outputs.
+    pub(super) fn build_input_command(&self) -> Command {
         let mut command = Command::new(&self.path);
-        command.args(INPUT_ARGUMENTS);
-        // A camera that is addressed by IP has a self-signed certificate.
-        if self.has_tls_verify_option && url.host().parse::<Ipv4Addr>().is_ok() {
-            command.args(["-tls_verify", "0"]);
-        }
-        command.arg("-i").arg(url.expose_secret());
+        // ffmpeg would open an `rtsps` camera through this proxy.
+        command.env_remove("http_proxy").args(INPUT_ARGUMENTS);
         command
+    }
+
+    /// Never log the result.
+    pub(super) fn build_input_script(&self, url: &StreamUrl) -> String {
+        let mut options = RTSP_OPTIONS.to_vec();
+        if self.has_tls_verify_option {
+            // A camera that is addressed by IP has a self-signed certificate.
+            let is_ip_address = url
+                .host()
+                .trim_matches(['[', ']'])
+                .parse::<IpAddr>()
+                .is_ok();
+            options.push(("tls_verify", if is_ip_address { "0" } else { "1" }));
+        }
+        let mut script = format!("file '{}'\n", url.expose_secret().replace('\'', r"'\''"));
+        for (name, value) in options {
+            script += &format!("option {name} {value}\n");
+        }
+        script
     }
 }

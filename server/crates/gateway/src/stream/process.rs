@@ -1,3 +1,5 @@
+use std::io::Write;
+use std::net::Shutdown;
 use std::os::fd::OwnedFd;
 use std::process::Stdio;
 use std::time::Duration;
@@ -35,7 +37,7 @@ impl StreamProcess {
         url: &StreamUrl,
         outputs: StreamOutputs,
     ) -> std::io::Result<(Self, ChildStdout, FrameReader<UnixStream>)> {
-        let mut command = ffmpeg.build_input_command(url);
+        let mut command = ffmpeg.build_input_command();
         if outputs != StreamOutputs::Frames {
             command.args(recording::OUTPUT_ARGUMENTS).arg("pipe:1");
         }
@@ -43,10 +45,12 @@ impl StreamProcess {
             command.args(build_frame_output_arguments(STANDARD_INPUT_DESCRIPTOR));
         }
 
-        // A child inherits only three descriptors, so a socket in place of the unused standard
-        // input carries the second output.
-        let (frame_socket, child_socket) = std::os::unix::net::UnixStream::pair()?;
+        // A child inherits only three descriptors, so its standard input is a socket, which
+        // carries the script to it and the frames from it.
+        let (mut frame_socket, child_socket) = std::os::unix::net::UnixStream::pair()?;
         frame_socket.set_nonblocking(true)?;
+        frame_socket.write_all(ffmpeg.build_input_script(url).as_bytes())?;
+        frame_socket.shutdown(Shutdown::Write)?;
         let mut child = command
             .stdin(OwnedFd::from(child_socket))
             .stdout(Stdio::piped())
