@@ -23,6 +23,10 @@ impl ClockOffset {
     pub fn apply_to(self, local_time: Timestamp) -> Timestamp {
         Timestamp::from_millis(local_time.as_millis() + self.0)
     }
+
+    pub fn abs_diff(self, other: Self) -> Duration {
+        Duration::from_millis(self.0.abs_diff(other.0))
+    }
 }
 
 #[derive(Clone, Debug)]
@@ -57,25 +61,16 @@ impl Clock {
         *self.offset.borrow()
     }
 
-    pub async fn wait_for_offset(&self) -> ClockOffset {
-        let mut receiver = self.offset.subscribe();
-        let offset = receiver.wait_for(Option::is_some).await;
-        offset
-            .expect("`self` holds the sender")
-            .expect("`wait_for` matched `Some`")
-    }
-
     /// Takes a measurement that has just completed: `server_time` was read during `round_trip`.
     pub fn synchronize(&self, server_time: Timestamp, round_trip: Duration) {
         let uncertainty = round_trip / 2;
-        let measured_millis =
-            (server_time + uncertainty).as_millis() - self.local_now().as_millis();
-        let is_within_tolerance = self.offset().is_some_and(|offset| {
-            Duration::from_millis(offset.0.abs_diff(measured_millis))
-                <= uncertainty + DRIFT_TOLERANCE
-        });
+        let measured =
+            ClockOffset((server_time + uncertainty).as_millis() - self.local_now().as_millis());
+        let is_within_tolerance = self
+            .offset()
+            .is_some_and(|offset| offset.abs_diff(measured) <= uncertainty + DRIFT_TOLERANCE);
         if !is_within_tolerance {
-            self.offset.send_replace(Some(ClockOffset(measured_millis)));
+            self.offset.send_replace(Some(measured));
         }
     }
 }

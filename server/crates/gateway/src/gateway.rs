@@ -1,9 +1,8 @@
 use std::fs::File;
 use std::path::Path;
-use std::time::Duration;
 
 use anyhow::{Context, bail};
-use sqlx::SqlitePool;
+use rustix::process::{Resource, Rlimit, getrlimit, setrlimit};
 use tokio::task::JoinSet;
 use tokio_util::sync::CancellationToken;
 use yardlight_protocol::Timestamp;
@@ -11,11 +10,11 @@ use yardlight_vision::Detector;
 
 use crate::analysis::DetectorPool;
 use crate::cameras::{CameraManager, CameraServices, CameraSetup, run_relocation};
-use crate::clock::Clock;
+use crate::clock_checkpoint::{Uptime, restore_clock, run_clock_checkpoints};
 use crate::config::Config;
 use crate::control::ControlClient;
 use crate::database::{create_private_directory, open_database};
-use crate::identity::{load_identity, save_clock_checkpoint};
+use crate::identity::load_identity;
 use crate::onvif::Discovery;
 use crate::recording::{Recorder, RecorderSettings};
 use crate::server_client::ServerClient;
@@ -23,20 +22,16 @@ use crate::stream::Ffmpeg;
 use crate::tracks::{TrackQueue, TrackUploader};
 use crate::uplink::Uplink;
 
-const CLOCK_CHECKPOINT_INTERVAL: Duration = Duration::from_secs(60);
-
 /// Runs until `shutdown` is canceled. Then it ends ffmpeg, closes open tracks and saves the queue.
 pub async fn run_gateway(config: Config, shutdown: CancellationToken) -> anyhow::Result<()> {
+    raise_descriptor_limit();
     let ffmpeg = Ffmpeg::inspect(&config.ffmpeg_path).await?;
     let detectors = load_detectors(&config)?;
     let _directory_lock = lock_directory(&config.data_directory)?;
     let database = open_database(&config.data_directory).await?;
     let identity = load_identity(&database).await?;
+    let clock = restore_clock(&database, Timestamp::now(), Uptime::read()).await?;
 
-    let clock = Clock::starting_at(estimate_start_time(
-        Timestamp::now(),
-        identity.clock_checkpoint,
-    ));
     let server = ServerClient::new(config.server_url.clone(), identity.token.clone())?;
     let recorder = Recorder::open(
         RecorderSettings::from(&config),
@@ -88,7 +83,7 @@ pub async fn run_gateway(config: Config, shutdown: CancellationToken) -> anyhow:
     endless_tasks.spawn(uploader.run());
     endless_tasks.spawn(recorder.run_retention());
     endless_tasks.spawn(run_relocation(cameras.clone(), discovery));
-    endless_tasks.spawn(save_clock_checkpoints(database, clock));
+    endless_tasks.spawn(run_clock_checkpoints(database, clock));
     let ended_task = shutdown
         .run_until_cancelled(endless_tasks.join_next())
         .await
@@ -106,21 +101,15 @@ pub async fn run_gateway(config: Config, shutdown: CancellationToken) -> anyhow:
     Ok(())
 }
 
-/// A system time before the last checkpoint is stale, as on a board without a clock battery.
-/// Starting after the checkpoint keeps new video from overlapping what is already recorded.
-pub fn estimate_start_time(system_time: Timestamp, checkpoint: Option<Timestamp>) -> Timestamp {
-    match checkpoint {
-        Some(checkpoint) if system_time < checkpoint => checkpoint + CLOCK_CHECKPOINT_INTERVAL,
-        _ => system_time,
-    }
-}
-
-async fn save_clock_checkpoints(database: SqlitePool, clock: Clock) {
-    loop {
-        tokio::time::sleep(CLOCK_CHECKPOINT_INTERVAL).await;
-        if let Err(error) = save_clock_checkpoint(&database, clock.now()).await {
-            tracing::warn!(%error, "cannot save the clock checkpoint");
-        }
+/// systemd's default soft limit is 1,024 descriptors, and each camera takes about 12.
+fn raise_descriptor_limit() {
+    let maximum = getrlimit(Resource::Nofile).maximum;
+    let limit = Rlimit {
+        current: maximum,
+        maximum,
+    };
+    if let Err(error) = setrlimit(Resource::Nofile, limit) {
+        tracing::warn!(%error, "cannot raise RLIMIT_NOFILE");
     }
 }
 

@@ -1,14 +1,13 @@
-//! What the gateway remembers about itself across restarts.
+//! The gateway's token and its latest pairing.
 
 use sqlx::SqlitePool;
-use yardlight_protocol::{OrgId, Pairing, SiteId, Timestamp};
+use yardlight_protocol::{OrgId, Pairing, SiteId};
 
 #[derive(sqlx::FromRow)]
 pub struct Identity {
     pub token: String,
     org_id: Option<OrgId>,
     site_id: Option<SiteId>,
-    pub clock_checkpoint: Option<Timestamp>,
 }
 
 impl Identity {
@@ -30,7 +29,7 @@ pub async fn load_identity(database: &SqlitePool) -> sqlx::Result<Identity> {
         .bind(generate_token())
         .execute(database)
         .await?;
-    sqlx::query_as("SELECT token, org_id, site_id, clock_checkpoint FROM identity")
+    sqlx::query_as("SELECT token, org_id, site_id FROM identity")
         .fetch_one(database)
         .await
 }
@@ -48,14 +47,6 @@ pub async fn save_pairing(database: &SqlitePool, pairing: Pairing) -> sqlx::Resu
     sqlx::query("UPDATE identity SET org_id = ?, site_id = ?")
         .bind(pairing.org_id)
         .bind(pairing.site_id)
-        .execute(database)
-        .await?;
-    Ok(())
-}
-
-pub async fn save_clock_checkpoint(database: &SqlitePool, now: Timestamp) -> sqlx::Result<()> {
-    sqlx::query("UPDATE identity SET clock_checkpoint = ?")
-        .bind(now)
         .execute(database)
         .await?;
     Ok(())

@@ -5,6 +5,7 @@ pub mod analysis;
 mod backoff;
 pub mod cameras;
 pub mod clock;
+pub mod clock_checkpoint;
 pub mod config;
 mod control;
 pub mod database;

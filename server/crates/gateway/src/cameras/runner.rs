@@ -4,6 +4,7 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use tokio::net::UnixStream;
+use tokio::process::ChildStdout;
 use tokio::sync::watch;
 use tokio::time::{Instant, sleep};
 use tokio_util::io::InspectReader;
@@ -17,7 +18,7 @@ use super::{CameraDefinition, CameraHealth};
 use crate::analysis::{DetectorPool, LiveAnalysis, TimedFrame};
 use crate::backoff::Backoff;
 use crate::clock::Clock;
-use crate::recording::Recorder;
+use crate::recording::{Recorder, StreamRecorder};
 use crate::server_client::ServerClient;
 use crate::stream::{Ffmpeg, FrameReader, StreamFailure, StreamOutputs, StreamProcess};
 use crate::tracks::TrackQueue;
@@ -99,11 +100,12 @@ impl CameraRunner {
     }
 
     async fn supervise_stream(&self, kind: StreamKind, url: &StreamUrl, outputs: StreamOutputs) {
+        let recorder = StreamRecorder::start(self.services.recorder.clone(), self.camera_id, kind);
         let mut backoff = Backoff::new(MAX_RECONNECT_DELAY);
         while !self.stop.is_cancelled() {
             let started_at = Instant::now();
-            let Err(failure) = self.pull_stream(kind, url, outputs).await else {
-                return;
+            let Err(failure) = self.pull_stream(kind, url, outputs, &recorder).await else {
+                break;
             };
             let is_new_cause = self.health.stream_failure(kind) != Some(failure.cause);
             if is_new_cause {
@@ -120,6 +122,7 @@ impl CameraRunner {
             };
             self.stop.run_until_cancelled(sleep(delay)).await;
         }
+        recorder.close().await;
     }
 
     /// Runs one ffmpeg process. Returns `Ok` only when the camera is stopped.
@@ -128,15 +131,11 @@ impl CameraRunner {
         kind: StreamKind,
         url: &StreamUrl,
         outputs: StreamOutputs,
+        recorder: &StreamRecorder,
     ) -> Result<(), StreamFailure> {
         let (mut process, recording, frames) =
             StreamProcess::spawn(&self.services.ffmpeg, url, outputs)
                 .map_err(StreamFailure::no_video)?;
-        let recording = InspectReader::new(recording, |bytes: &[u8]| {
-            if !bytes.is_empty() {
-                self.health.record_data(kind);
-            }
-        });
         let supervision = async {
             let result = tokio::select! {
                 biased;
@@ -152,12 +151,31 @@ impl CameraRunner {
         };
         let (result, (), ()) = tokio::join!(
             supervision,
-            self.services
-                .recorder
-                .record_stream(self.camera_id, kind, recording),
+            self.record_output(kind, recorder, recording),
             self.publish_frames(frames),
         );
         result
+    }
+
+    /// Reads `output` to its end whatever fails, since a full pipe would also stop the analysis.
+    /// Bytes that are discarded do not count as data, so `wait_for_stall` then ends the process.
+    async fn record_output(
+        &self,
+        kind: StreamKind,
+        recorder: &StreamRecorder,
+        mut output: ChildStdout,
+    ) {
+        let input = InspectReader::new(&mut output, |bytes: &[u8]| {
+            if !bytes.is_empty() {
+                self.health.record_data(kind);
+            }
+        });
+        if let Err(error) = recorder.record_connection(input).await {
+            tracing::error!(stream = %kind, "cannot record the stream: {error:#}");
+            tokio::io::copy(&mut output, &mut tokio::io::sink())
+                .await
+                .ok();
+        }
     }
 
     async fn wait_for_stall(&self, kind: StreamKind, outputs: StreamOutputs) {

@@ -6,8 +6,8 @@ use anyhow::{Context, ensure};
 use tokio::io::AsyncWriteExt;
 use tokio::process::Command;
 
-/// The ffmpeg output options that produce what `Recorder::record_stream` reads: the video track,
-/// not re-encoded, as a fragment at every keyframe and at least every 0.5 s.
+/// The ffmpeg output options that produce what `StreamRecorder` reads: the video track,
+/// not re-encoded, in fragments that end before a keyframe or after just over 0.5 s.
 #[rustfmt::skip]
 pub const OUTPUT_ARGUMENTS: &[&str] = &[
     "-map", "0:v:0",
@@ -15,10 +15,14 @@ pub const OUTPUT_ARGUMENTS: &[&str] = &[
     "-c", "copy",
     "-f", "mp4",
     "-movflags", "frag_keyframe+empty_moov+default_base_moof+skip_trailer",
-    "-frag_duration", "500000",
+    // 0.5 s would divide the usual keyframe intervals evenly, and leave no short fragment.
+    "-frag_duration", "510000",
     "-video_track_timescale", "90000",
     "-flush_packets", "1",
 ];
+
+/// Under `-frag_duration`, so only a keyframe can have ended a fragment this short.
+pub const SHORT_FRAGMENT_DURATION: Duration = Duration::from_millis(500);
 
 const CONVERSION_TIMEOUT: Duration = Duration::from_secs(20);
 

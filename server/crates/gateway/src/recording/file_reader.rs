@@ -4,6 +4,7 @@ use std::fs::File;
 use std::io;
 use std::os::unix::fs::FileExt;
 use std::path::Path;
+use std::time::Duration;
 
 use anyhow::Context;
 use mp4_atom::{Decode, Moof};
@@ -43,6 +44,15 @@ impl FileReader {
             fragments,
             handle,
         }))
+    }
+
+    /// Returns the duration of the fragments that overlap `span`.
+    pub fn measure_overlap(&self, span: TimeSpan) -> Duration {
+        self.fragments
+            .iter()
+            .filter(|fragment| fragment.span.to > span.from && fragment.span.from < span.to)
+            .map(|fragment| fragment.entry.duration())
+            .sum()
     }
 
     pub fn read_init_segment(&self) -> anyhow::Result<Vec<u8>> {

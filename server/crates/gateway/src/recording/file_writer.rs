@@ -11,7 +11,7 @@ use anyhow::{Context, ensure};
 use super::fragment::Fragment;
 use super::fragment_index::{ENTRY_BOX_SIZE, FileSummary, IndexEntry, get_index_path};
 
-/// Syncs every second 0.5 s fragment. With the fragment that ffmpeg still holds, a power cut
+/// Syncs about every second fragment. With the fragment that ffmpeg still holds, a power cut
 /// loses less than 2 s.
 const MAX_UNSYNCED_DURATION: Duration = Duration::from_millis(800);
 
@@ -73,6 +73,7 @@ impl FileWriter {
             duration_ticks: fragment.duration_ticks(),
             arrival_millis: arrival.as_millis().try_into()?,
             starts_with_keyframe: fragment.keyframe().is_some(),
+            precedes_keyframe: fragment.precedes_keyframe,
         };
         self.recording
             .write_all(&[&entry.encode_box(), header].concat())?;

@@ -5,6 +5,8 @@ use std::time::Duration;
 use anyhow::{Context, ensure};
 use mp4_atom::{Atom, Encode, Header, Mdat, Mfhd, Moof, Tfdt, Tfhd, Traf, Trun, TrunEntry};
 
+use super::ffmpeg::SHORT_FRAGMENT_DURATION;
+
 /// Ticks per second of every recorded track.
 pub const TIMESCALE: u32 = 90_000;
 
@@ -59,6 +61,8 @@ pub struct Fragment {
     pub samples: Vec<Sample>,
     /// The samples' length-prefixed NAL units.
     pub data: Vec<u8>,
+    /// True if the next fragment is known to start with a keyframe.
+    pub precedes_keyframe: bool,
 }
 
 impl Fragment {
@@ -73,7 +77,13 @@ impl Fragment {
             "moof describes {byte_count} bytes, but mdat has {}",
             data.len()
         );
-        Ok(Self { samples, data })
+        let mut fragment = Self {
+            samples,
+            data,
+            precedes_keyframe: false,
+        };
+        fragment.precedes_keyframe = fragment.duration() <= SHORT_FRAGMENT_DURATION;
+        Ok(fragment)
     }
 
     /// The first sample's bytes, if it is a keyframe.

@@ -18,6 +18,8 @@ use super::stream_reader::{BOX_HEADER_SIZE, parse_box_header};
 pub const ENTRY_SIZE: usize = 25;
 pub const ENTRY_BOX_SIZE: usize = BOX_HEADER_SIZE + ENTRY_SIZE;
 const ENTRY_BOX_KIND: &[u8; 4] = b"free";
+const STARTS_WITH_KEYFRAME_FLAG: u8 = 0b01;
+const PRECEDES_KEYFRAME_FLAG: u8 = 0b10;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct IndexEntry {
@@ -30,6 +32,7 @@ pub struct IndexEntry {
     /// When the fragment's last byte arrived, in milliseconds after the file's start time.
     pub arrival_millis: u32,
     pub starts_with_keyframe: bool,
+    pub precedes_keyframe: bool,
 }
 
 impl IndexEntry {
@@ -56,7 +59,11 @@ impl IndexEntry {
         bytes.put_u32(self.data_size);
         bytes.put_u32(self.duration_ticks);
         bytes.put_u32(self.arrival_millis);
-        bytes.put_u8(self.starts_with_keyframe.into());
+        let encode_flag = |is_set, flag| if is_set { flag } else { 0 };
+        bytes.put_u8(
+            encode_flag(self.starts_with_keyframe, STARTS_WITH_KEYFRAME_FLAG)
+                | encode_flag(self.precedes_keyframe, PRECEDES_KEYFRAME_FLAG),
+        );
         bytes
     }
 
@@ -70,6 +77,7 @@ impl IndexEntry {
     }
 
     fn decode(bytes: &[u8; ENTRY_SIZE]) -> Self {
+        let [bytes @ .., flags] = bytes;
         let mut bytes = bytes.as_slice();
         Self {
             offset: bytes.get_u64(),
@@ -77,7 +85,8 @@ impl IndexEntry {
             data_size: bytes.get_u32(),
             duration_ticks: bytes.get_u32(),
             arrival_millis: bytes.get_u32(),
-            starts_with_keyframe: bytes.get_u8() != 0,
+            starts_with_keyframe: flags & STARTS_WITH_KEYFRAME_FLAG != 0,
+            precedes_keyframe: flags & PRECEDES_KEYFRAME_FLAG != 0,
         }
     }
 }

@@ -16,15 +16,18 @@ mod requests;
 mod retention;
 mod segments;
 mod stream_reader;
+mod stream_recorder;
 mod stream_writer;
 mod uploads;
 
+pub(crate) use catalog::Catalog;
 pub use ffmpeg::OUTPUT_ARGUMENTS;
 pub use fragment::Fragment;
 pub use fragment_index::{ENTRY_BOX_SIZE, IndexEntry, read_index, recover_file};
 pub use init_segment::InitSegment;
 pub use recorder::{Recorder, RecorderSettings, RecordingStatus};
 pub use stream_reader::StreamReader;
+pub use stream_recorder::StreamRecorder;
 pub use stream_writer::StreamWriter;
 pub use uploads::Upload;
 

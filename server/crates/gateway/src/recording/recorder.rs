@@ -5,22 +5,18 @@ use std::sync::{Arc, Mutex, MutexGuard};
 use std::time::Duration;
 
 use sqlx::SqlitePool;
-use tokio::io::AsyncRead;
-use tokio::sync::{Semaphore, mpsc};
+use tokio::sync::Semaphore;
 use yardlight_protocol::{CameraId, DiskHealth, DiskStatus, StreamKind, TimeSpan, Timestamp};
 
 use super::catalog::{Catalog, RecordingFile};
 use super::file_reader::FileReader;
 use super::fragment_index::{FileSummary, recover_file};
 use super::run_blocking;
-use super::stream_reader::StreamReader;
-use super::stream_writer::StreamWriter;
-use crate::clock::{Clock, ClockOffset};
+use crate::clock::Clock;
 use crate::config::Config;
 
 const DEFAULT_RESERVED_BYTES: u64 = 1_000_000_000;
-/// About 30 s of one stream can wait in memory for a slow disk.
-const MAX_QUEUED_FRAGMENTS: usize = 60;
+const MAX_CONCURRENT_PREVIEW_COUNT: usize = 2;
 const STREAM_FALLBACK_MARGIN: Duration = Duration::from_secs(5);
 
 #[derive(Clone, Debug)]
@@ -89,8 +85,6 @@ impl Recorder {
             tracing::error!(%error, "cannot create the recording directory");
         }
         let catalog = Catalog(pool);
-        // The previous process's clock offset can no longer be measured.
-        catalog.correct_times(ClockOffset::default()).await?;
         for file in catalog.list_open_files().await? {
             let path = file.get_path(&settings.recording_directory);
             let summary = run_blocking(move || Ok(recover_file(&path)?))
@@ -106,59 +100,13 @@ impl Recorder {
             settings: Arc::new(settings),
             catalog: Arc::new(catalog),
             clock,
-            preview_permits: Arc::new(Semaphore::new(2)),
-            has_uncorrected_files: Arc::default(),
+            preview_permits: Arc::new(Semaphore::new(MAX_CONCURRENT_PREVIEW_COUNT)),
+            // The previous process may have left some.
+            has_uncorrected_files: Arc::new(true.into()),
             state: Arc::default(),
         };
         recorder.measure_available_bytes().await;
         Ok(recorder)
-    }
-
-    /// Records the output of one ffmpeg process that runs with `OUTPUT_ARGUMENTS`. Reads `input`
-    /// to its end whatever fails, since a full pipe would also stop the analysis.
-    pub async fn record_stream(
-        &self,
-        camera_id: CameraId,
-        stream: StreamKind,
-        mut input: impl AsyncRead + Unpin,
-    ) {
-        if let Err(error) = self.copy_fragments(camera_id, stream, &mut input).await {
-            tracing::error!(%camera_id, %stream, "cannot record the stream: {error:#}");
-            tokio::io::copy(&mut input, &mut tokio::io::sink())
-                .await
-                .ok();
-        }
-    }
-
-    async fn copy_fragments(
-        &self,
-        camera_id: CameraId,
-        stream: StreamKind,
-        input: impl AsyncRead + Unpin,
-    ) -> anyhow::Result<()> {
-        let mut reader = StreamReader::new(input);
-        let Some(init_segment) = reader.read_init_segment().await? else {
-            return Ok(());
-        };
-        let mut writer = StreamWriter::new(self.clone(), camera_id, stream, init_segment);
-        let (sender, mut receiver) = mpsc::channel(MAX_QUEUED_FRAGMENTS);
-        let writer_task = tokio::spawn(async move {
-            while let Some((fragment, arrival_time, follows_loss)) = receiver.recv().await {
-                if follows_loss {
-                    writer.end_run().await;
-                }
-                writer.write_fragment(fragment, arrival_time).await;
-            }
-            writer.close().await;
-        });
-        let mut follows_loss = false;
-        while let Some(fragment) = reader.read_fragment().await? {
-            follows_loss = sender
-                .try_send((fragment, self.clock.local_now(), follows_loss))
-                .is_err();
-        }
-        drop(sender);
-        Ok(writer_task.await?)
     }
 
     pub async fn get_status(&self, camera_id: CameraId) -> sqlx::Result<RecordingStatus> {

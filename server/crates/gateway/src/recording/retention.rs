@@ -25,15 +25,20 @@ impl Recorder {
     pub async fn enforce_retention(&self) -> anyhow::Result<()> {
         self.correct_file_times().await?;
         // While the disk is absent, deleting a row would orphan its file.
-        if self.measure_available_bytes().await.is_none() {
+        let Some(available_bytes) = self.measure_available_bytes().await else {
             return Ok(());
-        }
-        while let Some(file) = self.find_expired_file().await? {
-            self.delete_file(file).await?;
-        }
-        while self.exceeds_capacity().await
+        };
+        // Btrfs and ZFS free a deleted file's space seconds later, so measuring again after each
+        // deletion would delete far too much.
+        let mut excess_bytes = self
+            .get_target_available_bytes()
+            .saturating_sub(available_bytes);
+        while (excess_bytes > 0 || self.exceeds_quota())
             && let Some(file) = self.catalog.find_oldest_closed_file().await?
         {
+            excess_bytes = excess_bytes.saturating_sub(self.delete_file(file).await?);
+        }
+        while let Some(file) = self.find_expired_file().await? {
             self.delete_file(file).await?;
         }
         Ok(())
@@ -51,12 +56,10 @@ impl Recorder {
         Ok(oldest_file.filter(|file| file.ended_at < now - RETENTION_PERIOD))
     }
 
-    async fn exceeds_capacity(&self) -> bool {
-        let available_bytes = self.measure_available_bytes().await;
+    fn exceeds_quota(&self) -> bool {
         self.settings
             .quota_bytes
             .is_some_and(|quota| self.get_used_bytes() > quota)
-            || available_bytes.is_some_and(|bytes| bytes < self.get_target_available_bytes())
     }
 
     /// Twice the reserve, so that deletion starts well before recording would stop.
@@ -75,10 +78,11 @@ impl Recorder {
         available_bytes
     }
 
-    async fn delete_file(&self, file: RecordingFile) -> anyhow::Result<()> {
+    /// Returns the bytes that this frees, which are none for a file on a disk that was replaced.
+    async fn delete_file(&self, file: RecordingFile) -> anyhow::Result<u64> {
         let path = file.get_path(&self.settings.recording_directory);
         ignore_missing(tokio::fs::remove_file(get_index_path(&path)).await)?;
-        ignore_missing(tokio::fs::remove_file(path).await)?;
+        let was_on_disk = ignore_missing(tokio::fs::remove_file(path).await)?.is_some();
         if self.catalog.delete_file(file.id).await? {
             self.add_used_bytes(-file.byte_count);
         }
@@ -86,6 +90,10 @@ impl Recorder {
         tokio::fs::remove_dir(file.get_directory(&self.settings.recording_directory))
             .await
             .ok();
-        Ok(())
+        Ok(if was_on_disk {
+            file.byte_count as u64
+        } else {
+            0
+        })
     }
 }

@@ -16,18 +16,19 @@ const MAX_LIST_FILE_COUNT: u32 = 4;
 /// before that sum would be wrong by more than this.
 const MAX_CLOCK_ERROR_MILLIS: u64 = 750;
 
-/// Returns a file's complete segments. The last keyframe interval of an open file is incomplete.
+/// Returns a file's complete segments. `precedes_keyframe` completes the newest one of an open
+/// file without the 0.5 s wait for the next fragment, which would add to the live delay.
 pub fn split_segments(reader: &FileReader) -> Vec<(Segment, &[StoredFragment])> {
     let mut segments = Vec::new();
     let mut start_index = 0;
     let mut duration = Duration::ZERO;
     for (index, fragment) in reader.fragments.iter().enumerate() {
         duration += fragment.entry.duration();
-        let ends_segment = match reader.fragments.get(index + 1) {
-            Some(next) => next.entry.starts_with_keyframe && duration >= MIN_SEGMENT_DURATION,
-            None => !reader.file.is_open,
-        };
-        if ends_segment {
+        let next = reader.fragments.get(index + 1);
+        let precedes_keyframe = fragment.entry.precedes_keyframe
+            || next.is_some_and(|next| next.entry.starts_with_keyframe);
+        let ends_file = next.is_none() && !reader.file.is_open;
+        if ends_file || (precedes_keyframe && duration >= MIN_SEGMENT_DURATION) {
             let segment = Segment {
                 id: SegmentId {
                     file_id: reader.file.id,

@@ -11,12 +11,16 @@ use super::fragment::Fragment;
 use super::init_segment::InitSegment;
 use super::recorder::{Recorder, StreamState};
 use super::run_blocking;
+use crate::clock::ClockOffset;
 
 const MAX_FILE_DURATION: Duration = Duration::from_secs(15 * 60);
 /// Only closed files can be deleted, so a file may take only a small part of the quota.
 const MIN_FILES_PER_QUOTA: u64 = 500;
 const MIN_FILE_SIZE_LIMIT: u64 = 4_000_000;
 const RETRY_INTERVAL: Duration = Duration::from_secs(5);
+/// A file is dated with one clock offset, and a track with the latest. A larger correction starts
+/// a new run, or clips would miss their events until the next file.
+const MAX_CLOCK_CORRECTION: Duration = Duration::from_millis(250);
 
 /// Fragments with one init segment and continuous decode times.
 #[derive(Clone, Copy, Default)]
@@ -29,6 +33,7 @@ struct Run {
 struct OpenFile {
     id: i64,
     local_start_time: Timestamp,
+    clock_offset: ClockOffset,
     writer: FileWriter,
 }
 
@@ -77,6 +82,9 @@ impl StreamWriter {
         self.measure_keyframe_interval(&fragment);
         if let Some(keyframe) = fragment.keyframe() {
             self.update_init_segment(keyframe).await;
+            if self.has_clock_stepped() {
+                self.end_run().await;
+            }
         }
         if let Err(error) = self.store_fragment(fragment, arrival_time).await {
             if !self.state.has_write_error {
@@ -174,6 +182,13 @@ impl StreamWriter {
         Ok(())
     }
 
+    fn has_clock_stepped(&self) -> bool {
+        let offset = self.recorder.clock.offset().unwrap_or_default();
+        self.file
+            .as_ref()
+            .is_some_and(|file| file.clock_offset.abs_diff(offset) > MAX_CLOCK_CORRECTION)
+    }
+
     fn is_at_limit(&self, file: &OpenFile) -> bool {
         let quota_bytes = self.recorder.settings.quota_bytes.unwrap_or(u64::MAX);
         let size_limit = (quota_bytes / MIN_FILES_PER_QUOTA).max(MIN_FILE_SIZE_LIMIT);
@@ -207,6 +222,7 @@ impl StreamWriter {
                 Ok(OpenFile {
                     id: file.id,
                     local_start_time,
+                    clock_offset: clock_offset.unwrap_or_default(),
                     writer,
                 })
             }

@@ -10,12 +10,15 @@ use yardlight_protocol::{
 use super::ffmpeg::run_ffmpeg;
 use super::file_reader::{FileReader, StoredFragment};
 use super::mp4::{build_mp4_layout, select_fragments};
-use super::recorder::Recorder;
+use super::recorder::{Recorder, order_streams};
 use super::run_blocking;
 use super::segments::split_segments;
 
-/// Bounds the open file descriptors of one MP4 from a camera that reconnects often.
-const MAX_MP4_FILE_COUNT: u32 = 200;
+/// Bounds the open file descriptors of one MP4: an hour from a camera that reconnects every 2 s.
+const MAX_MP4_FILE_COUNT: u32 = 1_800;
+/// An MP4 uses the other stream if that has more video by both of these margins.
+const FALLBACK_MARGIN: Duration = Duration::from_secs(2);
+const FALLBACK_RATIO: f64 = 1.1;
 
 #[rustfmt::skip]
 const PREVIEW_ARGUMENTS: &[&str] = &[
@@ -133,9 +136,13 @@ impl Recorder {
         stream: StreamKind,
         span: TimeSpan,
     ) -> anyhow::Result<Option<Upload>> {
-        let readers = self
-            .open_span(camera_id, stream, span, MAX_MP4_FILE_COUNT)
-            .await?;
+        self.correct_file_times().await?;
+        let [preferred, other] = order_streams(stream);
+        let readers = choose_readers(
+            self.open_mp4_readers(camera_id, preferred, span).await?,
+            self.open_mp4_readers(camera_id, other, span).await?,
+            span,
+        );
         let Some(layout) = run_blocking(move || build_mp4_layout(readers, span)).await? else {
             return Ok(None);
         };
@@ -148,6 +155,43 @@ impl Recorder {
             },
             body: stream::iter([Ok(layout.header)]).chain(sample_data).boxed(),
         }))
+    }
+
+    async fn open_mp4_readers(
+        &self,
+        camera_id: CameraId,
+        stream: StreamKind,
+        span: TimeSpan,
+    ) -> anyhow::Result<Vec<FileReader>> {
+        let files = self
+            .catalog
+            .list_files(camera_id, stream, span, MAX_MP4_FILE_COUNT)
+            .await?;
+        let mut readers = self.open_readers(files).await?;
+        // The catalog does not know where an open file ends.
+        readers.retain(|reader| !reader.measure_overlap(span).is_zero());
+        Ok(readers)
+    }
+}
+
+/// A stream that failed during an event would give a clip without its subject.
+fn choose_readers(
+    preferred: Vec<FileReader>,
+    other: Vec<FileReader>,
+    span: TimeSpan,
+) -> Vec<FileReader> {
+    let [preferred_duration, other_duration]: [Duration; 2] = [&preferred, &other].map(|readers| {
+        readers
+            .iter()
+            .map(|reader| reader.measure_overlap(span))
+            .sum()
+    });
+    let has_more_video = other_duration > preferred_duration + FALLBACK_MARGIN
+        && other_duration > preferred_duration.mul_f64(FALLBACK_RATIO);
+    if preferred.is_empty() || has_more_video {
+        other
+    } else {
+        preferred
     }
 }
 

@@ -6,4 +6,5 @@ mod store;
 mod uploader;
 
 pub use queue::TrackQueue;
+pub(crate) use store::set_missing_clock_offsets;
 pub use uploader::TrackUploader;

@@ -23,8 +23,6 @@ const MAX_UNSAVED_REPORT_COUNT: usize = 5_000;
 pub struct TrackQueue {
     database: SqlitePool,
     clock: Clock,
-    /// Reports from this id on were timed by `clock`.
-    first_own_report_id: ReportId,
     state: Arc<Mutex<QueueState>>,
     schedule_changed: Arc<Notify>,
 }
@@ -48,7 +46,6 @@ impl TrackQueue {
         Ok(Self {
             database,
             clock,
-            first_own_report_id: state.last_report_id + 1,
             state: Arc::new(Mutex::new(state)),
             schedule_changed: Arc::default(),
         })
@@ -96,8 +93,7 @@ impl TrackQueue {
             }
             interval = SAVE_INTERVAL;
             if !is_offset_saved && let Some(offset) = offset {
-                let first_id = self.first_own_report_id;
-                let result = store::set_missing_clock_offsets(&self.database, first_id, offset);
+                let result = store::set_missing_clock_offsets(&self.database, offset);
                 is_offset_saved = result.await.is_ok();
             }
         }
@@ -124,9 +120,7 @@ impl TrackQueue {
             Some(queued) => Some(Arc::unwrap_or_clone(queued)),
             None => store::find_report(&self.database, upload.report_id).await?,
         };
-        if let Some(queued) = &mut queued
-            && upload.report_id >= self.first_own_report_id
-        {
+        if let Some(queued) = &mut queued {
             queued.clock_offset = queued.clock_offset.or(self.clock.offset());
         }
         Ok(queued)

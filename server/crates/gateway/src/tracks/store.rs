@@ -107,15 +107,11 @@ pub async fn delete_reports(
 
 pub async fn set_missing_clock_offsets(
     database: &SqlitePool,
-    first_report_id: ReportId,
     offset: ClockOffset,
 ) -> sqlx::Result<()> {
-    sqlx::query(
-        "UPDATE queued_reports SET clock_offset = ? WHERE id >= ? AND clock_offset IS NULL",
-    )
-    .bind(offset)
-    .bind(first_report_id)
-    .execute(database)
-    .await?;
+    sqlx::query("UPDATE queued_reports SET clock_offset = ? WHERE clock_offset IS NULL")
+        .bind(offset)
+        .execute(database)
+        .await?;
     Ok(())
 }

@@ -1,7 +1,7 @@
 use tokio::net::TcpSocket;
 use yardlight_protocol::{
-    AddCameraRequest, CameraFailure, CameraKey, CameraOrigin, CameraSource, ListChannelsRequest,
-    ReconnectCameraRequest, RemoveCameraRequest, RequestError,
+    AddCameraRequest, CameraFailure, CameraKey, CameraOrigin, CameraSource, DeviceAddress,
+    ListChannelsRequest, ReconnectCameraRequest, RemoveCameraRequest, RequestError,
 };
 
 use crate::support::onvif::{PASSWORD, TestDevice};
@@ -45,18 +45,24 @@ async fn start_with_added_camera() -> (TestCamera, TestGateway, CameraKey) {
     (camera, gateway, key)
 }
 
-fn build_reconnection(key: CameraKey) -> ReconnectCameraRequest {
-    ReconnectCameraRequest {
+/// `change` sets what differs from the stored camera.
+async fn reconnect_camera(
+    gateway: &TestGateway,
+    key: CameraKey,
+    change: impl FnOnce(&mut ReconnectCameraRequest),
+) {
+    let mut request = ReconnectCameraRequest {
         key,
         name: "Gate".to_owned(),
         source: None,
         host: None,
         login: None,
-    }
+    };
+    change(&mut request);
+    gateway.server.send_request(request).await.unwrap();
 }
 
-#[tokio::test]
-async fn an_onvif_channel_is_added_with_both_streams() {
+async fn start_with_added_channel() -> (DeviceAddress, TestGateway, CameraKey) {
     let camera = TestCamera::start_with_password(PASSWORD).await;
     let device = TestDevice {
         rtsp_port: camera.address.port(),
@@ -64,25 +70,34 @@ async fn an_onvif_channel_is_added_with_both_streams() {
     };
     let address = device.serve().await;
     let gateway = TestGateway::start_paired("").await;
-
     let source = CameraSource::Onvif {
         address: address.clone(),
         channel_token: "1".to_owned(),
     };
     let key = add_source(&gateway, Box::new(source)).await.unwrap();
+    (address, gateway, key)
+}
 
-    let report = gateway
-        .server
-        .wait_for_camera(|report| report.is_online)
-        .await;
+#[tokio::test]
+async fn an_onvif_channel_is_added_with_both_streams() {
+    let (_, gateway, key) = start_with_added_channel().await;
+
+    let report = gateway.server.wait_for_online_camera().await;
+
     assert_eq!(
         (report.key, report.origin, report.has_substream),
         (key, CameraOrigin::Onvif, true)
     );
-    let request = ListChannelsRequest {
-        address,
-        login: Some(build_login(PASSWORD)),
-    };
+}
+
+#[tokio::test]
+async fn an_added_onvif_channel_is_listed_as_added() {
+    let (address, gateway, _) = start_with_added_channel().await;
+    gateway.server.wait_for_online_camera().await;
+
+    let login = Some(build_login(PASSWORD));
+    let request = ListChannelsRequest { address, login };
+
     assert!(gateway.server.send_request(request).await.unwrap()[0].is_added);
 }
 
@@ -133,14 +148,7 @@ async fn an_added_camera_and_its_login_survive_a_restart() {
 
     gateway.restart("").await;
 
-    assert_eq!(
-        gateway
-            .server
-            .wait_for_camera(|report| report.is_online)
-            .await
-            .key,
-        key
-    );
+    assert_eq!(gateway.server.wait_for_online_camera().await.key, key);
 }
 
 #[tokio::test]
@@ -149,23 +157,9 @@ async fn a_new_address_keeps_the_key_and_the_login() {
     let moved_camera = TestCamera::start_with_password(PASSWORD).await;
 
     let source = Some(build_rtsp_source(&moved_camera.build_url("main")));
-    gateway
-        .server
-        .send_request(ReconnectCameraRequest {
-            source,
-            ..build_reconnection(key)
-        })
-        .await
-        .unwrap();
+    reconnect_camera(&gateway, key, |request| request.source = source).await;
 
-    assert_eq!(
-        gateway
-            .server
-            .wait_for_camera(|report| report.is_online)
-            .await
-            .key,
-        key
-    );
+    assert_eq!(gateway.server.wait_for_online_camera().await.key, key);
     assert_eq!(moved_camera.lock_state().viewer_count, 1);
 }
 
@@ -174,14 +168,7 @@ async fn a_new_host_keeps_the_port_and_the_path() {
     let (camera, gateway, key) = start_with_added_camera().await;
 
     let host = Some("localhost".to_owned());
-    gateway
-        .server
-        .send_request(ReconnectCameraRequest {
-            host,
-            ..build_reconnection(key)
-        })
-        .await
-        .unwrap();
+    reconnect_camera(&gateway, key, |request| request.host = host).await;
 
     let expected = format!("rtsp://localhost:{}/main", camera.address.port());
     assert!(camera.lock_state().played_urls.contains(&expected));
@@ -198,23 +185,9 @@ async fn a_corrected_password_reconnects_at_once() {
         .key;
 
     let login = Some(build_login(PASSWORD));
-    gateway
-        .server
-        .send_request(ReconnectCameraRequest {
-            login,
-            ..build_reconnection(key)
-        })
-        .await
-        .unwrap();
+    reconnect_camera(&gateway, key, |request| request.login = login).await;
 
-    assert_eq!(
-        gateway
-            .server
-            .wait_for_camera(|report| report.is_online)
-            .await
-            .failure,
-        None
-    );
+    assert_eq!(gateway.server.wait_for_online_camera().await.failure, None);
 }
 
 #[tokio::test]
@@ -242,14 +215,7 @@ async fn a_new_address_in_the_configuration_file_keeps_the_key() {
 
     gateway.restart(&camera.build_config("")).await;
 
-    assert_eq!(
-        gateway
-            .server
-            .wait_for_camera(|report| report.is_online)
-            .await
-            .key,
-        key
-    );
+    assert_eq!(gateway.server.wait_for_online_camera().await.key, key);
 }
 
 #[tokio::test]

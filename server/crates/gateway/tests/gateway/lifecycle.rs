@@ -9,10 +9,7 @@ async fn start_with_two_streams() -> (TestCamera, TestGateway) {
     let camera = TestCamera::start(TestVideo::Still).await;
     let config = camera.build_config(&format!("sub_url = '{}'", camera.build_url("sub")));
     let gateway = TestGateway::start_paired(&config).await;
-    gateway
-        .server
-        .wait_for_camera(|report| report.is_online)
-        .await;
+    gateway.server.wait_for_online_camera().await;
     wait_until("two streams", async || {
         camera.lock_state().viewer_count == 2
     })
@@ -34,15 +31,23 @@ async fn a_new_gateway_registers_and_prints_its_pairing_code() {
 }
 
 #[tokio::test]
-async fn the_token_survives_a_restart_and_is_never_printed() {
+async fn the_token_survives_a_restart() {
     let mut gateway = TestGateway::start_paired("").await;
     gateway.server.wait_for_status().await;
 
     gateway.restart("").await;
     gateway.server.wait_for_status().await;
 
+    assert_eq!(gateway.server.lock_state().tokens.len(), 1);
+}
+
+#[tokio::test]
+async fn the_token_is_never_printed() {
+    let gateway = TestGateway::start_paired("").await;
+
+    gateway.server.wait_for_status().await;
+
     let tokens = Vec::from_iter(gateway.server.lock_state().tokens.clone());
-    assert_eq!(tokens.len(), 1);
     assert!(!gateway.read_output().contains(&tokens[0]));
 }
 

@@ -4,8 +4,16 @@ use std::time::Duration;
 use futures_util::future::join_all;
 use tokio::time::{Instant, sleep, timeout};
 use yardlight_gateway::analysis::{DeadlinePool, get_scheduling_delay};
-use yardlight_gateway::cameras::get_snapshot_interval;
+use yardlight_gateway::cameras::{CameraManager, CameraServices};
+use yardlight_gateway::config::CameraConfig;
+use yardlight_gateway::server_client::ServerClient;
+use yardlight_gateway::stream::Ffmpeg;
+use yardlight_gateway::tracks::TrackQueue;
 use yardlight_vision::AnalysisPriority::{self, NewMotion, OpenTrack, PersistentMotion};
+
+use crate::recording::test_recorder::{TestRecorder, span_seconds};
+use crate::support::server::generate_pairing;
+use crate::support::{TestCamera, TestServer, TestVideo, wait_until};
 
 const DETECTION_DURATION: Duration = Duration::from_millis(100);
 
@@ -32,6 +40,19 @@ fn count_occurrences(indexes: &[usize], camera_index: usize) -> usize {
         .iter()
         .filter(|index| **index == camera_index)
         .count()
+}
+
+async fn build_services_without_detectors(test: &TestRecorder) -> CameraServices {
+    let tracks = TrackQueue::open(test.pool.clone(), test.clock.clone());
+    let server_url = TestServer::start(None).await.url;
+    CameraServices {
+        ffmpeg: Ffmpeg::inspect(&test.settings.ffmpeg_path).await.unwrap(),
+        clock: test.clock.clone(),
+        recorder: test.recorder.clone(),
+        detectors: DeadlinePool::new(Vec::new()),
+        tracks: tracks.await.unwrap(),
+        server: ServerClient::new(server_url, "token".to_owned()).unwrap(),
+    }
 }
 
 #[tokio::test(start_paused = true)]
@@ -73,15 +94,31 @@ async fn a_canceled_waiter_does_not_keep_the_resource() {
     assert_eq!(*pool.acquire(Instant::now()).await, "detector");
 }
 
-#[test]
-fn snapshots_of_any_size_stay_within_the_idle_upload_budget() {
-    for byte_count in [2_000, 40_000, 400_000] {
-        let bits_per_second =
-            byte_count as f64 * 8.0 / get_snapshot_interval(byte_count).as_secs_f64();
+#[tokio::test]
+async fn recording_continues_while_a_camera_with_motion_gets_no_detector() {
+    let camera = TestCamera::start(TestVideo::WalkingPerson).await;
+    let config = CameraConfig {
+        name: "Dock".to_owned(),
+        main_url: camera.build_url("main").parse().unwrap(),
+        sub_url: None,
+        username: None,
+        password: None,
+    };
+    let pairing = generate_pairing();
+    let mut test = TestRecorder::open().await;
+    test.camera_id = config.key().to_camera_id(pairing.site_id);
+    let services = build_services_without_detectors(&test).await;
 
-        assert!(
-            bits_per_second < 4_000.0,
-            "{byte_count} bytes give {bits_per_second} bit/s"
-        );
-    }
+    let cameras = CameraManager::start(test.pool.clone(), services, &[config], Some(pairing))
+        .await
+        .unwrap();
+
+    wait_until("6 s of recording", async || {
+        let clip = test.download_clip(span_seconds(0, 3_600)).await;
+        clip.is_some_and(|(_, span)| span.duration() >= Duration::from_secs(6))
+    })
+    .await;
+    cameras.stop_cameras().await;
+    // A dropped fragment or a reconnection would have started a second file.
+    assert!(!test.get_file_path(2).exists());
 }

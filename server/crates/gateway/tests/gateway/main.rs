@@ -2,6 +2,7 @@
 
 mod addresses;
 mod camera_connection;
+mod camera_login;
 mod camera_setup;
 mod clock;
 mod config;
@@ -11,5 +12,7 @@ mod onvif;
 mod parser_properties;
 mod recording;
 mod relocation;
+mod snapshots;
 pub mod support;
 mod track_queue;
+mod uplink;

@@ -8,6 +8,7 @@ use sqlx::SqlitePool;
 use tempfile::TempDir;
 use tokio_util::sync::CancellationToken;
 use yardlight_gateway::clock::Clock;
+use yardlight_gateway::clock_checkpoint::restore_clock;
 use yardlight_gateway::database::open_database;
 use yardlight_gateway::server_client::ServerClient;
 use yardlight_gateway::tracks::{TrackQueue, TrackUploader};
@@ -15,7 +16,14 @@ use yardlight_gateway::uplink::Uplink;
 use yardlight_protocol::{CameraId, ObjectClass, Timestamp, TrackId, TrackReport};
 use yardlight_vision::TrackUpdate;
 
-use crate::support::{TestServer, wait_until};
+use crate::support::{TestServer, build_uptime, wait_until};
+
+const CLOCK_ERROR: Duration = Duration::from_hours(180 * 24);
+
+async fn start_clock(database: &SqlitePool, boot_number: u32) -> Clock {
+    let clock = restore_clock(database, Timestamp::now(), build_uptime(boot_number, 0));
+    clock.await.unwrap()
+}
 
 struct TestQueue {
     server: TestServer,
@@ -29,7 +37,7 @@ impl TestQueue {
     async fn open() -> Self {
         let directory = TempDir::new().unwrap();
         let database = open_database(directory.path()).await.unwrap();
-        let clock = Clock::starting_at(Timestamp::now());
+        let clock = start_clock(&database, 1).await;
         Self {
             server: TestServer::start(None).await,
             queue: TrackQueue::open(database.clone(), clock.clone())
@@ -67,6 +75,16 @@ impl TestQueue {
         track_id
     }
 
+    fn start_persistence(&self) {
+        tokio::spawn(self.queue.clone().run_persistence(CancellationToken::new()));
+    }
+
+    /// The server answers with a time `CLOCK_ERROR` ahead of the gateway's.
+    fn correct_clock(&self) {
+        self.clock
+            .synchronize(self.clock.local_now() + CLOCK_ERROR, Duration::ZERO);
+    }
+
     fn start_uploads(&self) {
         let server = ServerClient::new(self.server.url.clone(), "token".to_owned()).unwrap();
         server.set_ready(true);
@@ -92,10 +110,14 @@ impl TestQueue {
     }
 
     async fn restart(&mut self) {
+        self.restart_in_boot(1).await;
+    }
+
+    async fn restart_in_boot(&mut self, boot_number: u32) {
         let shutdown = CancellationToken::new();
         shutdown.cancel();
         self.queue.clone().run_persistence(shutdown).await;
-        self.clock = Clock::starting_at(Timestamp::now());
+        self.clock = start_clock(&self.database, boot_number).await;
         self.queue = TrackQueue::open(self.database.clone(), self.clock.clone())
             .await
             .unwrap();
@@ -110,6 +132,16 @@ impl TestQueue {
         })
         .await;
         self.server.lock_state().track_rejection = None;
+    }
+
+    /// Uploads the first report, and returns whether its time has moved by `CLOCK_ERROR`.
+    async fn is_uploaded_time_corrected(&self) -> bool {
+        self.start_uploads();
+        let started_at = self.server.wait_for_tracks(1).await[0].report.started_at;
+        let error = started_at
+            .duration_since(Timestamp::now())
+            .abs_diff(CLOCK_ERROR);
+        error < Duration::from_mins(2)
     }
 
     async fn wait_for_sequences(&self, count: usize) -> Vec<u32> {
@@ -146,12 +178,7 @@ async fn a_report_and_its_jpegs_survive_a_restart() {
 #[tokio::test]
 async fn a_report_is_on_disk_only_until_it_is_acknowledged() {
     let queue = TestQueue::open().await;
-    tokio::spawn(
-        queue
-            .queue
-            .clone()
-            .run_persistence(CancellationToken::new()),
-    );
+    queue.start_persistence();
 
     queue.push_track(3, true);
     queue.wait_for_stored_reports(3).await;
@@ -182,12 +209,7 @@ async fn a_live_track_overtakes_a_backlog() {
 #[tokio::test]
 async fn reports_are_uploaded_while_the_database_is_unusable() {
     let queue = TestQueue::open().await;
-    tokio::spawn(
-        queue
-            .queue
-            .clone()
-            .run_persistence(CancellationToken::new()),
-    );
+    queue.start_persistence();
     queue.database.close().await;
 
     queue.push_track(2, false);
@@ -201,12 +223,7 @@ async fn reports_are_uploaded_while_the_database_is_unusable() {
 #[tokio::test]
 async fn a_report_that_the_server_calls_invalid_is_not_retried() {
     let queue = TestQueue::open().await;
-    tokio::spawn(
-        queue
-            .queue
-            .clone()
-            .run_persistence(CancellationToken::new()),
-    );
+    queue.start_persistence();
     queue.push_track(1, true);
     queue.wait_for_stored_reports(1).await;
 
@@ -238,15 +255,34 @@ async fn a_404_from_a_proxy_loses_no_report() {
 }
 
 #[tokio::test]
-async fn a_report_queued_under_a_stale_clock_is_corrected_even_after_a_restart() {
+async fn a_clock_correction_stays_with_a_queued_report_across_a_reboot() {
     let mut queue = TestQueue::open().await;
     queue.push_track(1, true);
-    let server_time = Timestamp::now() + Duration::from_hours(180 * 24);
 
-    queue.clock.synchronize(server_time, Duration::ZERO);
+    queue.correct_clock();
+    queue.restart_in_boot(2).await;
+
+    assert!(queue.is_uploaded_time_corrected().await);
+}
+
+#[tokio::test]
+async fn a_clock_correction_applies_to_a_report_from_before_a_restart() {
+    let mut queue = TestQueue::open().await;
+    queue.push_track(1, true);
+
     queue.restart().await;
-    queue.start_uploads();
+    queue.correct_clock();
 
-    let started_at = queue.server.wait_for_tracks(1).await[0].report.started_at;
-    assert!((server_time - Duration::from_mins(1)..=server_time).contains(&started_at));
+    assert!(queue.is_uploaded_time_corrected().await);
+}
+
+#[tokio::test]
+async fn a_clock_correction_does_not_apply_to_a_report_from_before_a_reboot() {
+    let mut queue = TestQueue::open().await;
+    queue.push_track(1, true);
+
+    queue.restart_in_boot(2).await;
+    queue.correct_clock();
+
+    assert!(!queue.is_uploaded_time_corrected().await);
 }

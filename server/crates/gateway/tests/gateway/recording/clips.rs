@@ -1,9 +1,8 @@
-use yardlight_gateway::recording::OUTPUT_ARGUMENTS;
-use yardlight_protocol::{StreamKind, TimeSpan, Timestamp, UploadContent};
+use std::time::Duration;
 
-use super::clock_video::{
-    convert_video, encode_clock_video, read_frame_numbers, write_temporary_file,
-};
+use yardlight_protocol::{StreamKind, UploadContent};
+
+use super::clock_video::{read_frame_numbers, write_temporary_file};
 use super::test_recorder::{
     CameraStream, H264, TestRecorder, at_second, find_box, span_seconds, write_fragments,
 };
@@ -14,10 +13,11 @@ async fn clip_runs_from_the_preceding_keyframe_to_the_end_of_the_span() {
 
     let (bytes, span) = test.download_clip(span_seconds(5, 11)).await.unwrap();
 
-    assert_eq!(span, span_seconds(4, 11));
+    let fragment_end = at_second(11) + Duration::from_millis(200);
+    assert_eq!((span.from, span.to), (at_second(4), fragment_end));
     assert_eq!(
         read_frame_numbers(write_temporary_file(&bytes).path()),
-        Vec::from_iter(40..110)
+        Vec::from_iter(40..112)
     );
 }
 
@@ -67,6 +67,43 @@ async fn span_without_recording_has_no_clip() {
 }
 
 #[tokio::test]
+async fn span_after_the_last_fragment_of_a_stalled_stream_has_no_clip() {
+    let test = TestRecorder::open().await;
+    let stream = CameraStream::encode(4, H264).await;
+    write_fragments(
+        &mut test.create_writer(&stream),
+        &stream.fragments,
+        at_second(0),
+    )
+    .await;
+
+    assert_eq!(test.download_clip(span_seconds(10, 20)).await, None);
+}
+
+/// Records 10 s of the substream and the first `main_seconds` of the main stream.
+async fn record_both_streams(main_seconds: u16) -> TestRecorder {
+    let mut test = TestRecorder::with_recording(main_seconds, H264).await;
+    test.stream_kind = StreamKind::Sub;
+    test.record(&CameraStream::encode(10, H264).await, at_second(0))
+        .await;
+    test
+}
+
+#[tokio::test]
+async fn substream_replaces_a_main_stream_that_failed_during_the_span() {
+    let test = record_both_streams(4).await;
+
+    assert_eq!(test.read_clip_frames(span_seconds(0, 10)).await.len(), 100);
+}
+
+#[tokio::test]
+async fn main_stream_is_kept_when_it_lacks_little_of_the_span() {
+    let test = record_both_streams(9).await;
+
+    assert_eq!(test.read_clip_frames(span_seconds(0, 10)).await.len(), 90);
+}
+
+#[tokio::test]
 async fn main_stream_replaces_a_missing_substream() {
     let test = TestRecorder::with_recording(4, H264).await;
     let span = span_seconds(0, 4);
@@ -91,20 +128,4 @@ async fn preview_shows_the_preceding_keyframe() {
         .unwrap();
 
     assert_eq!(read_frame_numbers(write_temporary_file(&jpeg).path()), [60]);
-}
-
-#[tokio::test]
-async fn stream_that_ends_inside_a_fragment_keeps_the_earlier_fragments() {
-    let test = TestRecorder::open().await;
-    let bytes = convert_video(encode_clock_video(4, H264).path(), OUTPUT_ARGUMENTS);
-
-    test.recorder
-        .record_stream(test.camera_id, StreamKind::Main, &bytes[..bytes.len() - 1])
-        .await;
-
-    let all_time = TimeSpan {
-        from: Timestamp::MIN,
-        to: Timestamp::MAX,
-    };
-    assert_eq!(test.read_clip_frames(all_time).await, Vec::from_iter(0..35));
 }

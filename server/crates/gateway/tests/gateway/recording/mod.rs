@@ -5,6 +5,6 @@ mod parser_properties;
 mod releases;
 mod segments;
 mod storage;
-mod test_recorder;
+mod stream_recorder;
+pub mod test_recorder;
 mod timekeeping;
-mod uplink;

@@ -36,6 +36,7 @@ fn build_recording(data_sizes: &[u32]) -> (Vec<u8>, Vec<IndexEntry>) {
             duration_ticks: 45_000,
             arrival_millis: 500,
             starts_with_keyframe: entries.is_empty(),
+            precedes_keyframe: entries.len() == 1,
         };
         bytes.extend(entry.encode_box());
         bytes.resize(entry.end_offset() as usize, 0xff);

@@ -1,7 +1,7 @@
 use std::time::Duration;
 
 use mp4_atom::{Any, DecodeMaybe};
-use yardlight_protocol::{CameraId, StreamKind, UploadContent};
+use yardlight_protocol::{CameraId, StreamKind, Timestamp, UploadContent};
 
 use super::test_recorder::{
     CameraStream, H264, TestRecorder, at_second, span_seconds, write_fragments,
@@ -56,7 +56,7 @@ async fn decode_times_are_continuous_across_files() {
             _ => None,
         })
         .collect();
-    assert_eq!(decode_seconds, [880, 885, 890, 895, 900, 905, 910, 915]);
+    assert_eq!(decode_seconds, [880, 886, 892, 898, 900, 906, 912, 918]);
 }
 
 #[tokio::test]
@@ -81,22 +81,53 @@ async fn short_keyframe_intervals_are_joined() {
     );
 }
 
-#[tokio::test]
-async fn live_segments_leave_out_the_unfinished_keyframe_interval() {
+/// Returns the start of each live segment once the first `fragment_count` fragments are written.
+async fn list_live_start_times(encoder_arguments: &str, fragment_count: usize) -> Vec<Timestamp> {
     let test = TestRecorder::open().await;
-    let stream = CameraStream::encode(5, H264).await;
+    let stream = CameraStream::encode(6, encoder_arguments).await;
     let mut writer = test.create_writer(&stream);
-    write_fragments(&mut writer, &stream.fragments, at_second(0)).await;
+    write_fragments(
+        &mut writer,
+        &stream.fragments[..fragment_count],
+        at_second(0),
+    )
+    .await;
 
     let segments = test
         .recorder
-        .list_live_segments(test.camera_id, StreamKind::Main)
-        .await
-        .unwrap();
+        .list_live_segments(test.camera_id, StreamKind::Main);
+    Vec::from_iter(
+        segments
+            .await
+            .unwrap()
+            .iter()
+            .map(|segment| segment.started_at),
+    )
+}
 
+#[tokio::test]
+async fn live_segments_leave_out_the_unfinished_keyframe_interval() {
+    // A keyframe interval of 2 s has four fragments.
+    assert_eq!(list_live_start_times(H264, 7).await, [at_second(0)]);
+}
+
+#[tokio::test]
+async fn live_segment_is_listed_as_soon_as_its_last_fragment_is_written() {
     assert_eq!(
-        Vec::from_iter(segments.iter().map(|segment| segment.started_at)),
+        list_live_start_times(H264, 8).await,
         [at_second(0), at_second(2)]
+    );
+}
+
+#[tokio::test]
+async fn live_segment_without_a_short_fragment_is_listed_with_the_next_keyframe() {
+    // A keyframe interval of 3 s has five fragments of 0.6 s.
+    let encoder_arguments = format!("{H264} -g 30");
+
+    assert_eq!(list_live_start_times(&encoder_arguments, 5).await, []);
+    assert_eq!(
+        list_live_start_times(&encoder_arguments, 6).await,
+        [at_second(0)]
     );
 }
 

@@ -26,7 +26,7 @@ async fn power_cut_loses_only_the_fragment_being_written() {
 
     assert_eq!(
         test.read_clip_frames(span_seconds(0, 30)).await,
-        Vec::from_iter(0..295)
+        Vec::from_iter(0..294)
     );
 }
 
@@ -35,7 +35,7 @@ async fn recordings_expire_after_90_days() {
     let mut test = TestRecorder::with_recording(2, H264).await;
     test.record(&CameraStream::encode(2, H264).await, at_second(60))
         .await;
-    test.restart().await;
+    test.reboot(at_second(120)).await;
 
     test.clock
         .synchronize(at_second(30) + DAY * 90, Duration::ZERO);
@@ -65,6 +65,45 @@ async fn quota_deletes_the_oldest_recording_first() {
         test.get_coverage(at_second(0)).await,
         [span_seconds(60, 62), span_seconds(120, 122)]
     );
+}
+
+/// Records two files on a disk that lacks less space than the catalog gives as the first one's
+/// size. As on Btrfs, deleting that file does not change the measured free space.
+async fn record_on_a_full_disk() -> TestRecorder {
+    const FIRST_FILE_BYTES: i64 = 1 << 60;
+    let mut test = TestRecorder::with_recording(2, H264).await;
+    test.record(&CameraStream::encode(2, H264).await, at_second(60))
+        .await;
+    sqlx::query("UPDATE recording_files SET byte_count = ? WHERE id = 1")
+        .bind(FIRST_FILE_BYTES)
+        .execute(&test.pool)
+        .await
+        .unwrap();
+    test.settings.reserved_bytes = FIRST_FILE_BYTES as u64 / 2;
+    test.restart().await;
+    test
+}
+
+#[tokio::test]
+async fn disk_that_frees_space_late_loses_only_the_oldest_recording() {
+    let test = record_on_a_full_disk().await;
+
+    test.recorder.enforce_retention().await.unwrap();
+
+    assert_eq!(
+        [1, 2].map(|id| test.get_file_path(id).exists()),
+        [false, true]
+    );
+}
+
+#[tokio::test]
+async fn recording_that_is_no_longer_on_disk_frees_no_space() {
+    let test = record_on_a_full_disk().await;
+    fs::remove_file(test.get_file_path(1)).unwrap();
+
+    test.recorder.enforce_retention().await.unwrap();
+
+    assert!(!test.get_file_path(2).exists());
 }
 
 #[tokio::test]

@@ -5,6 +5,7 @@ use futures_util::TryStreamExt;
 use sqlx::SqlitePool;
 use tempfile::TempDir;
 use yardlight_gateway::clock::Clock;
+use yardlight_gateway::clock_checkpoint::restore_clock;
 use yardlight_gateway::database::open_database;
 use yardlight_gateway::recording::{
     Fragment, InitSegment, OUTPUT_ARGUMENTS, Recorder, RecorderSettings, StreamReader, StreamWriter,
@@ -14,6 +15,7 @@ use yardlight_protocol::{CameraId, Segment, StreamKind, TimeSpan, Timestamp, Upl
 use super::clock_video::{
     convert_video, encode_clock_video, read_frame_numbers, write_temporary_file,
 };
+use crate::support::build_uptime;
 
 /// H.264 without B-frames, with a keyframe every 2 s.
 pub const H264: &str = "-c:v libx264 -preset ultrafast -g 20";
@@ -74,6 +76,8 @@ pub async fn write_fragments(
 pub struct TestRecorder {
     pub recorder: Recorder,
     pub camera_id: CameraId,
+    /// The stream that `create_writer` and `record` write.
+    pub stream_kind: StreamKind,
     pub clock: Clock,
     pub settings: RecorderSettings,
     pub pool: SqlitePool,
@@ -94,13 +98,16 @@ impl TestRecorder {
             ffmpeg_path: "ffmpeg".into(),
         };
         let pool = open_database(data_directory.path()).await.unwrap();
-        let clock = Clock::starting_at(at_second(0));
+        let clock = restore_clock(&pool, at_second(0), build_uptime(1, 0))
+            .await
+            .unwrap();
         let recorder = Recorder::open(settings.clone(), pool.clone(), clock.clone())
             .await
             .unwrap();
         Self {
             recorder,
             camera_id: CameraId::generate(),
+            stream_kind: StreamKind::Main,
             clock,
             settings,
             pool,
@@ -119,8 +126,18 @@ impl TestRecorder {
         test
     }
 
-    /// Starts again as a new process would, with the present `settings` and `clock`.
+    /// Starts again as a new process would, with the present `settings`.
     pub async fn restart(&mut self) {
+        self.restart_in_boot(1, at_second(0)).await;
+    }
+
+    pub async fn reboot(&mut self, system_time: Timestamp) {
+        self.restart_in_boot(2, system_time).await;
+    }
+
+    async fn restart_in_boot(&mut self, boot_number: u32, system_time: Timestamp) {
+        let clock = restore_clock(&self.pool, system_time, build_uptime(boot_number, 0));
+        self.clock = clock.await.unwrap();
         self.recorder =
             Recorder::open(self.settings.clone(), self.pool.clone(), self.clock.clone())
                 .await
@@ -131,7 +148,7 @@ impl TestRecorder {
         StreamWriter::new(
             self.recorder.clone(),
             self.camera_id,
-            StreamKind::Main,
+            self.stream_kind,
             stream.init_segment.clone(),
         )
     }

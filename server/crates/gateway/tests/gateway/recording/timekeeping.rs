@@ -1,10 +1,11 @@
 use std::time::Duration;
 
-use yardlight_gateway::clock::Clock;
 use yardlight_protocol::TimeSpan;
 
 use super::clock_video::FRAMES_PER_SECOND;
-use super::test_recorder::{CameraStream, DAY, H264, TestRecorder, at_second, write_fragments};
+use super::test_recorder::{
+    CameraStream, DAY, H264, TestRecorder, at_second, span_seconds, write_fragments,
+};
 
 #[tokio::test]
 async fn clip_shows_the_event_after_a_day_on_a_camera_clock_400_ppm_fast() {
@@ -69,10 +70,47 @@ async fn video_recorded_on_a_stale_clock_moves_to_its_true_time_and_is_kept() {
 }
 
 #[tokio::test]
+async fn video_recorded_on_a_stale_clock_moves_to_its_true_time_after_a_restart() {
+    let mut test = TestRecorder::with_recording(10, H264).await;
+    test.restart().await;
+
+    test.clock
+        .synchronize(test.clock.local_now() + DAY, Duration::ZERO);
+
+    assert_eq!(test.read_playlist_frames(at_second(5) + DAY).await[0], 40);
+}
+
+#[tokio::test]
+async fn video_from_before_a_reboot_is_not_moved_by_the_error_of_the_new_clock() {
+    let mut test = TestRecorder::with_recording(10, H264).await;
+    test.reboot(at_second(60)).await;
+
+    test.clock
+        .synchronize(test.clock.local_now() + DAY, Duration::ZERO);
+
+    assert_eq!(test.get_coverage(at_second(0)).await, [span_seconds(0, 10)]);
+}
+
+#[tokio::test]
+async fn video_after_a_clock_step_is_dated_by_the_new_time() {
+    let test = TestRecorder::open().await;
+    test.clock
+        .synchronize(test.clock.local_now(), Duration::ZERO);
+    let stream = CameraStream::encode(8, H264).await;
+    let mut writer = test.create_writer(&stream);
+    write_fragments(&mut writer, &stream.fragments[..8], at_second(0)).await;
+
+    test.clock
+        .synchronize(test.clock.local_now() + DAY, Duration::ZERO);
+    write_fragments(&mut writer, &stream.fragments[8..], at_second(4)).await;
+
+    assert_eq!(test.read_playlist_frames(at_second(5) + DAY).await[0], 40);
+}
+
+#[tokio::test]
 async fn nothing_expires_before_the_server_confirms_the_time() {
     let mut test = TestRecorder::with_recording(2, H264).await;
-    test.clock = Clock::starting_at(at_second(0) + DAY * 200);
-    test.restart().await;
+    test.reboot(at_second(0) + DAY * 200).await;
 
     test.recorder.enforce_retention().await.unwrap();
 
@@ -87,7 +125,7 @@ async fn video_whose_stale_time_was_never_corrected_outlives_its_predecessors() 
         at_second(0) - DAY * 200,
     )
     .await;
-    test.restart().await;
+    test.reboot(at_second(0)).await;
 
     test.clock.synchronize(at_second(0) + DAY, Duration::ZERO);
     test.recorder.enforce_retention().await.unwrap();

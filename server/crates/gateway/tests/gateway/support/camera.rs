@@ -23,6 +23,9 @@ pub enum TestVideo {
     /// Each RTP timestamp is used twice, and they jump back every second.
     FaultyTimestamps,
     WalkingPerson,
+    /// Offers a G.711 audio track before the video track.
+    WithAudio,
+    H265,
     MotionJpeg,
 }
 
@@ -33,7 +36,7 @@ impl TestVideo {
         let mut command = Command::new("ffmpeg");
         command.args(["-nostdin", "-v", "error", "-re"]);
         let arguments = match self {
-            Self::Still | Self::FaultyTimestamps => format!("{h264} -g 10"),
+            Self::Still | Self::FaultyTimestamps | Self::WithAudio => format!("{h264} -g 10"),
             Self::LateKeyframe(seconds) => {
                 format!(
                     "{h264} -g {} -bsf:v noise=amount=0:drop=not(n)",
@@ -44,6 +47,10 @@ impl TestVideo {
                 command.args(["-ss", "4", "-i", PERSON_CLIP]);
                 "-c copy -bsf:v h264_mp4toannexb".to_owned()
             }
+            Self::H265 => format!(
+                "{pattern} -c:v libx265 -preset ultrafast -tune zerolatency \
+                 -x265-params log-level=none:keyint=10:pools=none"
+            ),
             Self::MotionJpeg => format!("{pattern} -c:v mjpeg -pix_fmt yuvj420p -huffman default"),
         };
         command.args(arguments.split(' '));
@@ -53,10 +60,16 @@ impl TestVideo {
     fn build_sdp(self) -> String {
         let media = match self {
             Self::MotionJpeg => "m=video 0 RTP/AVP 26",
+            Self::H265 => "m=video 0 RTP/AVP 96\r\na=rtpmap:96 H265/90000",
             _ => "m=video 0 RTP/AVP 96\r\na=rtpmap:96 H264/90000\r\na=fmtp:96 packetization-mode=1",
         };
+        let audio = match self {
+            Self::WithAudio => "m=audio 0 RTP/AVP 0\r\na=control:audio\r\n",
+            _ => "",
+        };
         format!(
-            "v=0\r\no=- 0 0 IN IP4 127.0.0.1\r\ns=Test\r\nt=0 0\r\n{media}\r\na=control:video\r\n"
+            "v=0\r\no=- 0 0 IN IP4 127.0.0.1\r\ns=Test\r\nt=0 0\r\n\
+             {audio}{media}\r\na=control:video\r\n"
         )
     }
 }

@@ -55,6 +55,18 @@ impl TestGateway {
         spawn_process(self.directory.path(), &self.server, cameras_config)
     }
 
+    /// The command line of each child process, as any local user can read it.
+    pub fn list_child_command_lines(&self) -> Vec<String> {
+        let parent_line = format!("PPid:\t{}\n", self.process.id().unwrap());
+        let read_command_line = |entry: std::fs::DirEntry| {
+            let read_file = |name| std::fs::read_to_string(entry.path().join(name)).ok();
+            read_file("status").filter(|status| status.contains(&parent_line))?;
+            read_file("cmdline")
+        };
+        let entries = std::fs::read_dir("/proc").unwrap().flatten();
+        entries.filter_map(read_command_line).collect()
+    }
+
     /// Standard output and standard error.
     pub fn read_output(&self) -> String {
         std::fs::read_to_string(self.directory.path().join("output.log")).unwrap()

@@ -131,6 +131,10 @@ impl TestServer {
         .await
     }
 
+    pub async fn wait_for_online_camera(&self) -> CameraReport {
+        self.wait_for_camera(|report| report.is_online).await
+    }
+
     pub async fn wait_for_tracks(&self, min_count: usize) -> Vec<ReceivedTrack> {
         wait_for(&format!("{min_count} track reports"), async || {
             Some(self.lock_state().tracks.clone()).filter(|tracks| tracks.len() >= min_count)
