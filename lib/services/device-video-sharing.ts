@@ -22,14 +22,23 @@ export const deviceVideoSharing: VideoSharing = {
     deleteDownloads();
     const directory = getDownloadDirectory();
     directory.create();
+    const file = new File(directory, fileName);
+    // A gateway can take over 10 s to open an hour of video on a hard disk. On Android,
+    // `File.downloadFileAsync` times out after 10 s, and a task after 60 s.
+    const task = File.createDownloadTask(url, file, {
+      sessionType: 'foreground',
+      signal,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress(Math.max(bytesWritten / totalBytes, 0)),
+    });
+    // On Android, a task that is canceled between two reads never settles.
+    const cancellation = new Promise<never>((_, reject) => {
+      signal.addEventListener('abort', () => reject(new Error('the download was canceled')));
+    });
     // A locked phone suspends the app and its download.
     await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     try {
-      const file = await File.downloadFileAsync(url, new File(directory, fileName), {
-        signal,
-        onProgress: ({ bytesWritten, totalBytes }) =>
-          onProgress(Math.max(bytesWritten / totalBytes, 0)),
-      });
+      await Promise.race([task.downloadAsync(), cancellation]);
       return file.uri;
     } finally {
       await deactivateKeepAwake(KEEP_AWAKE_TAG);
