@@ -12,6 +12,7 @@ pub mod database;
 pub mod gateway;
 mod identity;
 pub mod onvif;
+mod pipe;
 pub mod recording;
 pub mod server_client;
 pub mod stream;

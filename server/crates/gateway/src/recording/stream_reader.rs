@@ -4,10 +4,11 @@ use std::io::ErrorKind;
 
 use anyhow::{Context, ensure};
 use mp4_atom::{Atom, FourCC, Mdat, Moof, Moov};
-use tokio::io::{AsyncRead, AsyncReadExt, BufReader};
+use tokio::io::{AsyncRead, BufReader};
 
 use super::fragment::Fragment;
 use super::init_segment::InitSegment;
+use crate::pipe::read_bytes;
 
 pub const BOX_HEADER_SIZE: usize = 8;
 const MAX_BOX_SIZE: usize = 64 * 1024 * 1024;
@@ -47,27 +48,24 @@ impl<R: AsyncRead + Unpin> StreamReader<R> {
 
     /// Returns the body of the next box of type `expected_kind`.
     async fn read_box(&mut self, expected_kind: FourCC) -> anyhow::Result<Option<Vec<u8>>> {
-        let mut header = [0; BOX_HEADER_SIZE];
-        while self.fill_buffer(&mut header).await? {
-            let (kind, size) = parse_box_header(header);
+        while let Some(header) = self.read_field(BOX_HEADER_SIZE).await? {
+            let (kind, size) = parse_box_header(header.as_slice().try_into()?);
             ensure!(
                 (BOX_HEADER_SIZE..=MAX_BOX_SIZE).contains(&size),
                 "{kind} box size {size} is outside {BOX_HEADER_SIZE}..={MAX_BOX_SIZE}"
             );
-            let mut body = vec![0; size - BOX_HEADER_SIZE];
-            if self.fill_buffer(&mut body).await? && kind == expected_kind {
-                return Ok(Some(body));
+            let body = self.read_field(size - BOX_HEADER_SIZE).await?;
+            if kind == expected_kind {
+                return Ok(body);
             }
         }
         Ok(None)
     }
 
-    /// Returns false if the input ends first.
-    async fn fill_buffer(&mut self, buffer: &mut [u8]) -> std::io::Result<bool> {
-        match self.0.read_exact(buffer).await {
-            Ok(_) => Ok(true),
-            Err(error) if error.kind() == ErrorKind::UnexpectedEof => Ok(false),
-            Err(error) => Err(error),
+    async fn read_field(&mut self, byte_count: usize) -> std::io::Result<Option<Vec<u8>>> {
+        match read_bytes(&mut self.0, byte_count).await {
+            Err(error) if error.kind() == ErrorKind::UnexpectedEof => Ok(None),
+            result => result.map(Some),
         }
     }
 }

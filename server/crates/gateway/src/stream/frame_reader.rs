@@ -4,11 +4,13 @@
 use std::time::Duration;
 
 use anyhow::{Context, ensure};
-use tokio::io::{AsyncBufReadExt, AsyncRead, AsyncReadExt, BufReader};
+use tokio::io::{AsyncBufReadExt, AsyncRead, BufReader};
 use yardlight_vision::{ANALYSIS_FPS, ANALYSIS_LONG_SIDE, Frame, FrameSize};
 
+use crate::pipe::read_bytes;
+
 const HEADER_PREFIX: &str = "YUV4MPEG2 ";
-const FRAME_MARKER: &[u8; 6] = b"FRAME\n";
+const FRAME_MARKER: &[u8] = b"FRAME\n";
 
 /// Returns the ffmpeg output options that write what `FrameReader` reads to `file_descriptor`.
 pub fn build_frame_output_arguments(file_descriptor: u8) -> Vec<String> {
@@ -58,11 +60,9 @@ impl<R: AsyncRead + Unpin> FrameReader<R> {
             return Ok(None);
         };
         let size = self.size.context("ffmpeg wrote no frame dimensions")?;
-        let mut marker = [0; FRAME_MARKER.len()];
-        self.reader.read_exact(&mut marker).await?;
-        ensure!(&marker == FRAME_MARKER, "invalid frame marker {marker:?}");
-        let mut pixels = vec![0; size.byte_count()];
-        self.reader.read_exact(&mut pixels).await?;
+        let marker = read_bytes(&mut self.reader, FRAME_MARKER.len()).await?;
+        ensure!(marker == FRAME_MARKER, "invalid frame marker {marker:?}");
+        let pixels = read_bytes(&mut self.reader, size.byte_count()).await?;
         Ok(Some((stream_time, Frame::from_yuv420p(size, pixels)?)))
     }
 
