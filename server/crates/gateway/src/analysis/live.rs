@@ -23,15 +23,21 @@ pub struct TimedFrame {
     pub frame: Frame,
 }
 
-/// How long a camera yields to more urgent cameras while every detector is busy. `None` means
-/// that the frame needs no detector.
-pub fn get_scheduling_delay(priority: AnalysisPriority) -> Option<Duration> {
-    match priority {
-        AnalysisPriority::NewMotion => Some(Duration::ZERO),
-        AnalysisPriority::OpenTrack => Some(Duration::from_millis(200)),
-        AnalysisPriority::PersistentMotion => Some(Duration::from_secs(1)),
-        AnalysisPriority::Idle => None,
-    }
+/// Returns the time until which a frame yields to more urgent cameras while every detector is
+/// busy, or `None` if it needs no detector. It inherits the deadline of a waiting frame that it
+/// replaces, or each new frame would postpone the camera's turn.
+pub fn compute_deadline(
+    priority: AnalysisPriority,
+    replaced_deadline: Option<Instant>,
+) -> Option<Instant> {
+    let delay = match priority {
+        AnalysisPriority::NewMotion => Duration::ZERO,
+        AnalysisPriority::OpenTrack => Duration::from_millis(200),
+        AnalysisPriority::PersistentMotion => Duration::from_secs(1),
+        AnalysisPriority::Idle => return None,
+    };
+    let deadline = Instant::now() + delay;
+    Some(replaced_deadline.map_or(deadline, |replaced| replaced.min(deadline)))
 }
 
 /// One camera's analysis. Motion is measured on every frame. Object detection runs on the newest
@@ -68,7 +74,8 @@ impl LiveAnalysis {
                     let (Ok(()), Some(frame)) = (change, frame) else { break };
                     self.health.set_lens_covered(covered_lens.update(&frame.frame, frame.at));
                     let priority = analyzer.detect_motion(&frame.frame, frame.at);
-                    pending = schedule_detection(frame, priority, pending);
+                    pending = compute_deadline(priority, pending.map(|pending| pending.deadline))
+                        .map(|deadline| PendingDetection { frame, deadline });
                 }
                 () = tokio::time::sleep(FRAME_TIMEOUT) => {
                     pending = None;
@@ -120,15 +127,4 @@ async fn acquire_detector(
     let pending = pending?;
     let detector = detectors.acquire(pending.deadline).await;
     Some((detector, Arc::clone(&pending.frame)))
-}
-
-/// A frame that replaces a waiting one inherits its deadline.
-fn schedule_detection(
-    frame: Arc<TimedFrame>,
-    priority: AnalysisPriority,
-    replaced: Option<PendingDetection>,
-) -> Option<PendingDetection> {
-    let own_deadline = Instant::now() + get_scheduling_delay(priority)?;
-    let deadline = replaced.map_or(own_deadline, |replaced| replaced.deadline.min(own_deadline));
-    Some(PendingDetection { frame, deadline })
 }

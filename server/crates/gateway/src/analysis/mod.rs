@@ -4,6 +4,6 @@ mod live;
 mod pool;
 mod video_file;
 
-pub use live::{DetectorPool, LiveAnalysis, TimedFrame, get_scheduling_delay};
+pub use live::{DetectorPool, LiveAnalysis, TimedFrame, compute_deadline};
 pub use pool::{DeadlinePool, Lease};
 pub use video_file::{VideoFileReader, analyze_video_file};

@@ -3,7 +3,7 @@ use std::time::Duration;
 
 use futures_util::future::join_all;
 use tokio::time::{Instant, sleep, timeout};
-use yardlight_gateway::analysis::{DeadlinePool, get_scheduling_delay};
+use yardlight_gateway::analysis::{DeadlinePool, compute_deadline};
 use yardlight_gateway::cameras::{CameraManager, CameraServices};
 use yardlight_gateway::config::CameraConfig;
 use yardlight_gateway::server_client::ServerClient;
@@ -15,6 +15,7 @@ use crate::recording::test_recorder::{TestRecorder, span_seconds};
 use crate::support::server::generate_pairing;
 use crate::support::{TestCamera, TestServer, TestVideo, wait_until};
 
+const FRAME_INTERVAL: Duration = Duration::from_millis(200);
 const DETECTION_DURATION: Duration = Duration::from_millis(100);
 
 /// Lets cameras compete for one detector for a minute. Returns the index of each one served.
@@ -22,12 +23,14 @@ async fn simulate_overload(priorities: &[AnalysisPriority]) -> Vec<usize> {
     let pool = DeadlinePool::new(vec![()]);
     let served_indexes = RefCell::new(Vec::new());
     let run_camera = async |(index, priority): (usize, &AnalysisPriority)| {
+        let mut deadline = None;
         loop {
-            let _lease = pool
-                .acquire(Instant::now() + get_scheduling_delay(*priority).unwrap())
-                .await;
-            served_indexes.borrow_mut().push(index);
-            sleep(DETECTION_DURATION).await;
+            deadline = compute_deadline(*priority, deadline);
+            if let Ok(_lease) = timeout(FRAME_INTERVAL, pool.acquire(deadline.unwrap())).await {
+                deadline = None;
+                served_indexes.borrow_mut().push(index);
+                sleep(DETECTION_DURATION).await;
+            }
         }
     };
     let cameras = join_all(priorities.iter().enumerate().map(run_camera));

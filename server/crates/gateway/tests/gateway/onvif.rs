@@ -72,12 +72,18 @@ async fn sends_only_http_digest_to_a_device_that_asks_for_it() {
 }
 
 #[tokio::test]
-async fn a_refused_password_is_named_and_tried_once() {
-    let device = TestDevice::with_two_streams();
-
-    let result = list_channels(device.clone(), "wrong").await;
+async fn a_refused_password_is_named() {
+    let result = list_channels(TestDevice::with_two_streams(), "wrong").await;
 
     assert_eq!(result, Err(CameraFailure::WrongPassword));
+}
+
+#[tokio::test]
+async fn a_refused_password_is_tried_once() {
+    let device = TestDevice::with_two_streams();
+
+    list_channels(device.clone(), "wrong").await.unwrap_err();
+
     assert_eq!(device.refused_login_count.load(Ordering::SeqCst), 1);
 }
 
