@@ -49,8 +49,12 @@ async function runDevelopmentEnvironment() {
   }
 
   await gateways.spare.waitForRegistration();
-  const appUrl = `http://${publicHost ?? 'localhost'}:${PORTS.expo}`;
-  console.log(formatSummary(stack, appUrl, gateways.spare.findPairingCode()));
+  const appUrls = {
+    // The preview needs a secure context, which plain HTTP has only on localhost.
+    browser: `http://localhost:${PORTS.expo}`,
+    phone: publicHost && `http://${publicHost}:${PORTS.expo}`,
+  };
+  console.log(formatSummary(stack, appUrls, gateways.spare.findPairingCode()));
   await runExpo(PORTS.expo, publicHost);
 }
 

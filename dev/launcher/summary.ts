@@ -7,15 +7,22 @@ import type { Stack } from '../stack/stack';
 
 const LABEL_WIDTH = 24;
 
+interface AppUrls {
+  browser: string;
+  /** Undefined without `--host`. */
+  phone?: string;
+}
+
 function formatRow(label: string, value: string) {
   return `  ${label.padEnd(LABEL_WIDTH)}${value}`;
 }
 
-export function formatSummary(stack: Stack, appUrl: string, pairingCode: string | undefined) {
+export function formatSummary(stack: Stack, appUrls: AppUrls, pairingCode: string | undefined) {
   return [
     '',
     'Yardlight is running. Ctrl-C stops it.',
-    formatRow('App', appUrl),
+    formatRow('App', appUrls.browser),
+    formatRow('App on a phone', appUrls.phone ?? 'needs --host; see docs/development.md'),
     formatRow('API', stack.apiUrl),
     formatRow('Dev console', `${stack.consoleUrl} (sign-in codes, pushes, operator)`),
     formatRow('Logs', path.relative(PROJECT_DIRECTORY, path.join(stack.directory, 'logs'))),
