@@ -7,6 +7,7 @@ import { registerApp } from '@/app/register-app';
 import { createDeviceServices } from '@/lib/services/device-services';
 import type { Services } from '@/lib/services/services';
 
+import { applyStoredFontScale } from './services/browser-font-scale';
 import { createBrowserServices } from './services/browser-services';
 import { createFakePlanService, isPlanStatus } from './services/fake-plan-service';
 
@@ -25,6 +26,8 @@ function createServices(): Services {
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
   return createDeviceServices(`http://${hostname}:${API_PORT}`);
 }
+
+if (Platform.OS === 'web') applyStoredFontScale();
 
 const fakePlanStatus = process.env.EXPO_PUBLIC_FAKE_PLAN;
 

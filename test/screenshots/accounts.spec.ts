@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { requireData } from '@/dev/stack/api-client';
 import { addVirtualAuthenticator, signInWithCode } from '@/test/e2e/support/sign-in';
 import { generateEmail } from '@/test/e2e/support/test-org';
 
 import { REQUEST_STATES } from './support/api-states';
 import { expect, test } from './support/fixtures';
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).last().click();
+import { closeSheet, goBack, pressButton } from './support/navigation';
 
 test('account', async ({ page, context, stack, org, openApp, captureScreen }) => {
   await org.addSite();
@@ -22,6 +19,16 @@ test('account', async ({ page, context, stack, org, openApp, captureScreen }) =>
   await pressButton(page, 'Account');
   await expect(page.getByText('Passkey added')).toBeHidden();
   await captureScreen('account');
+
+  for (const [name, buttonName] of Object.entries({
+    'account-remove-passkey': /^Remove the passkey/,
+    'account-sign-out-device': /^Sign out (?!of)/,
+    'account-sign-out': /^Sign out$/,
+  })) {
+    await pressButton(page, buttonName);
+    await captureScreen(name);
+    await closeSheet(page);
+  }
 
   await pressButton(page, 'Sign out of all devices');
   await captureScreen('account-sign-out-everywhere');
@@ -56,12 +63,29 @@ test('staff and activity log', async ({ page, stack, org, openApp, captureScreen
 
   await pressButton(page, email);
   await captureScreen('staff-member');
+  await pressButton(page, 'Revoke invitation');
+  await captureScreen('staff-revoke');
+  await pressButton(page, 'Cancel');
 
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
+  await closeSheet(page);
+  await goBack(page);
   await pressButton(page, 'Activity log');
   await expect(page.getByText('Disarmed the site')).toBeVisible();
   await captureScreen('activity-log');
+
+  await page.context().setOffline(true);
+  await captureScreen('activity-log-offline');
+  await goBack(page);
+  await pressButton(page, 'Staff');
+  await captureScreen('staff-offline');
+});
+
+test('a viewer without sites', async ({ page, org, openApp, captureScreen }) => {
+  await openApp(await org.addViewer());
+  await expect(page.getByText('No sites yet')).toBeVisible();
+  await captureScreen('sites-empty-viewer');
+  await pressButton(page, 'Account');
+  await captureScreen('account-viewer');
 });
 
 for (const [state, interceptRequests] of REQUEST_STATES) {
@@ -74,7 +98,7 @@ for (const [state, interceptRequests] of REQUEST_STATES) {
     await pressButton(page, 'Staff');
     await captureScreen(`staff-${state}`);
 
-    await pressButton(page, 'Back');
+    await goBack(page);
     await pressButton(page, 'Activity log');
     await captureScreen(`activity-log-${state}`);
   });

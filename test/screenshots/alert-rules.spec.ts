@@ -67,12 +67,14 @@ test('alert rule editor', async ({ page, context, org, stack, openApp, captureSc
   await captureScreen('alert-rules');
 
   await context.setOffline(true);
+  await captureScreen('alert-rules-offline');
   await openEditor();
   await captureScreen('alert-rule-offline');
 
   await context.setOffline(false);
   await openApp(await org.addViewer());
   await openAlertRules(page, site.name);
+  await captureScreen('alert-rules-viewer');
   await openEditor();
   await captureScreen('alert-rule-viewer');
 });

@@ -1,21 +1,8 @@
-import type { Locator } from '@playwright/test';
+import { swipeFingers } from '@/test/e2e/support/touch';
 
 import { failRequests, stallRequests } from './support/api-states';
 import { expect, test } from './support/fixtures';
-
-/** Sends touch events, because a browser follows a mouse drag with a click. */
-async function swipeLeft(row: Locator) {
-  const session = await row.page().context().newCDPSession(row.page());
-  const y = await row.evaluate((element) => element.getBoundingClientRect().top + 40);
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: [{ x: 320, y }],
-  });
-  for (let x = 300; x >= 140; x -= 20) {
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
+import { goBack, pressButton } from './support/navigation';
 
 test('alert list states', async ({ page, org, openApp, captureScreen }) => {
   const site = await org.addSite();
@@ -27,15 +14,21 @@ test('alert list states', async ({ page, org, openApp, captureScreen }) => {
   await openAlerts();
   await expect(page.getByText('This site isn’t watched')).toBeVisible();
   await captureScreen('alerts-no-cameras');
+  await pressButton(page, 'Filtered out');
+  await captureScreen('event-list-empty');
 
   await failRequests(page, /\/events/);
   await openAlerts();
   await expect(page.getByText('Alerts didn’t load')).toBeVisible();
   await captureScreen('alerts-error');
+  await pressButton(page, 'Filtered out');
+  await captureScreen('event-list-error');
 
   await stallRequests(page, /\/events/);
   await openAlerts();
   await captureScreen('alerts-loading');
+  await pressButton(page, 'Filtered out');
+  await captureScreen('event-list-loading');
 });
 
 test('alerts and alert detail', async ({ page, context, org, openApp, captureScreen }) => {
@@ -54,9 +47,8 @@ test('alerts and alert detail', async ({ page, context, org, openApp, captureScr
   await expect(page.getByText('No loitering alerts')).toBeVisible();
   await captureScreen('alerts-empty');
   await page.getByRole('radio', { name: 'Alerts' }).click();
-  await findAlert('Intrusion, Side Yard').hover();
 
-  await swipeLeft(findAlert('Intrusion, Side Yard'));
+  await swipeFingers(findAlert('Intrusion, Side Yard'), [{ from: 120, to: -60 }]);
   await expect(page.getByText('Alert dismissed')).toBeVisible();
   await captureScreen('alerts-swiped');
 
@@ -64,7 +56,7 @@ test('alerts and alert detail', async ({ page, context, org, openApp, captureScr
   await page.getByRole('button', { name: 'Dismiss', exact: true }).click();
   await expect(page.getByText('Dismissed by you')).toBeVisible();
   await captureScreen('alert-detail-dismissed');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await goBack(page);
 
   await page.getByRole('button', { name: 'Last 24 hours' }).click();
   await captureScreen('event-list');
@@ -73,8 +65,14 @@ test('alerts and alert detail', async ({ page, context, org, openApp, captureScr
 
   await context.setOffline(true);
   await captureScreen('alert-detail-offline');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await goBack(page);
   await expect(page.getByRole('heading', { name: 'Recent alerts' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await captureScreen('event-list-offline');
+  await goBack(page);
   await captureScreen('alerts-offline');
+
+  await context.setOffline(false);
+  await pressButton(page, 'Dismiss all');
+  await expect(page.getByText(/\d alerts? dismissed/)).toBeVisible();
+  await captureScreen('alerts-all-dismissed');
 });

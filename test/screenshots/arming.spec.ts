@@ -4,8 +4,15 @@ import { openArmingSchedule, openSettings } from '@/test/e2e/support/arming';
 
 import { failRequests, stallRequests } from './support/api-states';
 import { expect, test } from './support/fixtures';
+import { closeSheet, goBack, pressButton } from './support/navigation';
 
-test('arming schedule and its editors', async ({ page, org, openApp, captureScreen }) => {
+test('arming schedule and its editors', async ({
+  page,
+  org,
+  openApp,
+  captureScreen,
+  captureOfflineScreen,
+}) => {
   await addDemoExceptions(org.owner, await org.addSite({ businessHours: MONDAY_TO_SATURDAY }));
   await openApp(await org.addViewer());
   await openArmingSchedule(page);
@@ -19,19 +26,25 @@ test('arming schedule and its editors', async ({ page, org, openApp, captureScre
 
   await page.getByRole('button', { name: 'Edit the weekly schedule' }).click();
   await captureScreen('arming-week');
+  await captureOfflineScreen('arming-week');
   await page.getByRole('button', { name: 'Every day' }).click();
   await captureScreen('arming-week-hours');
   await page.getByRole('button', { name: 'Close', exact: true }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
 
   await page.getByRole('button', { name: 'Night inventory' }).click();
   await captureScreen('arming-exception');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Delete');
+  await captureScreen('arming-exception-deletion');
+  await closeSheet(page);
+  await goBack(page);
   await page.getByRole('button', { name: 'Add exception' }).click();
   await page.getByRole('button', { name: 'Save exception' }).click();
   await captureScreen('arming-exception-invalid');
   await page.getByRole('button', { name: 'Days' }).click();
   await captureScreen('arming-exception-days');
+  await closeSheet(page);
+  await captureOfflineScreen('arming-exception');
 });
 
 test('arming schedule states', async ({ page, context, org, openApp, captureScreen }) => {
@@ -49,7 +62,7 @@ test('arming schedule states', async ({ page, context, org, openApp, captureScre
   await page.getByRole('button', { name: 'Every day' }).click();
   await page.getByRole('button', { name: 'Remove these hours' }).click();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await captureScreen('arming-empty');
 
   await context.setOffline(true);

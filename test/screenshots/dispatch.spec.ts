@@ -14,10 +14,7 @@ import { openSettings } from '../e2e/support/arming';
 
 import { REQUEST_STATES } from './support/api-states';
 import { test } from './support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).first().click();
-}
+import { closeSheet, goBack, pressButton } from './support/navigation';
 
 function waitForText(page: Page, text: string) {
   return page.getByText(text).last().waitFor();
@@ -32,7 +29,9 @@ test('Request help and Dispatch status', async ({
   openApp,
   stack,
   captureScreen,
+  captureOfflineScreen,
 }) => {
+  test.slow();
   const { operator } = stack.center;
   const target = await addDockSite(org);
   await saveDemoContacts(org.owner, target.siteId);
@@ -69,22 +68,23 @@ test('Request help and Dispatch status', async ({
     note: 'One person confirmed on video. Officers have the gate code.',
   });
   await captureScreen('dispatch-dispatched');
+  await captureOfflineScreen('dispatch');
   await pressButton(page, 'Ask to cancel');
   await captureScreen('dispatch-cancel-confirmation');
   await pressButton(page, 'Yes, ask to cancel');
   await waitForText(page, 'Cancellation requested');
   await captureScreen('dispatch-cancel-requested');
 
-  await pressButton(page, /^Back$/);
+  await goBack(page);
   await page.getByText('No vehicle in view.').scrollIntoViewIfNeeded();
   await captureScreen('alert-detail-operator-actions');
   await context.setOffline(true);
   await captureScreen('request-help-offline');
   await pressButton(page, 'Call for help');
   await captureScreen('request-help-dialer');
-  await pressButton(page, /^Close$/);
+  await closeSheet(page);
   await context.setOffline(false);
-  await pressButton(page, /^Back$/);
+  await goBack(page);
   await captureScreen('dispatch-banner');
 
   await stack.center.setCondition('erroring');
@@ -96,7 +96,7 @@ test('Request help and Dispatch status', async ({
     note: 'The fire department’s line is down.',
   });
   await captureScreen('dispatch-failed');
-  await pressButton(page, /^Back$/);
+  await goBack(page);
   await pressButton(page, '1 more help request');
   await captureScreen('dispatch-list');
   await operator.updateDispatch(id, {
@@ -139,7 +139,7 @@ test('Professional monitoring and Emergency contacts', async ({
 
   await pressButton(page, 'Help requests');
   await captureScreen('dispatch-list-empty');
-  await pressButton(page, /^Back$/);
+  await goBack(page);
   await saveDemoContacts(org.owner, site.id);
   await pressButton(page, 'Maria Ortiz and Sam Lee');
   await captureScreen('site-contacts');
@@ -172,7 +172,7 @@ test('Plan status', async ({ page, org, openApp, stack, captureScreen }) => {
   );
   await page.getByRole('heading', { name: 'Payment is past due' }).waitFor();
   await captureScreen('plan-past-due');
-  await pressButton(page, /^Back$/);
+  await goBack(page);
   await captureScreen('plan-past-due-banner');
 
   await setPlan(stack, org, '--plan=inactive');

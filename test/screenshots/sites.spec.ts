@@ -3,8 +3,6 @@ import { MONDAY_TO_SATURDAY } from '@/dev/stack/sites';
 import { failRequests, stallRequests } from './support/api-states';
 import { expect, test } from './support/fixtures';
 
-const LONGEST_SITE_NAME = 'Western Lakeside Commercial Vehicle Storage and Service Yard';
-
 test('site list states', async ({ page, org, openApp, captureScreen }) => {
   await openApp(org.owner);
   await expect(page.getByText('No sites yet')).toBeVisible();
@@ -20,13 +18,14 @@ test('site list states', async ({ page, org, openApp, captureScreen }) => {
   await captureScreen('sites-loading');
 });
 
-test('add site', async ({ page, org, openApp, captureScreen }) => {
+test('add site', async ({ page, org, openApp, captureScreen, captureOfflineScreen }) => {
   await openApp(org.owner);
   await page.getByRole('button', { name: 'Add site' }).click();
   await page.getByRole('button', { name: 'Time zone' }).click();
   await captureScreen('add-site-time-zone');
   await page.getByRole('radio', { name: 'Chicago' }).click();
   await captureScreen('add-site');
+  await captureOfflineScreen('add-site');
 
   await page.getByRole('button', { name: 'Friday' }).click();
   await captureScreen('add-site-hours');
@@ -56,7 +55,7 @@ test('sites with cameras', async ({ page, context, org, openApp, captureScreen }
     address: '82 Depot St, Denver, CO',
     timeZone: 'America/Denver',
   });
-  await org.addSite({ name: LONGEST_SITE_NAME });
+  await org.addSite({ name: 'Service Center' });
   await openApp(org.owner);
   await expect(page.getByText(/new alert/).first()).toBeVisible();
   await captureScreen('sites');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { failRequests, stallRequests } from './support/api-states';
 import { expect, test } from './support/fixtures';
+import { closeSheet, goBack, pressButton } from './support/navigation';
 
 const findButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last();
@@ -29,7 +30,14 @@ test('Cameras tab states', async ({ page, org, openApp, captureScreen }) => {
   await captureScreen('cameras-loading');
 });
 
-test('cameras, timeline and clips', async ({ page, context, org, openApp, captureScreen }) => {
+test('cameras, timeline and clips', async ({
+  page,
+  context,
+  org,
+  openApp,
+  captureScreen,
+  captureOfflineScreen,
+}) => {
   test.slow();
   const { site, gateway } = await org.addSiteWithCameras([
     { name: 'Loading Dock', footage: 'loading-dock-person.mp4', idleSeconds: 16 },
@@ -47,7 +55,7 @@ test('cameras, timeline and clips', async ({ page, context, org, openApp, captur
 
   await findButton(page, /^Side Yard/).click();
   await captureScreen('camera-offline');
-  await findButton(page, 'Back').click();
+  await goBack(page);
 
   await findButton(page, /^Loading Dock/).click();
   await expect(page.getByRole('button', { name: /^Intrusion, \d/ }).nth(1)).toBeVisible({
@@ -69,7 +77,10 @@ test('cameras, timeline and clips', async ({ page, context, org, openApp, captur
 
   await findButton(page, /Jump to date/).click();
   await captureScreen('camera-jump-to');
-  await findButton(page, 'Close').click();
+  await pressButton(page, /^Date,/);
+  await captureScreen('camera-jump-to-date');
+  await closeSheet(page);
+  await closeSheet(page);
 
   await findButton(page, 'Full screen').click();
   await captureScreen('camera-full-screen', { isLandscape: true });
@@ -81,15 +92,18 @@ test('cameras, timeline and clips', async ({ page, context, org, openApp, captur
   await findButton(page, 'Download').click();
   await captureScreen('save-progress');
   await findButton(page, 'Cancel').click();
+  await failRequests(page, /export\.mp4$/);
+  await findButton(page, 'Download').click();
+  await captureScreen('save-error');
   await page.unrouteAll();
   await findButton(page, 'Download').click();
   await expect(page.getByText('Clip ready')).toBeVisible();
   await captureScreen('save-ready');
-  await findButton(page, 'Close').click();
+  await closeSheet(page);
 
   await context.setOffline(true);
   await captureScreen('camera-phone-offline');
-  await findButton(page, 'Back').click();
+  await goBack(page);
   await captureScreen('cameras-phone-offline');
   await context.setOffline(false);
 
@@ -102,15 +116,19 @@ test('cameras, timeline and clips', async ({ page, context, org, openApp, captur
   await findButton(page, /^Intrusion, \d/).click();
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
   await captureScreen('clip');
+  await findButton(page, 'Full screen').click();
+  await captureScreen('clip-full-screen', { isLandscape: true });
+  await findButton(page, 'Exit full screen').click();
+  await captureOfflineScreen('clip');
   await findButton(page, 'Save clip').click();
   await captureScreen('save-event');
-  await findButton(page, 'Close').click();
+  await closeSheet(page);
 
   for (const [code, status] of [
     ['clip_pending', 409],
     ['clip_expired', 410],
   ] as const) {
-    await findButton(page, 'Back').click();
+    await goBack(page);
     await page.route('**/clip', (route) =>
       route.fulfill({ status, json: { code, message: code } }),
     );

@@ -1,7 +1,9 @@
 import { askQuestion, locateResultCards, openSiteTab } from '../e2e/support/search';
+import { dragFingers } from '../e2e/support/touch';
 
 import { REQUEST_STATES } from './support/api-states';
 import { expect, test } from './support/fixtures';
+import { goBack, pressButton } from './support/navigation';
 
 // Every test that uses `demo` is in this file, which runs last: its cameras stop only with the worker.
 
@@ -68,7 +70,7 @@ test('Search with history', async ({ page, demo, openApp, captureScreen }) => {
   await captureScreen('search-offline');
 });
 
-test('Insights', async ({ page, demo, openApp, captureScreen }) => {
+test('Insights', async ({ page, demo, openApp, captureScreen, captureOfflineScreen }) => {
   await openApp(demo.owner);
   await openSiteTab(page, 'Insights');
   for (const dayCount of [7, 30, 90]) {
@@ -76,10 +78,18 @@ test('Insights', async ({ page, demo, openApp, captureScreen }) => {
     await expect(page.getByLabel(`Last ${dayCount} days`)).toBeVisible();
     await captureScreen(`insights-${dayCount}-days`);
   }
+  const liftFinger = await dragFingers(page.getByTestId('daily-chart'), [{ from: 0, to: 60 }]);
+  await captureScreen('insights-dragging');
+  await liftFinger();
+  await captureOfflineScreen('insights');
   await page.getByText(/AI filtered out/).scrollIntoViewIfNeeded();
   await captureScreen('insights-cameras');
-  await page.getByRole('button', { name: /^Peak/ }).click();
+  await pressButton(page, /^Peak hour/);
   await captureScreen('insights-hour-events');
+  await goBack(page);
+  await page.getByTestId('daily-chart').tap();
+  await expect(page.getByRole('heading', { name: /^\w{3}, \w{3} \d+$/ })).toBeVisible();
+  await captureScreen('insights-day-events');
 });
 
 for (const [state, interceptRequests] of REQUEST_STATES) {
