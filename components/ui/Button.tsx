@@ -1,3 +1,4 @@
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { IconName } from '@/lib/theme/icons';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import type { ContentColor } from '@/lib/theme/tones';
@@ -42,6 +43,7 @@ export function Button({
   className,
 }: ButtonProps) {
   const { className: variantClassName, color } = VARIANTS[variant];
+  const hasLargeText = useHasLargeText();
   const isSmall = size === 'small';
   return (
     <Pressable
@@ -59,7 +61,9 @@ export function Button({
       )}
     >
       {isLoading && <Spinner color={color} />}
-      {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
+      {!isLoading && !hasLargeText && icon && (
+        <Icon name={icon} size={isSmall ? 18 : 20} color={color} />
+      )}
       <Text variant={isSmall ? 'label' : 'heading'} color={color} className="shrink text-center">
         {label}
       </Text>

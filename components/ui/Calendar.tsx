@@ -79,7 +79,8 @@ export function Calendar(props: CalendarProps) {
   const [monthStart, setMonthStart] = useState(getMonthStart(selection?.from ?? today));
   const nextMonthStart = addCalendarMonths(monthStart, 1);
   return (
-    <View className="gap-0.5">
+    // The negative margin makes a day 44 points wide in a sheet of 320.
+    <View className="-mx-3.5 gap-0.5">
       <View className="flex-row items-center">
         <IconButton
           icon="chevronLeft"
@@ -87,7 +88,12 @@ export function Calendar(props: CalendarProps) {
           isDisabled={minDate !== undefined && monthStart <= minDate}
           onPress={() => setMonthStart(addCalendarMonths(monthStart, -1))}
         />
-        <Text variant="heading" aria-live="polite" className="flex-1 text-center">
+        <Text
+          variant="heading"
+          aria-live="polite"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          className="flex-1 text-center"
+        >
           {formatCalendarDate(monthStart, 'MMMM yyyy')}
         </Text>
         <IconButton

@@ -37,7 +37,7 @@ export function Chip({
       disabled={isDisabled}
       haptic="selection"
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 justify-center"
+      className="min-w-11 py-1"
     >
       <View
         className={mergeClasses(

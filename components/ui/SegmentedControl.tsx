@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
@@ -24,6 +25,7 @@ export function SegmentedControl<Value extends string | number>({
   isDisabled = false,
   className,
 }: SegmentedControlProps<Value>) {
+  const hasLargeText = useHasLargeText();
   return (
     <View
       role="radiogroup"
@@ -42,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
             isDimmed={isDisabled && !isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-[3px]"
+            className={mergeClasses('min-h-11 p-[3px]', hasLargeText ? 'shrink grow' : 'flex-1')}
           >
             <View
               className={mergeClasses(

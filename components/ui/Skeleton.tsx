@@ -27,7 +27,7 @@ export function SkeletonGroup({
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 750 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.65, { duration: 750 }), -1, true));
     return () => cancelAnimation(opacity);
   }, [opacity]);
 
@@ -35,6 +35,19 @@ export function SkeletonGroup({
     <Animated.View accessible aria-busy aria-label="Loading" style={pulseStyle}>
       <View className={mergeClasses('gap-3', className)}>{children}</View>
     </Animated.View>
+  );
+}
+
+/** The skeleton of an icon with two lines of text. */
+export function RowSkeleton({ className }: { className?: string }) {
+  return (
+    <View className={mergeClasses('flex-row items-center gap-3', className)}>
+      <Skeleton className="h-9 w-9 rounded-full" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-4 w-2/5" />
+        <Skeleton className="h-3 w-3/5" />
+      </View>
+    </View>
   );
 }
 
@@ -49,16 +62,7 @@ export function ListSkeleton({
   return (
     <SkeletonGroup className={mergeClasses('gap-2', className)}>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View
-          key={index}
-          className="flex-row items-center gap-3 rounded-2xl border border-border p-4"
-        >
-          <Skeleton className="h-6 w-6" />
-          <View className="flex-1 gap-2">
-            <Skeleton className="h-4 w-2/5" />
-            <Skeleton className="h-3 w-3/5" />
-          </View>
-        </View>
+        <RowSkeleton key={index} className="rounded-2xl border border-border p-4" />
       ))}
     </SkeletonGroup>
   );

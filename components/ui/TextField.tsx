@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import type { IconName } from '@/lib/theme/icons';
@@ -32,6 +33,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useThemeColors();
+  const hasLargeText = useHasLargeText();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field
@@ -49,7 +51,7 @@ export function TextField({
           isDisabled && 'bg-muted',
         )}
       >
-        {icon && <Icon name={icon} color="muted" />}
+        {icon && !hasLargeText && <Icon name={icon} color="muted" />}
         <TextInput
           aria-label={label}
           editable={!isDisabled}

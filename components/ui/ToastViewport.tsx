@@ -21,14 +21,6 @@ function ToastCard({ toast }: { toast: Toast }) {
   const { message, tone = 'success', action } = toast;
   const color = tone === 'danger' ? 'white' : 'onPrimary';
 
-  useEffect(() => {
-    const timer = setTimeout(
-      hideToast,
-      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
-
   return (
     <View
       className={mergeClasses(
@@ -66,6 +58,17 @@ export function ToastViewport({ sheetId }: { sheetId?: string }) {
   const { toast, bottomOffset } = useToastStore();
   const isTopLayer = useSheetStore(({ openIds }) => openIds.at(-1) === sheetId);
   const insets = useSafeAreaInsets();
+
+  // The app's viewport is always mounted, so the timeout continues when a sheet opens or closes.
+  useEffect(() => {
+    if (!toast || sheetId !== undefined) return;
+    const timer = setTimeout(
+      hideToast,
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast, sheetId]);
+
   if (!toast || !isTopLayer) return null;
   const position = sheetId === undefined ? { bottom: bottomOffset + 12 } : { top: insets.top + 12 };
   return (

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/useIsNarrowLayout';
 import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
@@ -15,13 +16,15 @@ interface WeekdayFieldProps<Day> {
 
 /** Selects one or more days of the week. */
 export function WeekdayField<Day>({ options, value, onChange }: WeekdayFieldProps<Day>) {
+  const isNarrow = useIsNarrowLayout();
+
   function toggleDay(day: Day) {
     onChange(value.includes(day) ? value.filter((otherDay) => otherDay !== day) : [...value, day]);
   }
 
   return (
     <Field label="Days" error={value.length === 0 ? 'Choose at least one day.' : undefined}>
-      <View className="-mx-0.5 flex-row">
+      <View className="-m-0.5 flex-row flex-wrap">
         {options.map(({ value: day, name }) => {
           const isSelected = value.includes(day);
           return (
@@ -32,7 +35,7 @@ export function WeekdayField<Day>({ options, value, onChange }: WeekdayFieldProp
               aria-checked={isSelected}
               haptic="selection"
               onPress={() => toggleDay(day)}
-              className="flex-1 px-0.5"
+              className={mergeClasses('p-0.5', isNarrow ? 'w-1/4' : 'flex-1')}
             >
               <View
                 className={mergeClasses(

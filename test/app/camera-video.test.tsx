@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -250,6 +250,33 @@ describe('timeline', () => {
     await waitFor(() => expect(requests).toHaveLength(2));
     expect(Date.parse(requests[1]?.query.from ?? '')).toBeLessThan(
       Date.parse(EARLIER) - 30 * MINUTE_MS,
+    );
+  });
+
+  test('a tap stops a fling', async () => {
+    const requests = mockRecording();
+    await renderCameraView(EARLIER);
+    await loadPlayer(`recording/${EARLIER}`);
+
+    await act(async () => {
+      const { handlerTag } = getByGestureTestId('timeline-pan');
+      fireGestureHandler(getByGestureTestId('timeline-pan'), [
+        { state: State.ACTIVE, translationX: 0 },
+        { translationX: 8 },
+        { state: State.END, velocityX: 1000 },
+      ]);
+      // fireGestureHandler would add an ACTIVE state, which a tap does not have.
+      for (const [oldState, state] of [
+        [State.UNDETERMINED, State.BEGAN],
+        [State.BEGAN, State.FAILED],
+      ])
+        DeviceEventEmitter.emit('onGestureHandlerStateChange', { handlerTag, oldState, state });
+    });
+    await advanceTime(SECOND_MS);
+
+    await waitFor(() => expect(requests).toHaveLength(2));
+    expect(Date.parse(requests[1]?.query.from ?? '')).toBeGreaterThan(
+      Date.parse(EARLIER) - 5 * MINUTE_MS,
     );
   });
 

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
+import { showToast } from '@/lib/stores/toast-store';
+
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/render';
 
@@ -31,4 +33,16 @@ test('Android’s back button closes only the top sheet', async () => {
 
   expect(await screen.findByRole('button', { name: 'Set hours' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+});
+
+test('opening a sheet does not restart the timeout of a toast', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  await renderApp({ routes: [{ name: 'AddSite' }] });
+  await act(async () => showToast({ message: 'Site saved' }));
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+
+  await pressButton(/^Friday/);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.queryByText('Site saved')).toBeNull();
 });

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { dragFingers } from '@/test/e2e/support/touch';
+
 import { failRequests, stallRequests } from './support/api-states';
 import { expect, test } from './support/fixtures';
 import { closeSheet, goBack, pressButton } from './support/navigation';
@@ -68,12 +70,16 @@ test('cameras, timeline and clips', async ({
     await findButton(page, 'Zoom in timeline').click({ delay: 400 });
   await captureScreen('camera-recorded');
 
-  await page.getByRole('slider', { name: 'Timeline' }).hover();
-  await page.mouse.down();
-  await page.getByRole('slider', { name: 'Timeline' }).hover({ position: { x: 210, y: 46 } });
-  await page.getByRole('slider', { name: 'Timeline' }).hover({ position: { x: 230, y: 46 } });
-  await captureScreen('camera-scrubbing');
-  await page.mouse.up();
+  for (const [name, distance] of Object.entries({
+    'camera-scrubbing': -15,
+    'camera-scrubbing-gap': 100,
+  })) {
+    const liftFinger = await dragFingers(page.getByRole('slider', { name: 'Timeline' }), [
+      { from: 0, to: distance },
+    ]);
+    await captureScreen(name);
+    await liftFinger();
+  }
 
   await findButton(page, /Jump to date/).click();
   await captureScreen('camera-jump-to');

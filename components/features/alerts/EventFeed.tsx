@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { CompactText } from '@/components/ui/CompactText';
 import { QueryState } from '@/components/ui/QueryState';
 import { RowEntrance } from '@/components/ui/RowEntrance';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -23,11 +24,13 @@ function DayHeadingRow({ heading, action }: { heading: DayHeading; action: React
   const day = formatSiteDay(heading.startedAt, timeZone, useNow(MINUTE_MS));
   return (
     <View className="min-h-9 flex-row items-center justify-between pl-4 pr-2">
-      <SectionLabel
-        label={`${day} · ${formatZoneAbbreviation(heading.startedAt, timeZone)}`}
-        className="shrink"
-      />
-      {heading.isFirst && action}
+      <CompactText>
+        <SectionLabel
+          label={`${day} · ${formatZoneAbbreviation(heading.startedAt, timeZone)}`}
+          className="shrink"
+        />
+        {heading.isFirst && action}
+      </CompactText>
     </View>
   );
 }

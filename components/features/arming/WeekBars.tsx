@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentSite } from '@/hooks/sites/useCurrentSite';
 import { useNow } from '@/hooks/useNow';
 import type { WeeklySlot } from '@/lib/arming/weekly-periods';
-import { MAX_FONT_SCALE } from '@/lib/theme/font-scale';
+import { COMPACT_MAX_FONT_SCALE } from '@/lib/theme/font-scale';
 import { MONDAY_FIRST_WEEKDAYS, WEEKDAY_NAMES } from '@/lib/time/calendar-dates';
 import { MINUTE_MS } from '@/lib/time/durations';
 import { formatInTimeZone } from '@/lib/time/site-time';
@@ -59,7 +59,8 @@ export function WeekBars({ slots }: { slots: WeeklySlot[] }) {
   const { timeZone } = useCurrentSite();
   const now = useNow(MINUTE_MS);
   const todayName = formatInTimeZone(now, timeZone, 'EEEE');
-  const labelWidth = LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const labelWidth =
+    LABEL_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
 
   return (
     <View className="gap-2.5">
@@ -79,6 +80,7 @@ export function WeekBars({ slots }: { slots: WeeklySlot[] }) {
             <Text
               variant={isToday ? 'label' : 'body'}
               color={isToday ? 'default' : 'muted'}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={{ width: labelWidth }}
             >
               {name.slice(0, 3)}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { CompactText } from '@/components/ui/CompactText';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
@@ -27,15 +28,17 @@ export function DiscoveredDeviceList({
   return (
     <View className="gap-2">
       <View className="-mb-2 flex-row items-center justify-between">
-        <SectionLabel label="On this site’s network" className="shrink" />
-        <Button
-          label={isFetching ? 'Searching…' : 'Search again'}
-          variant="link"
-          size="small"
-          className="-mr-2"
-          isLoading={isFetching}
-          onPress={refetch}
-        />
+        <CompactText>
+          <SectionLabel label="On this site’s network" className="shrink" />
+          <Button
+            label={isFetching ? 'Searching…' : 'Search again'}
+            variant="link"
+            size="small"
+            className="-mr-2"
+            isLoading={isFetching}
+            onPress={refetch}
+          />
+        </CompactText>
       </View>
       {isPending && <ListSkeleton rowCount={2} />}
       {error && <ErrorBanner message={getErrorMessage(error)} />}

@@ -56,17 +56,20 @@ export function DailyBarChart({ days, selection }: DailyBarChartProps) {
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <View
-        className="absolute -top-1.5 rounded-t-md bg-neutral/25"
+        className="absolute -top-1.5 items-center rounded-t-md bg-neutral/20"
         style={{
           left: selection.index * columnWidth,
           width: columnWidth,
           height: CHART_HEIGHT + 6,
         }}
-      />
+      >
+        <View className="-mt-1 h-2 w-2 rounded-full bg-foreground" />
+      </View>
       <View
         aria-hidden
         className="overflow-hidden border-b border-border"
-        style={{ height: CHART_HEIGHT + 1 }}
+        // A stacked chart applies its `initialSpacing` more than once.
+        style={{ height: CHART_HEIGHT + 1, paddingLeft: spacing / 2 }}
       >
         {width > 0 && (
           <BarChart
@@ -76,7 +79,7 @@ export function DailyBarChart({ days, selection }: DailyBarChartProps) {
             height={CHART_HEIGHT}
             barWidth={columnWidth * BAR_WIDTH_RATIO}
             spacing={spacing}
-            initialSpacing={spacing / 2}
+            initialSpacing={0}
             endSpacing={0}
             yAxisLabelWidth={0}
             yAxisThickness={0}

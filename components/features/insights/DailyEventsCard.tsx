@@ -6,6 +6,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { useChartSelection } from '@/hooks/insights/useChartSelection';
 import { useOpenCountedEvents } from '@/hooks/insights/useOpenCountedEvents';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { EVENT_TYPES } from '@/lib/alerts/event-types';
 import { formatCount, formatNumber } from '@/lib/format-count';
 import {
@@ -25,6 +26,7 @@ import { DailyBarChart } from './DailyBarChart';
 export function DailyEventsCard({ insights }: { insights: Insights }) {
   const { days, eventCount } = insights;
   const openEvents = useOpenCountedEvents(insights);
+  const hasLargeText = useHasLargeText();
   const change = describeChange(insights);
 
   function openDay(day: DayActivity) {
@@ -44,7 +46,7 @@ export function DailyEventsCard({ insights }: { insights: Insights }) {
 
   return (
     <Card className="pb-3">
-      <View className="mb-3 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className="mb-4 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <View
           accessible
           role="heading"
@@ -66,7 +68,10 @@ export function DailyEventsCard({ insights }: { insights: Insights }) {
               key={type}
               aria-label={`${pluralLabel}: ${formatCount(typeCount, 'event')}`}
               onPress={() => openEvents(pluralLabel, { type })}
-              className="min-h-14 min-w-11 justify-center"
+              className={mergeClasses(
+                'min-h-14 min-w-11 justify-center py-2',
+                hasLargeText && 'w-[48%]',
+              )}
             >
               <View className="flex-row items-center gap-1">
                 <View className={mergeClasses('h-2 w-2 rounded-full', TONE_CLASSES[tone].fill)} />

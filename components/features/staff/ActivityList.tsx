@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { NextPageButton } from '@/components/ui/NextPageButton';
 import { QueryState } from '@/components/ui/QueryState';
-import { ListSkeleton } from '@/components/ui/Skeleton';
+import { RowSkeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useSites } from '@/hooks/sites/useSites';
 import { useActivityLog } from '@/hooks/staff/useActivityLog';
@@ -46,6 +46,16 @@ function ActivityRow({ entry }: { entry: Schemas['ActivityEntry'] }) {
   );
 }
 
+function ActivitySkeleton() {
+  return (
+    <SkeletonGroup className="gap-0">
+      {[0, 1, 2, 3, 4, 5].map((index) => (
+        <RowSkeleton key={index} className="border-b border-border py-4" />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
 export function ActivityList() {
   const bottomInset = useBottomInset();
   const activityQuery = useActivityLog();
@@ -62,7 +72,7 @@ export function ActivityList() {
       ListEmptyComponent={
         <QueryState
           query={activityQuery}
-          skeleton={<ListSkeleton />}
+          skeleton={<ActivitySkeleton />}
           errorTitle="Activity didn’t load"
         >
           {() => (

@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNow } from '@/hooks/useNow';
 import type { StaffMember } from '@/lib/api/types';
 import { ROLES } from '@/lib/staff/roles';
@@ -28,13 +29,14 @@ function MemberStatusBadge({ member }: { member: StaffMember }) {
 function StaffRow({ member }: { member: StaffMember }) {
   const isCurrentUser = useCurrentUser()?.id === member.id;
   const [isOpen, setIsOpen] = useState(false);
+  const hasLargeText = useHasLargeText();
   const roleLabel = ROLES[member.role].label;
   return (
     <>
       <Card onPress={() => setIsOpen(true)} className="flex-row items-center gap-3 py-3">
-        <Avatar name={member.email} />
+        {!hasLargeText && <Avatar name={member.email} />}
         <View className="flex-1 gap-1">
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={hasLargeText ? undefined : 1}>
             {member.email}
           </Text>
           <View className="flex-row flex-wrap gap-1.5">

@@ -88,7 +88,7 @@ export function CameraVideo({ camera, playback, viewport, fullScreen }: CameraVi
           />
         )}
         {canPlay && (isScrubbing || (!isLive && status === 'loading' && !problem)) && (
-          <PreviewFrame cameraId={camera.id} viewport={viewport} />
+          <PreviewFrame cameraId={camera.id} viewport={viewport} isScrubbing={isScrubbing} />
         )}
       </ZoomableView>
       {problem && <VideoMessage {...problem} />}

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { useSharedValueState } from '@/hooks/useSharedValueState';
 import { TIMELINE_REFRESH_MS, usePageCoverage } from '@/hooks/video/useTimelinePage';
@@ -11,15 +10,19 @@ import type { TimelineViewport } from '@/hooks/video/useTimelineViewport';
 import { serializeTime } from '@/lib/video/time-range';
 import { getPage, getZoomLevel } from '@/lib/video/timeline-scale';
 
+import { VideoMessage } from './VideoMessage';
+
 const PREVIEWS_PER_TICK = 5;
 
 /** The recorded frame at the playhead. It loads one image at a time, and then the latest. */
 export function PreviewFrame({
   cameraId,
   viewport,
+  isScrubbing,
 }: {
   cameraId: string;
   viewport: TimelineViewport;
+  isScrubbing: boolean;
 }) {
   const { playhead, levelIndex, pageIndex } = viewport;
   const { data: coverage } = usePageCoverage(
@@ -54,8 +57,14 @@ export function PreviewFrame({
         style={StyleSheet.absoluteFill}
       />
       {isMissing && (
-        <View className="absolute inset-0 items-center justify-end bg-black pb-3">
-          <Text color="white">No recording at this time</Text>
+        <View className="absolute inset-0 bg-black">
+          {isScrubbing && (
+            <VideoMessage
+              icon="cameraOff"
+              title="No recording at this time"
+              message="Gray bars on the timeline mark recorded video."
+            />
+          )}
         </View>
       )}
     </View>

@@ -11,9 +11,9 @@ import { test as base } from '@/test/e2e/support/fixtures';
 import { reportFontScale, scaleText } from './font-scale';
 
 const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'test-results/screenshots';
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const SMALLEST_VIEWPORT = { width: 320, height: 640 };
-/** The page is left at the last entry of each list, which is how a test starts. */
-const VIEWPORTS = [SMALLEST_VIEWPORT, { width: 390, height: 844 }];
+/** The page is left in the last one, which is how a test starts. */
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 /** Longer than the app's transitions, which run in JavaScript, where Playwright cannot stop them. */
 const TRANSITION_DURATION_MS = 500;
@@ -60,7 +60,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   captureScreen: ({ page }, provide) =>
     provide(async (name, options) => {
-      for (const viewport of VIEWPORTS) {
+      for (const viewport of [DEFAULT_VIEWPORT, SMALLEST_VIEWPORT]) {
         const rotatedViewport = { width: viewport.height, height: viewport.width };
         await page.setViewportSize(options?.isLandscape ? rotatedViewport : viewport);
         await page.waitForTimeout(TRANSITION_DURATION_MS);
@@ -68,10 +68,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
           await page.emulateMedia({ colorScheme });
           await saveScreenshot(page, `${name}-${colorScheme}-${viewport.width}`);
         }
-        if (viewport === SMALLEST_VIEWPORT)
-          await saveLargeTextScreenshot(page, `${name}-large-text-${viewport.width}`);
-        await page.setViewportSize(viewport);
       }
+      await saveLargeTextScreenshot(page, `${name}-large-text-${SMALLEST_VIEWPORT.width}`);
+      await page.setViewportSize(DEFAULT_VIEWPORT);
     }),
 
   captureOfflineScreen: ({ context, captureScreen }, provide) =>
