@@ -11,7 +11,7 @@ use crate::database::store_as_json;
 const CLIP_PADDING: Duration = Duration::from_secs(5);
 /// The time in which a frame reaches the gateway's disk.
 const RECORDING_DELAY: Duration = Duration::from_secs(1);
-/// The first clip of an alert waits for this much video of the event, so that it shows the subject.
+/// A clip needs this much video of its event to show the subject.
 const MIN_SUBJECT_DURATION: Duration = Duration::from_millis(500);
 /// Keeps the first upload short when an event alerts long after it starts, as loitering does.
 const MAX_FIRST_CLIP_DURATION: Duration = Duration::from_secs(10);
@@ -61,6 +61,8 @@ pub struct ClipPlan {
     pub range: ClipRange,
     pub queue: ClipQueue,
     pub due_at: Timestamp,
+    /// An answer that ends earlier does not show the subject.
+    pub min_end: Timestamp,
 }
 
 /// `previous` is the latest request that the gateway answered. Returns `None` when it covers the
@@ -76,6 +78,7 @@ pub fn plan_clip(
         false => (StreamKind::Sub, ClipQueue::Background),
     };
     let from = event.started_at - CLIP_PADDING;
+    let min_end = event.started_at + MIN_SUBJECT_DURATION;
     let previous_span = previous
         .filter(|range| range.stream == stream)
         .map(|range| range.span);
@@ -90,7 +93,7 @@ pub fn plan_clip(
         (None, Some(span)) => (now, span.to + span.duration().max(CLIP_PADDING)),
         (None, None) if event.is_alert => {
             queue = ClipQueue::FirstAlertClip;
-            let due_at = event.started_at + MIN_SUBJECT_DURATION + RECORDING_DELAY;
+            let due_at = min_end + RECORDING_DELAY;
             (now.min(from + MAX_FIRST_CLIP_DURATION), due_at)
         }
         (None, None) => (now, event.started_at + BACKGROUND_DELAY),
@@ -102,5 +105,6 @@ pub fn plan_clip(
         },
         queue,
         due_at,
+        min_end,
     })
 }

@@ -17,6 +17,7 @@ pub struct ClipRequest {
     pub plan: Option<ClipPlan>,
     /// The version that the next stored clip gets.
     pub version: i64,
+    pub failure_count: i64,
 }
 
 /// Queues what the event's clip lacks. Call it after the event is created, alerts or ends;
@@ -49,7 +50,8 @@ pub async fn load_request(
         r#"SELECT events.site_id, events.camera_id, events.started_at, events.ended_at,
                   events.clip_expired,
                   coalesce(delivered_at, forwarded_at) IS NOT NULL AS "is_alert!: bool",
-                  clip_requests.answered_range, clips.version AS "version?"
+                  clip_requests.answered_range, clips.version AS "version?",
+                  clip_requests.failure_count AS "failure_count?"
            FROM events
            LEFT JOIN forwarded_events ON forwarded_events.event_id = events.id
            LEFT JOIN clip_requests ON clip_requests.event_id = events.id
@@ -71,6 +73,7 @@ pub async fn load_request(
         },
         plan: plan_clip(event, row.answered_range, now).filter(|_| !row.clip_expired),
         version: row.version.unwrap_or(0) + 1,
+        failure_count: row.failure_count.unwrap_or(0),
     })
 }
 

@@ -1,6 +1,6 @@
 //! Copies one clip from the gateway to object storage.
 
-use anyhow::Context;
+use anyhow::{Context, ensure};
 use sha2::{Digest, Sha256};
 use sqlx::SqliteConnection;
 use tempfile::NamedTempFile;
@@ -18,6 +18,8 @@ use crate::video::{VideoFile, request_upload};
 
 /// Over 10 minutes at 20 Mbit/s.
 const MAX_CLIP_BYTES: u64 = 2_000_000_000;
+/// A slow disk at the site holds the newest video back, but a camera that failed never sends it.
+const MAX_SHORT_CLIP_RETRY_COUNT: i64 = 2;
 
 struct StoredClip {
     key: String,
@@ -59,6 +61,11 @@ async fn copy_to_storage(
             Err(error) if error.code == ErrorCode::NotRecorded => return Ok(None),
             result => result?,
         };
+    ensure!(
+        upload.prepared.span.to >= plan.min_end
+            || request.failure_count >= MAX_SHORT_CLIP_RETRY_COUNT,
+        "the recording ends before the event's subject appears"
+    );
     // A file bounds the memory, and lets the S3 client retry without a second upload.
     let (file, path) = NamedTempFile::new()
         .context("cannot create a temporary file")?

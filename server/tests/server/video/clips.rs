@@ -130,6 +130,22 @@ async fn truncated_upload_is_discarded_and_requested_again() {
 }
 
 #[tokio::test]
+async fn clip_that_ends_before_its_subject_is_accepted_only_at_the_third_request() {
+    let fixture = Fixture::start().await;
+    let event = build_ended_alert(fixture.app.now() - DAY);
+    fixture.recorder.lock_script().coverage = Some(TimeSpan {
+        from: event.started_at - DAY,
+        to: event.started_at,
+    });
+
+    fixture
+        .wait_for_clip(fixture.create_event(event).await, true)
+        .await;
+
+    assert_eq!(fixture.recorder.list_uploads().len(), 3);
+}
+
+#[tokio::test]
 async fn backlog_does_not_delay_the_first_clip_of_a_new_alert() {
     let fixture = Fixture::start().await;
     fixture.recorder.lock_script().stalled_priority = Some(UploadPriority::AlertClip);

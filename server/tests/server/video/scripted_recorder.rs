@@ -70,7 +70,10 @@ async fn send_upload(gateway: &mut TestGateway, id: u64, request: UploadRequest,
     let prepared = script.coverage.map(|coverage| PreparedUpload {
         byte_count: body.len() as u64,
         span: match request.content {
-            UploadContent::Mp4 { span, .. } => span,
+            UploadContent::Mp4 { span, .. } => TimeSpan {
+                to: span.to.min(coverage.to),
+                ..span
+            },
             _ => coverage,
         },
     });
