@@ -5,9 +5,9 @@ use std::collections::BTreeMap;
 use image::{Rgb, RgbImage};
 use yardlight_protocol::{BoundingBox, Color, ObjectKind};
 
+use crate::classification::Detection;
 use crate::frame::Frame;
 use crate::images::Window;
-use crate::model::Detection;
 use crate::statistics::select_quantile;
 
 /// The measured part of a box, in fractions of the box.

@@ -1,17 +1,12 @@
 //! Decides whether a track is an object that moves, or a fixed one under changing light or weather.
 
-use std::time::Duration;
+use yardlight_protocol::{BoundingBox, Timestamp};
 
-use yardlight_protocol::BoundingBox;
-
+use crate::boxes::{measure_box_size, measure_displacement, measure_shift};
 use crate::correlation::correlate_gradients;
-use crate::detections::find_touched_edges;
 use crate::frame::Frame;
-use crate::images::Window;
-use crate::track::Observation;
+use crate::observation::Observation;
 
-/// How long before a track's start its reference frame is taken.
-pub const REFERENCE_FRAME_AGE: Duration = Duration::from_secs(2);
 /// A box has changed when it correlates with the reference frame by no more than this.
 const MAX_CHANGED_CORRELATION: f32 = 0.7;
 /// Displacements are in box sizes: the square root of the smaller box's area.
@@ -29,8 +24,6 @@ const MIN_TRAVEL_DISPLACEMENT: f32 = 1.0;
 /// Evidence is the sum of the scores of successive detections that show movement. It takes
 /// two confident detections, or more doubtful ones.
 const REQUIRED_EVIDENCE: f32 = 1.0;
-/// The detector scores vehicles lower than people.
-const VEHICLE_EVIDENCE_BONUS: f32 = 0.1;
 const MAX_EVIDENCE_PER_DETECTION: f32 = 0.9;
 /// A vehicle's detection is evidence only if its score times the moving fraction of its box reaches
 /// this. Below it, the box is usually the swinging door of a parked vehicle.
@@ -40,35 +33,41 @@ const MIN_VEHICLE_MOTION_SCORE: f32 = 0.16;
 const CREEPING_VEHICLE_EVIDENCE: f32 = 2.0;
 const MAX_CREEPING_CORRELATION: f32 = 0.45;
 const MIN_CREEPING_DISPLACEMENT: f32 = 0.08;
+/// A box has been vacated when no more than this fraction of it lies inside the next one.
+const MAX_VACATED_CONTAINMENT: f32 = 0.8;
 /// A box that overlaps the track's first box by less than this is in another place.
 const MAX_OTHER_PLACE_IOU: f32 = 0.3;
 
 pub struct Confirmation {
     reference_frame: Frame,
     first_box: BoundingBox,
+    /// Kept until the second observation.
+    first_observation: Option<Observation>,
     /// The latest box that had not changed, or else the first.
     resting_box: BoundingBox,
     evidence: f32,
     previous_box: BoundingBox,
     travel_step_count: u32,
-    is_confirmed: bool,
+    pub confirmed_at: Option<Timestamp>,
 }
 
 impl Confirmation {
-    pub fn new(reference_frame: Frame, first_box: BoundingBox) -> Self {
+    pub fn new(reference_frame: Frame, first: &Observation) -> Self {
+        let first_box = first.detection.bounding_box;
         Self {
+            first_observation: Some(first.clone()),
             reference_frame,
             first_box,
             resting_box: first_box,
             evidence: 0.0,
             previous_box: first_box,
             travel_step_count: 0,
-            is_confirmed: false,
+            confirmed_at: None,
         }
     }
 
     pub fn is_confirmed(&self) -> bool {
-        self.is_confirmed
+        self.confirmed_at.is_some()
     }
 
     /// Whether the observation is a fixed object that the tracked one only passes.
@@ -81,7 +80,7 @@ impl Confirmation {
     }
 
     pub fn add_observation(&mut self, observation: &Observation) {
-        if self.is_confirmed {
+        if self.is_confirmed() {
             return;
         }
         let current_box = observation.detection.bounding_box;
@@ -90,18 +89,20 @@ impl Confirmation {
         if !has_changed {
             self.resting_box = current_box;
         }
+        let first_observation = self
+            .first_observation
+            .take_if(|first| first.at < observation.at);
+        if let Some(first) = first_observation.filter(|first| has_driven_off(first, observation)) {
+            // A first detection has no displacement, so it counts only once the vehicle has left it.
+            self.evidence = measure_evidence(&first);
+        }
         let is_traveling = self.update_travel(current_box);
         let displacement = self.measure_displacement_from_rest(observation);
 
         let is_vehicle = observation.is_vehicle();
         let has_moved = has_changed && (!is_vehicle || displacement >= MIN_DISPLACEMENT);
         if is_credible(observation) && (has_moved || is_traveling) {
-            let bonus = if is_vehicle {
-                VEHICLE_EVIDENCE_BONUS
-            } else {
-                0.0
-            };
-            self.evidence += (observation.detection.score + bonus).min(MAX_EVIDENCE_PER_DETECTION);
+            self.evidence += measure_evidence(observation);
         } else {
             self.evidence = 0.0;
         }
@@ -109,8 +110,9 @@ impl Confirmation {
         let is_creeping = self.evidence >= CREEPING_VEHICLE_EVIDENCE
             && correlation <= MAX_CREEPING_CORRELATION
             && displacement >= MIN_CREEPING_DISPLACEMENT;
-        self.is_confirmed =
-            self.evidence >= REQUIRED_EVIDENCE && (!is_vehicle || is_displaced || is_creeping);
+        if self.evidence >= REQUIRED_EVIDENCE && (!is_vehicle || is_displaced || is_creeping) {
+            self.confirmed_at = Some(observation.at);
+        }
     }
 
     /// Returns whether the object is traveling steadily.
@@ -129,8 +131,7 @@ impl Confirmation {
 
     fn measure_displacement_from_rest(&self, observation: &Observation) -> f32 {
         let current_box = &observation.detection.bounding_box;
-        let edges_on_border =
-            find_touched_edges(current_box, Window::covering(observation.frame.size()));
+        let edges_on_border = observation.find_border_edges();
         let shift = measure_shift(&self.resting_box, current_box, edges_on_border);
         if shift < MIN_VEHICLE_SHIFT {
             return 0.0;
@@ -144,36 +145,20 @@ impl Confirmation {
     }
 }
 
+fn has_driven_off(first: &Observation, second: &Observation) -> bool {
+    let first_box = &first.detection.bounding_box;
+    first.is_vehicle()
+        && is_credible(first)
+        && first_box.fraction_inside(&second.detection.bounding_box) <= MAX_VACATED_CONTAINMENT
+        && correlate_gradients(&first.frame, &second.frame, first_box) <= MAX_CHANGED_CORRELATION
+}
+
+fn measure_evidence(observation: &Observation) -> f32 {
+    observation.confidence().min(MAX_EVIDENCE_PER_DETECTION)
+}
+
 fn is_credible(observation: &Observation) -> bool {
     let motion_score = observation.detection.score * observation.moving_fraction;
     observation.is_moving()
         && (!observation.is_vehicle() || motion_score >= MIN_VEHICLE_MOTION_SCORE)
-}
-
-/// Measures, in box sizes, the shift that opposite edges share. A box that only grows or shrinks,
-/// as when something passes in front of the object, has no displacement.
-pub fn measure_displacement(from: &BoundingBox, to: &BoundingBox) -> f32 {
-    measure_shift(from, to, [false; 4]) / measure_box_size(from, to)
-}
-
-fn measure_box_size(from: &BoundingBox, to: &BoundingBox) -> f32 {
-    from.area().min(to.area()).sqrt()
-}
-
-/// An edge on the frame's border cannot shift, so the opposite edge's shift counts alone.
-fn measure_shift(from: &BoundingBox, to: &BoundingBox, edges_on_border: [bool; 4]) -> f32 {
-    let shifts = [
-        to.x - from.x,
-        to.y - from.y,
-        to.right() - from.right(),
-        to.bottom() - from.bottom(),
-    ];
-    let measure_axis = |near: usize, far: usize| match (edges_on_border[near], edges_on_border[far])
-    {
-        (true, false) => shifts[far].abs(),
-        (false, true) => shifts[near].abs(),
-        _ if shifts[near] * shifts[far] > 0.0 => shifts[near].abs().min(shifts[far].abs()),
-        _ => 0.0,
-    };
-    measure_axis(0, 2).hypot(measure_axis(1, 3))
 }

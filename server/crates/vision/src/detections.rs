@@ -2,13 +2,14 @@
 
 use yardlight_protocol::{BoundingBox, ObjectKind};
 
-use crate::crops::CropPlan;
+use crate::boxes::{find_border_edges, find_touched_edges, measure_overlap};
+use crate::classification::Detection;
+use crate::crops::{CropPlan, View};
 use crate::detector::Detector;
 use crate::enhancement::prepare_crop;
 use crate::error::VisionError;
 use crate::frame::{Frame, FrameSize};
 use crate::images::Window;
-use crate::model::Detection;
 
 /// Low, because confirmation asks for more detections when their scores are low.
 const MIN_DETECTION_SCORE: f32 = 0.3;
@@ -26,8 +27,8 @@ const DUPLICATE_IOU: f32 = 0.5;
 /// A doubtful box, or one that its crop's edge cuts, is a duplicate from this overlap on.
 const MIN_FRAGMENT_OVERLAP: f32 = 0.6;
 const MIN_CONFIDENT_SCORE: f32 = 0.5;
-/// A box within this many frame pixels of an edge touches it.
-const EDGE_MARGIN: f32 = 2.0;
+/// The overlap of one object's boxes in two crops, of one frame or of successive ones.
+const MIN_SAME_OBJECT_IOU: f32 = 0.3;
 
 struct CropDetection {
     detection: Detection,
@@ -43,7 +44,11 @@ pub fn detect_in_crops(
     let mut candidates = Vec::new();
     for crop in crops {
         let image = prepare_crop(frame, crop.window, crop.scale);
-        for mut detection in detector.detect(&image, MIN_DETECTION_SCORE)? {
+        let detections = match crop.view {
+            View::Wide => detector.detect(&image, MIN_DETECTION_SCORE)?,
+            View::NarrowMirrored => detector.detect_mirrored(image, MIN_DETECTION_SCORE)?,
+        };
+        for mut detection in detections {
             if is_whole_crop_artifact(&detection) {
                 continue;
             }
@@ -60,6 +65,22 @@ pub fn detect_in_crops(
     Ok(merge_duplicates(candidates))
 }
 
+/// Looks for `subject` in a crop that is centered on it and scaled for it.
+pub fn detect_again(
+    detector: &mut Detector,
+    frame: &Frame,
+    subject: &Detection,
+) -> Result<Option<Detection>, VisionError> {
+    let crop = CropPlan::around_subject(&subject.bounding_box, frame.size());
+    let mut detections = detect_in_crops(detector, frame, &[crop])?.into_iter();
+    Ok(detections.find(|detection| {
+        let overlap = detection
+            .bounding_box
+            .intersection_over_union(&subject.bounding_box);
+        detection.class.kind() == subject.class.kind() && overlap >= MIN_SAME_OBJECT_IOU
+    }))
+}
+
 /// The box of `detection` is in fractions of its crop.
 fn is_whole_crop_artifact(detection: &Detection) -> bool {
     detection.bounding_box.area() >= MIN_ARTIFACT_AREA_FRACTION
@@ -71,7 +92,7 @@ fn is_person_shaped_vehicle(detection: &Detection, frame_size: FrameSize) -> boo
     detection.class.kind() == ObjectKind::Vehicle
         && bounding_box.width <= MAX_PERSON_SHAPE_WIDTH
         && bounding_box.height >= bounding_box.width * MIN_PERSON_SHAPE_RATIO
-        && !find_touched_edges(bounding_box, Window::covering(frame_size)).contains(&true)
+        && !find_border_edges(bounding_box, frame_size).contains(&true)
 }
 
 fn is_large_doubtful_person(detection: &Detection) -> bool {
@@ -80,26 +101,8 @@ fn is_large_doubtful_person(detection: &Detection) -> bool {
         && detection.score < MIN_CONFIDENT_SCORE
 }
 
-/// Whether the box touches the window's left, top, right and bottom edges.
-pub fn find_touched_edges(bounding_box: &BoundingBox, window: Window) -> [bool; 4] {
-    let area = window.to_bounding_box();
-    let gaps = [
-        bounding_box.x - area.x,
-        bounding_box.y - area.y,
-        area.right() - bounding_box.right(),
-        area.bottom() - bounding_box.bottom(),
-    ];
-    gaps.map(|gap| gap <= EDGE_MARGIN)
-}
-
 fn is_cut_by_window(bounding_box: &BoundingBox, window: Window, frame_size: FrameSize) -> bool {
-    find_touched_edges(bounding_box, window)
-        != find_touched_edges(bounding_box, Window::covering(frame_size))
-}
-
-/// The fraction of the smaller box that lies inside the larger one.
-pub fn measure_overlap(left: &BoundingBox, right: &BoundingBox) -> f32 {
-    left.fraction_inside(right).max(right.fraction_inside(left))
+    find_touched_edges(bounding_box, window) != find_border_edges(bounding_box, frame_size)
 }
 
 /// Prefers a whole box to a cut one, then the higher score.

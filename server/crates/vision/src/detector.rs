@@ -3,14 +3,15 @@
 use std::path::Path;
 use std::sync::{Mutex, PoisonError};
 
-use image::RgbImage;
+use image::{RgbImage, imageops};
 use ort::environment::Environment;
 use ort::session::Session;
 use ort::value::TensorRef;
 
+use crate::classification::{Detection, select_detections};
 use crate::error::VisionError;
 use crate::frame::FrameSize;
-use crate::model::{self, Detection};
+use crate::model;
 
 /// ONNX Runtime allows one environment per process.
 static ENVIRONMENT: Mutex<Option<Environment>> = Mutex::new(None);
@@ -73,13 +74,27 @@ impl Detector {
             let (_, values) = output.try_extract_tensor::<f32>()?;
             candidates.extend(model::decode_head(values, stride, &input, min_score));
         }
-        let mut detections = model::select_detections(candidates);
+        let mut detections = select_detections(candidates);
         for detection in &mut detections {
             detection.bounding_box =
                 FrameSize::of_image(image).to_fractions(&detection.bounding_box);
         }
         // A box that lies in the input's padding has no area in the image.
         detections.retain(|detection| detection.bounding_box.area() > 0.0);
+        Ok(detections)
+    }
+
+    /// Like `detect`, but the model sees the mirror image, in which it makes other errors.
+    pub(crate) fn detect_mirrored(
+        &mut self,
+        mut image: RgbImage,
+        min_score: f32,
+    ) -> Result<Vec<Detection>, VisionError> {
+        imageops::flip_horizontal_in_place(&mut image);
+        let mut detections = self.detect(&image, min_score)?;
+        for detection in &mut detections {
+            detection.bounding_box.x = 1.0 - detection.bounding_box.right();
+        }
         Ok(detections)
     }
 

@@ -5,8 +5,10 @@
 //! [`verify_crops`]. Boxes are in pixels inside this crate, and in fractions in reports.
 
 mod analyzer;
-mod appearance;
 mod attributes;
+mod bag;
+mod boxes;
+mod classification;
 mod color;
 mod confirmation;
 mod correlation;
@@ -20,10 +22,16 @@ mod error;
 mod frame;
 mod images;
 mod jpeg;
+mod kalman;
 mod matching;
 mod model;
 mod motion;
+mod observation;
+mod points;
 mod reporting;
+mod scene;
+mod search_throttle;
+mod snapshot_selection;
 mod snapshots;
 mod statistics;
 mod track;
@@ -32,13 +40,15 @@ mod trajectory;
 mod verification;
 
 pub use analyzer::{AnalysisPriority, CameraAnalyzer};
-pub use confirmation::measure_displacement;
+pub use attributes::ClassVotes;
+pub use boxes::measure_displacement;
+pub use classification::{Candidate, Detection, Label, select_detections};
 pub use covered_lens::CoveredLensDetector;
 pub use detector::{Detector, disable_telemetry};
 pub use error::VisionError;
 pub use frame::{ANALYSIS_FPS, ANALYSIS_LONG_SIDE, Frame, FrameSize};
 pub use jpeg::{MAX_JPEG_SIDE, read_jpeg_size};
-pub use model::Detection;
-pub use reporting::{CROPS_PER_REPORT, TrackUpdate};
+pub use reporting::TrackUpdate;
+pub use snapshot_selection::CROPS_PER_REPORT;
 pub use snapshots::{crop_thumbnail, encode_snapshot};
 pub use verification::{Crop, Verdict, Verification, verify_crops};

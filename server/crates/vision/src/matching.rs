@@ -1,17 +1,22 @@
 //! Decides which detection continues which track.
 
-use crate::track::{Observation, Track};
+use crate::observation::Observation;
+use crate::track::Track;
 
-/// The largest distance from a track's predicted center, in box lengths.
-const MAX_MATCH_DISTANCE: f32 = 0.6;
-/// The limit for a track's second detection, when its velocity is still unknown.
-const MAX_FIRST_MATCH_DISTANCE: f32 = 1.2;
+/// A detection is near a track within this many standard deviations of its predicted center. That
+/// radius is kept between two limits, in box lengths, the lower of which allows for a sudden turn.
+const MAX_MAHALANOBIS_DISTANCE: f32 = 3.0;
+const MIN_MATCH_RADIUS: f32 = 0.5;
+const MAX_MATCH_RADIUS: f32 = 1.2;
 const MAX_MATCH_SIZE_RATIO: f32 = 2.0;
+/// A box this far inside the predicted one may have any size: it is the object's visible part.
+const MIN_PART_OVERLAP: f32 = 0.6;
 /// A box that does not move must overlap the predicted box by this much.
 const MIN_STILL_MATCH_IOU: f32 = 0.3;
 
-/// The cost of a match is its distance in box lengths, plus these weighted terms.
-const APPEARANCE_COST_WEIGHT: f32 = 1.5;
+/// The weights of the terms in the cost of a match.
+const DISTANCE_COST_WEIGHT: f32 = 0.15;
+const UNCERTAINTY_COST_WEIGHT: f32 = 0.1;
 const SIZE_COST_WEIGHT: f32 = 0.3;
 const SCORE_COST_WEIGHT: f32 = 1.0;
 /// Lets a confirmed track take its object back from a duplicate, as after passing a post.
@@ -49,14 +54,13 @@ fn measure_cost(track: &Track, observation: &Observation) -> Option<f32> {
     let size_change = (observed_box.longer_side() / predicted_box.longer_side())
         .ln()
         .abs();
-    let max_distance = if trajectory.has_velocity() {
-        MAX_MATCH_DISTANCE
-    } else {
-        MAX_FIRST_MATCH_DISTANCE
-    };
+    let fit = trajectory.measure_fit(&observation.detection, observation.at);
 
-    let is_near = distance <= max_distance && size_change <= MAX_MATCH_SIZE_RATIO.ln();
-    if track.is_vehicle != observation.is_vehicle() || !is_near {
+    let is_near = distance <= MIN_MATCH_RADIUS
+        || (distance <= MAX_MATCH_RADIUS && fit.mahalanobis_distance <= MAX_MAHALANOBIS_DISTANCE);
+    let has_plausible_size = size_change <= MAX_MATCH_SIZE_RATIO.ln()
+        || observed_box.fraction_inside(&predicted_box) >= MIN_PART_OVERLAP;
+    if track.is_vehicle() != observation.is_vehicle() || !is_near || !has_plausible_size {
         return None;
     }
     if !observation.is_moving()
@@ -65,10 +69,9 @@ fn measure_cost(track: &Track, observation: &Observation) -> Option<f32> {
     {
         return None;
     }
-    let appearance_difference = track.appearance.measure_difference(&observation.appearance);
     Some(
-        distance
-            + APPEARANCE_COST_WEIGHT * appearance_difference
+        DISTANCE_COST_WEIGHT * fit.mahalanobis_distance
+            + UNCERTAINTY_COST_WEIGHT * fit.log_uncertainty
             + UNCONFIRMED_TRACK_COST * f32::from(!track.confirmation.is_confirmed())
             + SIZE_COST_WEIGHT * size_change
             + SCORE_COST_WEIGHT * (1.0 - observation.detection.score),

@@ -2,11 +2,17 @@
 //! output formats, the classes, and the subject size at which it works best.
 
 use image::RgbImage;
-use yardlight_protocol::{BoundingBox, ObjectClass, ObjectKind};
+use yardlight_protocol::{BoundingBox, ObjectClass};
+
+use crate::classification::{Candidate, Label};
 
 /// Recall is highest for a subject whose longer side is 48 to 100 input pixels. It drops below one
 /// half around 150 and 300 pixels, where one output head hands over to the next.
 pub const PREFERRED_SUBJECT_SIDE: f32 = 80.0;
+/// Recall is high again at this size, at which the model also sees what a person carries.
+pub const CLOSE_UP_SUBJECT_SIDE: f32 = 200.0;
+/// A smaller subject is treated as this large, in frame pixels: more enlargement only adds blur.
+pub const MIN_SUBJECT_SIDE: f32 = 40.0;
 
 pub const INPUT_NAME: &str = "image";
 /// Each output's name, and its cell size in input pixels.
@@ -23,18 +29,6 @@ const BGR_STANDARD_DEVIATIONS: [f32; 3] = [57.375, 57.12, 58.395];
 /// An output has one logit per class, then one logit per distance bin for each of the four edges.
 const CLASS_COUNT: usize = 80;
 const DISTANCE_BIN_COUNT: usize = 11;
-const SUPPRESSION_IOU: f32 = 0.5;
-/// The fraction of a bag's, bicycle's or phone's box that lies inside the box of its owner.
-const MIN_ACCESSORY_OVERLAP: f32 = 0.3;
-
-#[derive(Clone, Copy, PartialEq)]
-enum Label {
-    Object(ObjectClass),
-    Bag,
-    Bicycle,
-    /// The model gives this class to cars seen from above.
-    CellPhone,
-}
 
 const LABELS_BY_CLASS_INDEX: [(usize, Label); 20] = [
     (0, Label::Object(ObjectClass::Person)),
@@ -59,24 +53,6 @@ const LABELS_BY_CLASS_INDEX: [(usize, Label); 20] = [
     (28, Label::Bag),                         // suitcase
     (67, Label::CellPhone),
 ];
-
-/// One object in one image.
-#[derive(Clone, Copy, Debug, PartialEq)]
-pub struct Detection {
-    pub class: ObjectClass,
-    /// From 0 to 1; not a probability.
-    pub score: f32,
-    pub bounding_box: BoundingBox,
-    pub has_bag: bool,
-}
-
-/// One class of one output cell, before suppression.
-#[derive(Clone, Copy)]
-pub struct Candidate {
-    label: Label,
-    score: f32,
-    bounding_box: BoundingBox,
-}
 
 /// Normalized BGR planes, padded with zeros on the right and at the bottom.
 pub struct Input {
@@ -151,60 +127,4 @@ fn decode_distance(logits: [f32; DISTANCE_BIN_COUNT]) -> f32 {
         .enumerate()
         .map(|(bin, weight)| bin as f32 * weight);
     weighted_bins.sum::<f32>() / weights.iter().sum::<f32>()
-}
-
-/// Keeps the best candidate for each object, and attaches bags and bicycles to people.
-pub fn select_detections(mut candidates: Vec<Candidate>) -> Vec<Detection> {
-    candidates.sort_by(|left, right| right.score.total_cmp(&left.score));
-    let mut detections: Vec<Detection> = Vec::new();
-    for candidate in &candidates {
-        let Some(class) = classify_candidate(candidate, &candidates) else {
-            continue;
-        };
-        let is_duplicate = detections.iter().any(|kept| {
-            kept.class.kind() == class.kind()
-                && kept
-                    .bounding_box
-                    .intersection_over_union(&candidate.bounding_box)
-                    > SUPPRESSION_IOU
-        });
-        if !is_duplicate {
-            detections.push(Detection {
-                class,
-                score: candidate.score,
-                bounding_box: candidate.bounding_box,
-                has_bag: class.kind() == ObjectKind::Person
-                    && has_accessory(candidate, Label::Bag, &candidates),
-            });
-        }
-    }
-    detections
-}
-
-/// Returns `None` for a candidate that is not an object of its own.
-fn classify_candidate(candidate: &Candidate, candidates: &[Candidate]) -> Option<ObjectClass> {
-    const PERSON: Label = Label::Object(ObjectClass::Person);
-    match candidate.label {
-        PERSON if has_accessory(candidate, Label::Bicycle, candidates) => {
-            Some(ObjectClass::Bicycle)
-        }
-        Label::Object(class) => Some(class),
-        Label::Bag | Label::Bicycle => None,
-        Label::CellPhone => {
-            let is_held = candidates
-                .iter()
-                .any(|owner| owner.label == PERSON && is_attached(candidate, owner));
-            (!is_held).then_some(ObjectClass::Car)
-        }
-    }
-}
-
-fn has_accessory(owner: &Candidate, label: Label, candidates: &[Candidate]) -> bool {
-    candidates
-        .iter()
-        .any(|accessory| accessory.label == label && is_attached(accessory, owner))
-}
-
-fn is_attached(accessory: &Candidate, owner: &Candidate) -> bool {
-    accessory.bounding_box.fraction_inside(&owner.bounding_box) >= MIN_ACCESSORY_OVERLAP
 }

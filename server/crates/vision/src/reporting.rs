@@ -1,40 +1,19 @@
-//! Decides when a confirmed track is reported, and which snapshots go with the report.
+//! Decides when a confirmed track is reported, and builds the report.
 
-use std::collections::VecDeque;
 use std::time::Duration;
 
-use yardlight_protocol::{
-    BoundingBox, SnapshotMetadata, Timestamp, TrackId, TrackPoint, TrackReport,
-};
+use yardlight_protocol::{Timestamp, TrackId, TrackPoint, TrackReport};
 
-use crate::attributes::AttributeVotes;
-use crate::detections::find_touched_edges;
-use crate::enhancement::prepare_crop;
-use crate::images::Window;
-use crate::jpeg::encode_jpeg;
-use crate::snapshots::encode_snapshot;
-use crate::track::Observation;
+use crate::attributes::Attributes;
+use crate::observation::Observation;
+use crate::points::PointBuffer;
+use crate::snapshot_selection::SnapshotSelector;
+use crate::trajectory::Trajectory;
 
-/// A report has this many crops or none, so that the server can verify each report on its own.
-pub const CROPS_PER_REPORT: usize = 2;
 const REPORT_INTERVAL: Duration = Duration::from_secs(1);
-/// A track that takes long to confirm keeps only this many of its latest points.
-const MAX_POINTS_PER_REPORT: usize = 25;
-/// A box with a lower score is imprecise, and is reported only to show that the object is there.
-const MIN_POINT_SCORE: f32 = 0.4;
-
-/// This many reports are sent as soon as they have fresh crops. After them, the interval between
-/// reports with crops doubles from `REPORT_INTERVAL` to `MAX_CROP_INTERVAL`.
-const IMMEDIATE_CROP_REPORT_COUNT: u32 = 5;
-const MAX_CROP_INTERVAL: Duration = Duration::from_secs(16);
-/// A crop's side, as a multiple of its subject's longer side.
-const CROP_CONTEXT: f32 = 2.0;
-const CROP_QUALITY: u8 = 90;
-/// Verification needs no more pixels than this.
-const MAX_CROP_SIDE: f32 = 224.0;
-
-/// The frame is sent again when the view of the object is better by this factor.
-const MIN_VIEW_IMPROVEMENT: f32 = 1.3;
+/// The first report waits at most this long for an object to enter the frame, since the crops of
+/// half an object would make its alert unverified.
+const MAX_ENTRY_DELAY: Duration = Duration::from_millis(500);
 
 /// A report with the JPEGs that its `crops` and `frame` describe.
 #[derive(Clone, Debug)]
@@ -50,14 +29,8 @@ pub struct TrackReporter {
     started_at: Timestamp,
     next_sequence: u32,
     next_report_at: Timestamp,
-    points: VecDeque<TrackPoint>,
-    /// The latest observations that have not been sent as crops.
-    crop_candidates: VecDeque<Observation>,
-    crop_report_count: u32,
-    next_crops_at: Timestamp,
-    /// The best view since the last sent frame, if it improves on that frame.
-    frame_candidate: Option<Observation>,
-    min_view_quality: f32,
+    points: PointBuffer,
+    snapshots: SnapshotSelector,
 }
 
 impl TrackReporter {
@@ -69,62 +42,60 @@ impl TrackReporter {
             started_at: at,
             next_sequence: 0,
             next_report_at: at,
-            points: VecDeque::new(),
-            crop_candidates: VecDeque::new(),
-            crop_report_count: 0,
-            next_crops_at: at,
-            frame_candidate: None,
-            min_view_quality: 0.0,
+            points: PointBuffer::default(),
+            snapshots: SnapshotSelector::new(at),
         }
     }
 
-    /// `smoothed_box` is the object's estimated extent, including any part of it that is hidden.
-    pub fn add_observation(&mut self, observation: &Observation, smoothed_box: &BoundingBox) {
-        let score = observation.detection.score;
-        let bounding_box = observation.frame.size().to_fractions(smoothed_box);
-        if score >= MIN_POINT_SCORE || self.points.is_empty() {
-            self.points.push_back(TrackPoint {
-                at: observation.at,
-                bounding_box,
-                score,
-            });
-        }
-        if self.points.len() > MAX_POINTS_PER_REPORT {
-            self.points.pop_front();
-        }
-        if self.next_sequence == 0 {
-            self.started_at = self.points[0].at;
-        }
-
-        self.crop_candidates.push_back(observation.clone());
-        if self.crop_candidates.len() > CROPS_PER_REPORT {
-            self.crop_candidates.pop_front();
-        }
-
-        let view_quality = measure_view_quality(observation);
-        if view_quality >= self.min_view_quality {
-            self.min_view_quality = view_quality;
-            self.frame_candidate = Some(observation.clone());
+    pub fn add_observation(&mut self, observation: &Observation, trajectory: &Trajectory) {
+        let Observation {
+            detection,
+            frame,
+            at,
+            ..
+        } = observation;
+        let point = TrackPoint {
+            at: *at,
+            bounding_box: frame.size().to_fractions(&trajectory.predict_box(*at)),
+            score: detection.score,
+        };
+        self.points
+            .add_point(point, trajectory.measure_visibility(detection));
+        self.snapshots.add_observation(observation);
+        if !self.has_reported() {
+            self.started_at = self.points.first_point_at().unwrap_or(observation.at);
         }
     }
 
-    pub fn is_report_due(&self, at: Timestamp) -> bool {
-        !self.points.is_empty() && (at >= self.next_report_at || self.are_crops_due(at))
+    pub fn has_reported(&self) -> bool {
+        self.next_sequence > 0
     }
 
-    pub fn take_update(&mut self, attributes: &AttributeVotes, at: Timestamp) -> TrackUpdate {
-        let (crops, crop_jpegs) = self.take_crops(at).iter().map(encode_crop).unzip();
-        let (frame, frame_jpeg) = self.take_frame().as_ref().map(encode_frame).unzip();
+    pub fn is_report_due(&self, confirmed_at: Timestamp, at: Timestamp) -> bool {
+        let is_entering = !self.has_reported()
+            && at < confirmed_at + MAX_ENTRY_DELAY
+            && self.snapshots.has_partial_crops();
+        !is_entering
+            && self.points.first_point_at().is_some()
+            && (at >= self.next_report_at || self.snapshots.are_crops_due(at))
+    }
+
+    pub fn take_update(&mut self, attributes: &Attributes, at: Timestamp) -> TrackUpdate {
+        let (crops, crop_jpegs) = self.snapshots.take_crops(at).into_iter().unzip();
+        let (frame, frame_jpeg) = self.snapshots.take_frame().unzip();
         let report = TrackReport {
             track_id: self.track_id,
             sequence: self.next_sequence,
-            object_class: attributes.class(),
-            color: attributes.color(),
-            has_bag: attributes.has_bag(),
+            object_class: attributes
+                .class_votes
+                .decide_class()
+                .expect("a track starts with a detection"),
+            color: attributes.decide_color(),
+            has_bag: attributes.bag.has_bag(),
             started_at: self.started_at,
             is_closed: false,
             aspect_ratio: self.aspect_ratio,
-            points: self.points.drain(..).collect(),
+            points: self.points.take_points(),
             crops,
             frame,
         };
@@ -137,76 +108,9 @@ impl TrackReporter {
         }
     }
 
-    pub fn close(mut self, attributes: &AttributeVotes, at: Timestamp) -> TrackUpdate {
+    pub fn close(mut self, attributes: &Attributes, at: Timestamp) -> TrackUpdate {
         let mut update = self.take_update(attributes, at);
         update.report.is_closed = true;
         update
-    }
-
-    fn are_crops_due(&self, at: Timestamp) -> bool {
-        at >= self.next_crops_at && self.crop_candidates.len() == CROPS_PER_REPORT
-    }
-
-    fn take_crops(&mut self, at: Timestamp) -> Vec<Observation> {
-        if !self.are_crops_due(at) {
-            return Vec::new();
-        }
-        self.crop_report_count += 1;
-        if let Some(exponent) = self
-            .crop_report_count
-            .checked_sub(IMMEDIATE_CROP_REPORT_COUNT)
-        {
-            let interval = REPORT_INTERVAL * 2u32.saturating_pow(exponent);
-            self.next_crops_at = at + interval.min(MAX_CROP_INTERVAL);
-        }
-        self.crop_candidates.drain(..).collect()
-    }
-
-    fn take_frame(&mut self) -> Option<Observation> {
-        let observation = self.frame_candidate.take()?;
-        self.min_view_quality *= MIN_VIEW_IMPROVEMENT;
-        Some(observation)
-    }
-}
-
-/// Favors a large, confident detection, and halves one that is near the frame's border.
-fn measure_view_quality(observation: &Observation) -> f32 {
-    let subject = &observation.detection.bounding_box;
-    let quality = observation.detection.score * subject.area().sqrt();
-    // A thumbnail can center the subject only if it has room on both sides.
-    let width = subject.width + subject.height;
-    let surroundings = BoundingBox::from_center(subject.center(), width, subject.height);
-    let frame_window = Window::covering(observation.frame.size());
-    if find_touched_edges(&surroundings, frame_window).contains(&true) {
-        quality / 2.0
-    } else {
-        quality
-    }
-}
-
-fn encode_crop(observation: &Observation) -> (SnapshotMetadata, Vec<u8>) {
-    let subject = &observation.detection.bounding_box;
-    let side = subject.longer_side() * CROP_CONTEXT;
-    let window = Window::fit_square(subject.center(), side, observation.frame.size());
-    // The crop is enhanced here, since JPEG quantization would erase the faint edges of a dark one.
-    let image = prepare_crop(&observation.frame, window, (MAX_CROP_SIDE / side).min(1.0));
-    (
-        describe_snapshot(observation, window),
-        encode_jpeg(&image, CROP_QUALITY),
-    )
-}
-
-fn encode_frame(observation: &Observation) -> (SnapshotMetadata, Vec<u8>) {
-    let window = Window::covering(observation.frame.size());
-    (
-        describe_snapshot(observation, window),
-        encode_snapshot(&observation.frame),
-    )
-}
-
-fn describe_snapshot(observation: &Observation, window: Window) -> SnapshotMetadata {
-    SnapshotMetadata {
-        at: observation.at,
-        bounding_box: window.to_fractions(&observation.detection.bounding_box),
     }
 }

@@ -18,3 +18,8 @@ pub fn select_quantile(values: &mut [f32], fraction: f32) -> f32 {
     let index = (last_index as f32 * fraction).round() as usize;
     *values.select_nth_unstable_by(index, f32::total_cmp).1
 }
+
+/// Returns `from` at a `weight` of 0, and `to` at 1.
+pub fn interpolate(from: f32, to: f32, weight: f32) -> f32 {
+    from + (to - from) * weight
+}

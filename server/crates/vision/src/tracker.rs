@@ -2,18 +2,23 @@
 
 use yardlight_protocol::{BoundingBox, Timestamp};
 
-use crate::detections::measure_overlap;
+use crate::boxes::measure_overlap;
+use crate::crops::TrackSearch;
+use crate::detector::Detector;
+use crate::error::VisionError;
 use crate::frame::Frame;
 use crate::matching::match_observations;
+use crate::observation::Observation;
 use crate::reporting::TrackUpdate;
-use crate::track::{Observation, Track};
+use crate::track::Track;
 
 /// The fraction of a box that must move for it to start a track.
 const MIN_NEW_TRACK_MOVING_FRACTION: f32 = 0.1;
-/// A box that overlaps a tracked one by this fraction is a part of it, and starts no track.
+/// Two detections that overlap by this fraction do not start separate tracks.
 const MAX_NEW_TRACK_OVERLAP: f32 = 0.3;
-/// A doubtful person this far inside the box of a driving vehicle is its lamp or wheel.
-const MIN_VEHICLE_PART_OVERLAP: f32 = 0.5;
+/// A box this far inside the predicted box of a confirmed track is a part of that object.
+const MIN_PART_CONTAINMENT: f32 = 0.5;
+/// A person inside a driving vehicle, up to this score, is its lamp or wheel.
 const MAX_VEHICLE_PART_SCORE: f32 = 0.6;
 /// Limits the detector time that one camera can take.
 const MAX_TRACK_COUNT: usize = 32;
@@ -41,31 +46,77 @@ impl Tracker {
             .any(|track| track.trajectory.predict_box(at).intersect(area).area() > 0.0)
     }
 
-    /// Returns the predicted boxes of the tracks that are due for detection.
-    pub fn take_search_boxes(&mut self, at: Timestamp) -> Vec<BoundingBox> {
+    /// Returns a search for each track that is due for detection.
+    pub fn take_searches(&mut self, at: Timestamp) -> Vec<TrackSearch> {
         self.tracks
             .iter_mut()
-            .filter_map(|track| track.take_search_box(at))
+            .filter_map(|track| track.take_search(at))
             .collect()
     }
 
-    /// `reference_frame` shows the scene before the objects that are new in `observations` came.
-    pub fn update(
-        &mut self,
-        mut observations: Vec<Observation>,
-        reference_frame: &Frame,
-        at: Timestamp,
-    ) -> Vec<TrackUpdate> {
+    /// Adds `observations` to the tracks that they continue, and returns those of new objects.
+    pub fn continue_tracks(&mut self, mut observations: Vec<Observation>) -> Vec<Observation> {
         observations.retain(|observation| !self.is_part_of_vehicle(observation));
         let track_indexes = match_observations(&self.tracks, &observations);
-        for (observation, track_index) in observations.iter().zip(&track_indexes) {
-            if let Some(track_index) = *track_index {
-                self.tracks[track_index].add_observation(observation);
+        let (mut objects, mut unmatched_observations) = (Vec::new(), Vec::new());
+        for (observation, track_index) in observations.into_iter().zip(track_indexes) {
+            if let Some(track_index) = track_index {
+                self.tracks[track_index].add_observation(observation.clone());
+                objects.push(observation);
+            } else {
+                unmatched_observations.push(observation);
             }
         }
-        let is_matched = track_indexes.iter().map(Option::is_some).collect();
-        self.start_tracks(&observations, is_matched, reference_frame);
+        let matched_count = objects.len();
+        for observation in unmatched_observations {
+            let is_duplicate = objects
+                .iter()
+                .any(|object| is_same_object(&observation, object));
+            if !is_duplicate && self.can_start_track(&observation) {
+                objects.push(observation);
+            }
+        }
+        objects.truncate(matched_count + MAX_TRACK_COUNT - self.tracks.len());
+        objects.split_off(matched_count)
+    }
 
+    /// Starts a track, unless `earlier_observation` shows that the object has one, which failed to
+    /// predict a sudden change.
+    pub fn add_object(
+        &mut self,
+        earlier_observation: Option<Observation>,
+        observation: Observation,
+        reference_frame: &Frame,
+    ) {
+        let missed_track = earlier_observation.as_ref().and_then(|earlier| {
+            self.tracks.iter_mut().find(|track| {
+                track.latest_observation.at == earlier.at
+                    && is_same_object(&track.latest_observation, earlier)
+            })
+        });
+        if let Some(track) = missed_track {
+            return track.add_observation(observation);
+        }
+        let first_observation = earlier_observation.as_ref().unwrap_or(&observation);
+        let mut track = Track::new(first_observation, reference_frame.clone());
+        for observation in earlier_observation.into_iter().chain([observation]) {
+            track.add_observation(observation);
+        }
+        self.tracks.push(track);
+    }
+
+    pub fn check_bags(
+        &mut self,
+        detector: &mut Detector,
+        at: Timestamp,
+    ) -> Result<(), VisionError> {
+        self.tracks
+            .iter_mut()
+            .try_for_each(|track| track.check_bag(detector, at))
+    }
+
+    /// Closes the tracks that have ended, and returns their updates and all others that are due.
+    pub fn take_updates(&mut self, at: Timestamp) -> Vec<TrackUpdate> {
         let ended_tracks = self.tracks.extract_if(.., |track| track.has_ended(at));
         let mut updates: Vec<TrackUpdate> = ended_tracks.filter_map(Track::close).collect();
         updates.extend(
@@ -80,41 +131,28 @@ impl Tracker {
         self.tracks.drain(..).filter_map(Track::close).collect()
     }
 
+    fn list_containing_tracks(&self, observation: &Observation) -> impl Iterator<Item = &Track> {
+        self.tracks.iter().filter(|track| {
+            track.confirmation.is_confirmed()
+                && track.measure_containment(observation) >= MIN_PART_CONTAINMENT
+        })
+    }
+
     fn is_part_of_vehicle(&self, observation: &Observation) -> bool {
-        let Observation { detection, at, .. } = observation;
         !observation.is_vehicle()
-            && detection.score <= MAX_VEHICLE_PART_SCORE
+            && observation.detection.score <= MAX_VEHICLE_PART_SCORE
             && self
-                .tracks
-                .iter()
-                .filter(|track| track.is_driving(*at))
-                .any(|track| {
-                    let vehicle_box = track.trajectory.predict_box(*at);
-                    detection.bounding_box.fraction_inside(&vehicle_box) >= MIN_VEHICLE_PART_OVERLAP
-                })
+                .list_containing_tracks(observation)
+                .any(|track| track.is_driving(observation.at))
     }
 
-    fn start_tracks(
-        &mut self,
-        observations: &[Observation],
-        mut is_tracked: Vec<bool>,
-        reference_frame: &Frame,
-    ) {
-        for (index, observation) in observations.iter().enumerate() {
-            let is_duplicate = (observations.iter().zip(&is_tracked))
-                .any(|(other, &is_tracked)| is_tracked && is_same_object(observation, other));
-            if !is_duplicate && can_start_track(observation) && self.tracks.len() < MAX_TRACK_COUNT
-            {
-                self.tracks
-                    .push(Track::start(observation, reference_frame.clone()));
-                is_tracked[index] = true;
-            }
-        }
+    fn can_start_track(&self, observation: &Observation) -> bool {
+        observation.is_moving()
+            && observation.moving_fraction >= MIN_NEW_TRACK_MOVING_FRACTION
+            && self
+                .list_containing_tracks(observation)
+                .all(|track| track.is_vehicle() != observation.is_vehicle())
     }
-}
-
-fn can_start_track(observation: &Observation) -> bool {
-    observation.is_moving() && observation.moving_fraction >= MIN_NEW_TRACK_MOVING_FRACTION
 }
 
 fn is_same_object(left: &Observation, right: &Observation) -> bool {

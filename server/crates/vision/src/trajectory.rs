@@ -1,86 +1,135 @@
-//! Predicts a track's box with a constant velocity.
+//! Estimates a track's box, including any part of the object that is hidden.
 
 use std::time::Duration;
 
 use yardlight_protocol::{BoundingBox, Point, Timestamp};
 
-/// The weights of the latest detection in the velocity and in the size. A partly hidden object has
-/// a smaller box with another center, so neither follows one detection fully.
-const VELOCITY_SAMPLE_WEIGHT: f32 = 0.4;
+use crate::classification::Detection;
+use crate::kalman::{KalmanFilter, Measurement};
+use crate::statistics::interpolate;
+
+/// Standard deviations, in box lengths: of a detected center, of a new object's velocity, and of
+/// the change in velocity over one second. A tilted camera foreshortens vertical movement.
+const CENTER_NOISE: f32 = 0.03;
+const INITIAL_VELOCITY_NOISE: f32 = 1.5;
+const HORIZONTAL_ACCELERATION_NOISE: f32 = 0.5;
+const VERTICAL_ACCELERATION_NOISE: f32 = 0.25;
+/// A box of the wrong size, as of a half-hidden object, misplaces the center by this fraction of
+/// the difference.
+const CENTER_NOISE_PER_SIZE_ERROR: f32 = 0.4;
+/// The weights of a fully visible detection in the estimated size.
 const SHRINK_SAMPLE_WEIGHT: f32 = 0.3;
-const GROWTH_SAMPLE_WEIGHT: f32 = 0.7;
+const GROWTH_SAMPLE_WEIGHT: f32 = 0.6;
 const MAX_EXTRAPOLATION: Duration = Duration::from_secs(1);
-/// Frames that arrive in a burst have almost equal timestamps, which would give a huge velocity.
+/// Frames that arrive in a burst have almost equal timestamps, though the object has moved.
 const MIN_STEP_DURATION: Duration = Duration::from_millis(130);
 
 pub struct Trajectory {
-    smoothed_box: BoundingBox,
-    /// In pixels per second; `None` until the second detection.
-    velocity: Option<Point>,
-    pub last_seen_at: Timestamp,
+    /// The horizontal and the vertical axis, as in every pair below.
+    center: [KalmanFilter; 2],
+    size: [f32; 2],
+    best_score: f32,
+    updated_at: Timestamp,
+}
+
+/// How well a detection agrees with a trajectory.
+pub struct Fit {
+    /// The distance from the predicted center, in standard deviations.
+    pub mahalanobis_distance: f32,
+    /// The logarithm of the area, in squared box lengths, over which the prediction is spread.
+    pub log_uncertainty: f32,
 }
 
 impl Trajectory {
-    pub fn new(bounding_box: BoundingBox, at: Timestamp) -> Self {
+    pub fn new(detection: &Detection, at: Timestamp) -> Self {
+        let bounding_box = &detection.bounding_box;
+        let Point { x, y } = bounding_box.center();
+        let [variance, velocity_variance] = [CENTER_NOISE, INITIAL_VELOCITY_NOISE]
+            .map(|noise| (noise * bounding_box.longer_side()).powi(2));
         Self {
-            smoothed_box: bounding_box,
-            velocity: None,
-            last_seen_at: at,
+            center: [x, y].map(|position| {
+                KalmanFilter::new(Measurement { position, variance }, velocity_variance)
+            }),
+            size: [bounding_box.width, bounding_box.height],
+            best_score: detection.score,
+            updated_at: at,
         }
-    }
-
-    pub fn has_velocity(&self) -> bool {
-        self.velocity.is_some()
     }
 
     pub fn predict_box(&self, at: Timestamp) -> BoundingBox {
-        let Some(velocity) = self.velocity else {
-            return self.smoothed_box;
-        };
-        let seconds = at
-            .duration_since(self.last_seen_at)
-            .min(MAX_EXTRAPOLATION)
-            .as_secs_f32();
-        self.smoothed_box
-            .translate(velocity.x * seconds, velocity.y * seconds)
+        let [x, y] = self.predict_center(at).map(|filter| filter.position);
+        BoundingBox::from_center(Point { x, y }, self.size[0], self.size[1])
     }
 
-    pub fn add_box(&mut self, observed_box: &BoundingBox, at: Timestamp) {
-        if at <= self.last_seen_at {
+    /// The score as a fraction of the track's best one, which falls when the object is partly hidden.
+    pub fn measure_visibility(&self, detection: &Detection) -> f32 {
+        (detection.score / self.best_score).min(1.0)
+    }
+
+    pub fn measure_fit(&self, detection: &Detection, at: Timestamp) -> Fit {
+        let (mut squared_distance, mut log_uncertainty) = (0.0, 0.0);
+        for (filter, measurement) in self
+            .predict_center(at)
+            .iter()
+            .zip(self.measure_center(detection))
+        {
+            let variance = filter.position_variance + measurement.variance;
+            squared_distance += (measurement.position - filter.position).powi(2) / variance;
+            log_uncertainty += (variance.sqrt() / self.box_length()).ln();
+        }
+        Fit {
+            mahalanobis_distance: f32::sqrt(squared_distance),
+            log_uncertainty,
+        }
+    }
+
+    pub fn add_detection(&mut self, detection: &Detection, at: Timestamp) {
+        if at <= self.updated_at {
             return;
         }
-        let elapsed_seconds = at
-            .duration_since(self.last_seen_at)
-            .max(MIN_STEP_DURATION)
-            .as_secs_f32();
-        let width = smooth_side(self.smoothed_box.width, observed_box.width);
-        let height = smooth_side(self.smoothed_box.height, observed_box.height);
-        let center = observed_box.center();
+        let (predictions, measurements) = (self.predict_center(at), self.measure_center(detection));
+        self.center = [0, 1].map(|axis| predictions[axis].correct(measurements[axis]));
 
-        let previous_center = self.smoothed_box.center();
-        let sample = Point {
-            x: (center.x - previous_center.x) / elapsed_seconds,
-            y: (center.y - previous_center.y) / elapsed_seconds,
-        };
-        let velocity = self.velocity.unwrap_or(sample);
-        self.velocity = Some(Point {
-            x: interpolate(velocity.x, sample.x, VELOCITY_SAMPLE_WEIGHT),
-            y: interpolate(velocity.y, sample.y, VELOCITY_SAMPLE_WEIGHT),
-        });
-        self.smoothed_box = BoundingBox::from_center(center, width, height);
-        self.last_seen_at = at;
+        let visibility = self.measure_visibility(detection);
+        let BoundingBox { width, height, .. } = detection.bounding_box;
+        for (side, detected_side) in self.size.iter_mut().zip([width, height]) {
+            let weight = if detected_side < *side {
+                SHRINK_SAMPLE_WEIGHT
+            } else {
+                GROWTH_SAMPLE_WEIGHT
+            };
+            *side = interpolate(*side, detected_side, weight * visibility);
+        }
+        self.best_score = self.best_score.max(detection.score);
+        self.updated_at = at;
     }
-}
 
-fn interpolate(from: f32, to: f32, weight: f32) -> f32 {
-    from + (to - from) * weight
-}
+    fn box_length(&self) -> f32 {
+        self.size[0].max(self.size[1])
+    }
 
-fn smooth_side(side: f32, observed_side: f32) -> f32 {
-    let weight = if observed_side < side {
-        SHRINK_SAMPLE_WEIGHT
-    } else {
-        GROWTH_SAMPLE_WEIGHT
-    };
-    interpolate(side, observed_side, weight)
+    fn predict_center(&self, at: Timestamp) -> [KalmanFilter; 2] {
+        if at <= self.updated_at {
+            return self.center;
+        }
+        let elapsed = at
+            .duration_since(self.updated_at)
+            .clamp(MIN_STEP_DURATION, MAX_EXTRAPOLATION);
+        let process_noises = [HORIZONTAL_ACCELERATION_NOISE, VERTICAL_ACCELERATION_NOISE]
+            .map(|noise| (noise * self.box_length()).powi(2));
+        [0, 1].map(|axis| self.center[axis].predict(elapsed.as_secs_f32(), process_noises[axis]))
+    }
+
+    fn measure_center(&self, detection: &Detection) -> [Measurement; 2] {
+        let bounding_box = &detection.bounding_box;
+        let noise = CENTER_NOISE * self.box_length() / self.measure_visibility(detection).powi(2);
+        let measure_axis = |position: f32, size_error: f32| Measurement {
+            position,
+            variance: noise.powi(2) + (size_error * CENTER_NOISE_PER_SIZE_ERROR).powi(2),
+        };
+        [
+            measure_axis(bounding_box.center().x, bounding_box.width - self.size[0]),
+            measure_axis(bounding_box.center().y, bounding_box.height - self.size[1]),
+        ]
+    }
 }

@@ -1,12 +1,13 @@
 //! The server's second look at a track: the detector runs again on close crops from several frames.
 
-use image::{RgbImage, imageops};
+use image::RgbImage;
 use yardlight_protocol::{BoundingBox, ObjectKind};
 
 use crate::detector::Detector;
 use crate::error::VisionError;
 use crate::frame::FrameSize;
 use crate::images::{Window, crop_image, scale_image};
+use crate::model::MIN_SUBJECT_SIDE;
 use crate::snapshots::decode_snapshot;
 
 /// One way of presenting a crop to the detector.
@@ -26,7 +27,7 @@ const VIEWS: [View; 2] = [
     },
     View {
         context: 1.7,
-        input_side: 192.0,
+        input_side: 160.0,
         is_mirrored: false,
     },
 ];
@@ -118,16 +119,16 @@ fn score_view(
     subject: &BoundingBox,
     view: &View,
 ) -> Result<f32, VisionError> {
-    let side = (subject.longer_side() * view.context).ceil();
+    let side = (subject.longer_side().max(MIN_SUBJECT_SIDE) * view.context).ceil();
     let window = Window::fit_square(subject.center(), side, FrameSize::of_image(image));
-    let mut input = scale_image(crop_image(image, window), view.input_side / side);
-    let mut expected_box = window.to_fractions(subject);
-    if view.is_mirrored {
-        imageops::flip_horizontal_in_place(&mut input);
-        expected_box.x = 1.0 - expected_box.right();
-    }
+    let input = scale_image(crop_image(image, window), view.input_side / side);
+    let detections = if view.is_mirrored {
+        detector.detect_mirrored(input, MIN_VIEW_SCORE)?
+    } else {
+        detector.detect(&input, MIN_VIEW_SCORE)?
+    };
 
-    let detections = detector.detect(&input, MIN_VIEW_SCORE)?;
+    let expected_box = window.to_fractions(subject);
     let find_best_score = |kind: ObjectKind| {
         let best_detection = detections.iter().find(|detection| {
             detection.class.kind() == kind

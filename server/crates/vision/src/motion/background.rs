@@ -22,8 +22,8 @@ const MAX_MEAN_STEP_IN_THRESHOLDS: f32 = 2.0;
 /// Keeps the noise of a static pixel from decaying to subnormal floats, which are very slow.
 const MIN_NOISE_SAMPLE: f32 = 0.001;
 
-/// Whole-frame statistics use every 97th pixel; a prime avoids sampling the same columns.
-const SAMPLING_STEP: usize = 97;
+/// Whole-frame statistics use every 29th pixel; a prime avoids sampling the same columns.
+const SAMPLING_STEP: usize = 29;
 
 /// A running average of the scene, and of each pixel's usual deviation from it.
 pub struct BackgroundModel {

@@ -9,14 +9,13 @@ use std::time::Duration;
 use yardlight_protocol::BoundingBox;
 
 use self::background::BackgroundModel;
-use self::downscale::{DOWNSCALE_FACTOR, Downscaler};
+use self::downscale::{DOWNSCALE_FACTOR, downscale_frame, get_downscaled_size};
 pub use self::regions::MotionRegion;
 use self::regions::RegionFinder;
 use crate::frame::{Frame, FrameSize};
 use crate::images::Window;
 
 pub struct MotionDetector {
-    downscaler: Downscaler,
     background: BackgroundModel,
     region_finder: RegionFinder,
     /// Whether each pixel of the latest downscaled frame moves.
@@ -27,14 +26,9 @@ pub struct MotionDetector {
 
 impl MotionDetector {
     pub fn new(first_frame: &Frame) -> Self {
-        let mask_size = FrameSize {
-            width: first_frame.size().width / DOWNSCALE_FACTOR,
-            height: first_frame.size().height / DOWNSCALE_FACTOR,
-        };
-        let mut downscaler = Downscaler::new(mask_size);
+        let mask_size = get_downscaled_size(first_frame.size());
         Self {
-            background: BackgroundModel::new(downscaler.downscale_frame(first_frame)),
-            downscaler,
+            background: BackgroundModel::new(&downscale_frame(first_frame)),
             region_finder: RegionFinder::new(mask_size),
             mask: vec![false; mask_size.pixel_count()],
             mask_size,
@@ -44,8 +38,8 @@ impl MotionDetector {
 
     /// `frame` has the size of the first frame, and follows the previous one after `elapsed`.
     pub fn update(&mut self, frame: &Frame, elapsed: Duration) {
-        let pixels = self.downscaler.downscale_frame(frame);
-        self.background.update(pixels, elapsed, &mut self.mask);
+        let pixels = downscale_frame(frame);
+        self.background.update(&pixels, elapsed, &mut self.mask);
         self.regions = self.region_finder.find_regions(&self.mask, elapsed);
     }
 

@@ -8,8 +8,8 @@ use super::downscale::DOWNSCALE_FACTOR;
 use crate::frame::FrameSize;
 
 /// Moving pixels in touching cells of this side, in mask pixels, form one region.
-const CELL_SIDE: usize = 4;
-const MIN_REGION_PIXEL_COUNT: usize = 6;
+const CELL_SIDE: usize = 2;
+const MIN_REGION_PIXEL_COUNT: usize = 2;
 const ACTIVITY_TIME_CONSTANT: Duration = Duration::from_secs(10);
 /// A region is new while its cells have moved in less than this fraction of the recent frames.
 const MAX_NEW_REGION_ACTIVITY: f32 = 0.2;

@@ -1,7 +1,7 @@
 use yardlight_protocol::{Color, ObjectKind};
 use yardlight_vision::Frame;
 
-use crate::support::{find_alerts, read_clip, read_filtered_clip};
+use crate::support::{FRAME_PHASES_SECONDS, find_alerts, read_clip, read_filtered_clip};
 
 fn find_colors(frames: Vec<Frame>, kind: ObjectKind) -> Vec<Option<Color>> {
     find_alerts(frames, kind)
@@ -39,14 +39,13 @@ fn person_has_the_color_of_the_jacket() {
 
 #[test]
 fn person_who_is_entering_the_frame_gets_no_wrong_color() {
-    // Each start time samples other frames of the 15 fps clip.
-    for start_seconds in [4.0, 4.07, 4.14] {
-        let frames = read_clip("loading-dock-person", start_seconds..9.0);
+    for phase_seconds in FRAME_PHASES_SECONDS {
+        let frames = read_clip("loading-dock-person", 4.0 + phase_seconds..9.0);
         let tracks = find_alerts(frames, ObjectKind::Person);
 
         let mut updates = tracks[0].updates.iter();
         let first_color = updates.find_map(|update| update.report.color);
 
-        assert_eq!(first_color, Some(Color::Red), "from {start_seconds} s");
+        assert_eq!(first_color, Some(Color::Red), "phase {phase_seconds} s");
     }
 }

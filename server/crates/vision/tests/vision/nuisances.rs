@@ -51,11 +51,11 @@ fn freeze_clip(name: &str, seconds: f32, duration_seconds: u32, filters: &str) -
 }
 
 fn find_alert_seconds(frames: Vec<Frame>, kind: ObjectKind) -> Vec<f32> {
-    let alert_times = find_alerts(frames, kind)
+    let alerts = find_alerts(frames, kind)
         .into_iter()
-        .filter_map(|track| track.alerted_at);
-    alert_times
-        .map(|at| at.as_millis() as f32 / 1000.0)
+        .filter_map(|track| track.find_alert());
+    alerts
+        .map(|(at, _)| at.as_millis() as f32 / 1000.0)
         .collect()
 }
 

@@ -1,7 +1,7 @@
 use yardlight_protocol::{BoundingBox, ObjectKind};
 use yardlight_vision::{Crop, Verdict, Verification, VisionError, encode_snapshot, verify_crops};
 
-use crate::support::{load_detector, read_frame};
+use crate::support::{FRAME_PHASES_SECONDS, find_alerts, load_detector, read_clip, read_frame};
 
 const PERSON_SHAPED_BOX: BoundingBox = BoundingBox {
     x: 0.45,
@@ -16,6 +16,17 @@ fn verify_person(jpeg: &[u8], bounding_box: BoundingBox) -> Result<Verification,
         ObjectKind::Person,
         &[Crop { jpeg, bounding_box }],
     )
+}
+
+#[test]
+fn walker_who_enters_at_the_border_is_verified_in_his_first_alert() {
+    for phase_seconds in FRAME_PHASES_SECONDS {
+        let frames = read_clip("loading-dock-person", 5.0 + phase_seconds..8.0);
+        let (_, verdict) = find_alerts(frames, ObjectKind::Person)[0]
+            .find_alert()
+            .unwrap();
+        assert_eq!(verdict, Verdict::Verified, "phase {phase_seconds} s");
+    }
 }
 
 #[test]

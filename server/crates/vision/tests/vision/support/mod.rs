@@ -16,6 +16,9 @@ pub const FRAME_SIZE: FrameSize = FrameSize {
     height: 360,
 };
 
+/// Added to a start time, each of these samples other frames of a 15 fps demo clip.
+pub const FRAME_PHASES_SECONDS: [f32; 3] = [0.0, 0.06, 0.13];
+
 /// Gray at 30% brightness, with sensor noise.
 pub const DARKNESS: &str = "hue=s=0,lutyuv=y=16+(val-16)*0.3,noise=c0s=6:c0f=t";
 
@@ -72,7 +75,7 @@ pub fn find_tracks(frames: Vec<Frame>) -> Vec<AnalyzedTrack> {
 pub fn find_alerts(frames: Vec<Frame>, kind: ObjectKind) -> Vec<AnalyzedTrack> {
     let mut tracks = find_tracks(frames);
     tracks.retain(|track| {
-        track.alerted_at.is_some() && track.last_report().object_class.kind() == kind
+        track.find_alert().is_some() && track.last_report().object_class.kind() == kind
     });
     tracks
 }

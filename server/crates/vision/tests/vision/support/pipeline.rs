@@ -38,12 +38,11 @@ pub fn get_frame_time(frame_index: usize) -> Timestamp {
     Timestamp::from_millis(frame_index as i64 * 1000 / i64::from(ANALYSIS_FPS))
 }
 
+#[derive(Default)]
 pub struct AnalyzedTrack {
     pub updates: Vec<TrackUpdate>,
-    /// The best verdict of any report.
-    pub verdict: Verdict,
-    /// The time of the first report that was not rejected.
-    pub alerted_at: Option<Timestamp>,
+    /// The time and the result of each verification. Only the last can be `Verified`.
+    verdicts: Vec<(Timestamp, Verdict)>,
 }
 
 impl AnalyzedTrack {
@@ -55,9 +54,19 @@ impl AnalyzedTrack {
         self.updates.iter().flat_map(|update| &update.report.points)
     }
 
+    /// The first verification that did not reject the track, after which the server pushes it.
+    pub fn find_alert(&self) -> Option<(Timestamp, Verdict)> {
+        let mut verdicts = self.verdicts.iter().copied();
+        verdicts.find(|&(_, verdict)| verdict != Verdict::Rejected)
+    }
+
+    pub fn is_verified(&self) -> bool {
+        matches!(self.verdicts.last(), Some((_, Verdict::Verified)))
+    }
+
     fn add_update(&mut self, detector: &mut Detector, update: TrackUpdate, at: Timestamp) {
         let report = &update.report;
-        if self.verdict != Verdict::Verified && !report.crops.is_empty() {
+        if !self.is_verified() && !report.crops.is_empty() {
             let crops: Vec<Crop> = (update.crop_jpegs.iter().zip(&report.crops))
                 .map(|(jpeg, metadata)| Crop {
                     jpeg,
@@ -65,10 +74,7 @@ impl AnalyzedTrack {
                 })
                 .collect();
             let verification = verify_crops(detector, report.object_class.kind(), &crops).unwrap();
-            self.verdict = self.verdict.max(verification.verdict);
-        }
-        if self.verdict != Verdict::Rejected {
-            self.alerted_at.get_or_insert(at);
+            self.verdicts.push((at, verification.verdict));
         }
         self.updates.push(update);
     }
@@ -101,11 +107,7 @@ pub fn analyze_frames(
             .iter()
             .position(|track| track.last_report().track_id == track_id);
         let index = known_index.unwrap_or_else(|| {
-            tracks.push(AnalyzedTrack {
-                updates: Vec::new(),
-                verdict: Verdict::Rejected,
-                alerted_at: None,
-            });
+            tracks.push(AnalyzedTrack::default());
             tracks.len() - 1
         });
         tracks[index].add_update(detector, update, at);
