@@ -1,5 +1,10 @@
 import type { Schemas, Site } from '@/lib/api/types';
-import { formatInTimeZone, formatZoneAbbreviation, type Instant } from '@/lib/time/site-time';
+import {
+  formatInTimeZone,
+  formatSiteTimeWithSeconds,
+  formatZoneAbbreviation,
+  type Instant,
+} from '@/lib/time/site-time';
 
 /** Keeps a file name under 255 bytes with two names of three-byte characters. */
 const MAX_NAME_LENGTH = 32;
@@ -28,20 +33,27 @@ export function formatExportFileName(
   return `${parts.filter(Boolean).join('_')}.mp4`;
 }
 
+/** Returns "Mar 16, 2027, 2:14:02 AM to 2:14:36 AM CDT", with both dates or zones if they differ. */
+function formatFileTimes({ startedAt, endedAt }: Schemas['VideoFile'], timeZone: string): string {
+  const formatParts = (instant: string) => ({
+    date: `${formatInTimeZone(instant, timeZone, 'MMM d, yyyy')}, `,
+    time: formatSiteTimeWithSeconds(instant, timeZone),
+    zone: ` ${formatZoneAbbreviation(instant, timeZone)}`,
+  });
+  const start = formatParts(startedAt);
+  const end = formatParts(endedAt);
+  const startZone = start.zone === end.zone ? '' : start.zone;
+  const endDate = start.date === end.date ? '' : end.date;
+  return `${start.date}${start.time}${startZone} to ${endDate}${end.time}${end.zone}`;
+}
+
 /** What the police or an insurer needs in order to identify the file. */
 export function listExportDetails({ site, cameraName }: ExportSubject, file: Schemas['VideoFile']) {
-  const formatTimes = (timeZone: string) =>
-    [file.startedAt, file.endedAt]
-      .map(
-        (time) =>
-          `${formatInTimeZone(time, timeZone, 'MMM d, yyyy, h:mm:ss a')} ${formatZoneAbbreviation(time, timeZone)}`,
-      )
-      .join(' to ');
   return [
     { label: 'Site', value: `${site.name}, ${site.address}` },
     { label: 'Camera', value: cameraName },
-    { label: 'Site time', value: formatTimes(site.timeZone) },
-    { label: 'Universal time', value: formatTimes('UTC') },
+    { label: 'Site time', value: formatFileTimes(file, site.timeZone) },
+    { label: 'Universal time', value: formatFileTimes(file, 'UTC') },
     { label: 'SHA-256', value: file.sha256 },
   ];
 }

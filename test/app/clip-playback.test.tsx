@@ -121,8 +121,8 @@ describe('Save clip', () => {
     expect(videoSharing.shareText.mock.lastCall?.[0].split('\n').slice(1)).toEqual([
       'Site: North Yard, 4100 Foundry Rd, Chicago, IL',
       'Camera: Loading Dock',
-      'Site time: Mar 16, 2027, 2:14:02 AM CDT to Mar 16, 2027, 2:14:36 AM CDT',
-      'Universal time: Mar 16, 2027, 7:14:02 AM UTC to Mar 16, 2027, 7:14:36 AM UTC',
+      'Site time: Mar 16, 2027, 2:14:02 AM to 2:14:36 AM CDT',
+      'Universal time: Mar 16, 2027, 7:14:02 AM to 7:14:36 AM UTC',
       `SHA-256: ${CLIP.sha256}`,
     ]);
   });
