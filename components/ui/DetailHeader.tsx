@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,7 +17,12 @@ interface DetailHeaderProps {
 export function DetailHeader({ title, subtitle, trailing }: DetailHeaderProps) {
   const navigation = useNavigation();
   return (
-    <View className="flex-row items-center gap-1 px-2 py-2">
+    <View
+      className={mergeClasses(
+        'flex-row items-center gap-1 p-2',
+        subtitle !== undefined && 'pb-3.5',
+      )}
+    >
       <IconButton icon="back" label="Back" onPress={() => navigation.goBack()} />
       <View className="flex-1 pr-2">
         <Text role="heading" variant="title" numberOfLines={2}>

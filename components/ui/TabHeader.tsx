@@ -14,13 +14,13 @@ interface TabHeaderProps {
 
 /** The header of a top-level screen. Use it with Screen's `hasGradient`. */
 export function TabHeader({ title, children, trailing }: TabHeaderProps) {
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const isTextScaled = useWindowDimensions().fontScale > 1.2;
   return (
-    <View className="px-4 pb-3 pt-2">
+    <View className="px-4 py-3">
       <View
         className={mergeClasses(
           'min-h-11 flex-row items-center justify-between gap-x-3',
-          hasLargeText && 'flex-wrap pb-2',
+          isTextScaled && 'flex-wrap pb-2',
         )}
       >
         <Text role="heading" variant="screenTitle">

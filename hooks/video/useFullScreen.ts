@@ -22,13 +22,14 @@ export function useFullScreen(initialLock: OrientationLock = 'sensor') {
   // useFocusEffect would run a new screen's effect before the cleanup of the screen under it.
   useEffect(() => {
     if (!isFocused) return;
-    applyLock(initialLock);
+    screenOrientation.setLock(initialLock);
     const unsubscribe = screenOrientation.subscribe(setIsFullScreen);
     return () => {
       unsubscribe();
-      applyLock('portrait');
+      screenOrientation.setLock('portrait');
+      setIsFullScreen(initialLock === 'landscape');
     };
-  }, [applyLock, initialLock, isFocused, screenOrientation]);
+  }, [initialLock, isFocused, screenOrientation]);
 
   // Android's back button leaves full screen, unless the screen was opened in it.
   useFocusEffect(

@@ -10,7 +10,11 @@ import { goBack, pressButton } from './support/navigation';
 test('the demo site', async ({ page, demo, openApp, captureScreen }) => {
   await openApp(demo.owner);
   await openSiteTab(page, 'Alerts');
-  await expect(page.getByRole('button', { name: /Front Gate.*new$/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Front Gate.*new$/ }).first()).toContainText(
+    /0:\d\d/,
+    { timeout: 120_000 },
+  );
+  await expect(page.getByText('Checking')).toHaveCount(0);
   await captureScreen('demo-alerts');
 
   await page.getByRole('radio', { name: 'Loitering' }).click();
@@ -21,8 +25,9 @@ test('the demo site', async ({ page, demo, openApp, captureScreen }) => {
     .click();
   await expect(page.locator('video')).toHaveJSProperty('paused', false);
   await page.getByRole('slider', { name: 'Position in clip' }).click();
+  await expect(page.getByText(/^0:5[2-9] \//)).toBeVisible();
   await captureScreen('demo-alert-detail');
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await goBack(page);
 
   await page.getByRole('tab', { name: 'Cameras' }).click();
   await expect(page.getByText('LIVE', { exact: true })).toHaveCount(4);

@@ -70,7 +70,7 @@ export function ChartTouchArea({ testID, selection, rowCount = 1 }: ChartTouchAr
       >
         {/* The hand covers the selection row under the chart. */}
         {isDragging && (
-          <View className="absolute bottom-full mb-1.5 rounded-lg bg-primary px-3 py-1.5">
+          <View className="absolute bottom-full mb-3 rounded-lg bg-primary px-3 py-1.5">
             <Text
               variant="label"
               color="onPrimary"

@@ -68,7 +68,7 @@ export function DailyBarChart({ days, selection }: DailyBarChartProps) {
       <View
         aria-hidden
         className="overflow-hidden border-b border-border"
-        // A stacked chart applies its `initialSpacing` more than once.
+        // BarChart pads two nested views with `initialSpacing`, which moves the bars twice.
         style={{ height: CHART_HEIGHT + 1, paddingLeft: spacing / 2 }}
       >
         {width > 0 && (

@@ -87,7 +87,7 @@ function ActivityPlaceholder({ list: { events, error, reloadList } }: { list: Ev
   return (
     <SkeletonGroup className="flex-row gap-2">
       {[1, 2, 3, 4].map((key) => (
-        <Skeleton key={key} className="h-[75px] w-[120px] rounded-xl" />
+        <Skeleton key={key} className="h-[70px] w-28 rounded-xl" />
       ))}
     </SkeletonGroup>
   );
@@ -100,7 +100,7 @@ function ActivityCard({ event, onPress }: { event: SiteEvent; onPress: () => voi
     <Pressable
       aria-label={`${label}, ${formatSiteTimeWithZone(event.startedAt, timeZone)}`}
       onPress={onPress}
-      className="w-[120px] gap-1"
+      className="w-28 gap-1"
     >
       <EventThumbnail event={event} className="aspect-[8/5]" />
       <CompactText>
