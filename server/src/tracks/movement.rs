@@ -7,17 +7,18 @@ use yardlight_vision::measure_displacement;
 
 use super::{Behavior, PathPoint, TrackPath, TrackSummary};
 
-/// In body lengths per second. A brisk walk is about 1.1, and a jog about 1.7.
-const MIN_RUNNING_SPEED: f32 = 1.7;
+/// In body lengths per second. People change from a walk to a run at about 2.1 m/s, which is 1.2.
+const MIN_RUNNING_SPEED: f32 = 1.25;
 /// A speed is measured over at least this time, which averages out the jitter of boxes.
-const SPEED_INTERVAL: Duration = Duration::from_millis(1400);
+const SPEED_INTERVAL: Duration = Duration::from_millis(800);
 
 /// An object whose size changes by this factor moved toward or away from the camera.
 const MIN_SIZE_RATIO: f32 = 1.5;
 /// A shorter trip, in box sizes, has no direction.
 const MIN_TRIP_DISPLACEMENT: f32 = 1.0;
-/// A vehicle that moves less in its first `SPEED_INTERVAL`, in box sizes, started from rest.
+/// A vehicle that moves less in its first `STARTING_DURATION`, in box sizes, started from rest.
 const MAX_STARTING_DISPLACEMENT: f32 = 0.3;
+const STARTING_DURATION: Duration = Duration::from_millis(1400);
 
 pub fn classify_movement(
     summary: &TrackSummary,
@@ -74,7 +75,7 @@ fn has_started_from_rest(points: &[PathPoint]) -> bool {
         return false;
     };
     let mut points = points.iter();
-    let later = points.find(|point| point.at >= first.at + SPEED_INTERVAL);
+    let later = points.find(|point| point.at >= first.at + STARTING_DURATION);
     later.is_some_and(|later| {
         measure_displacement(&first.bounding_box, &later.bounding_box) < MAX_STARTING_DISPLACEMENT
     })

@@ -66,6 +66,27 @@ async fn person_who_covers_two_body_lengths_a_second_is_running() {
 }
 
 #[tokio::test]
+async fn person_who_jogs_at_1_4_body_lengths_a_second_is_running() {
+    let jogger = TestTrack::create_person()
+        .with_position(0.1)
+        .with_speed(0.16);
+
+    assert_eq!(
+        get_labels(jogger, 4).await,
+        json!(["person", "red", "running"])
+    );
+}
+
+#[tokio::test]
+async fn person_who_walks_briskly_at_1_1_body_lengths_a_second_is_not_running() {
+    let walker = TestTrack::create_person()
+        .with_position(0.1)
+        .with_speed(0.125);
+
+    assert_eq!(get_labels(walker, 4).await, json!(["person", "red"]));
+}
+
+#[tokio::test]
 async fn car_that_stops_for_20_seconds_arrived_and_parked() {
     let scene = Scene::start(NIGHT).await;
     let mut car = TestTrack::create_car();
