@@ -18,10 +18,10 @@ const CLOSE_UP_HEIGHT: f32 = 256.0;
 /// In frame pixels. On a shorter person, a bag is a blur.
 const MIN_PERSON_HEIGHT: f32 = 50.0;
 const MIN_OWNER_IOU: f32 = 0.5;
-const MIN_BAG_SCORE: f32 = 0.4;
+const MIN_BAG_SCORE: f32 = 0.45;
 const REQUIRED_SIGHTING_COUNT: u32 = 2;
-/// A bag shows from few angles, so the checks are spread over the start of the track.
-const BAG_CHECK_INTERVAL: Duration = Duration::from_secs(1);
+/// A bag shows from few angles, so each check adds this much to the interval before the next.
+const CHECK_INTERVAL_STEP: Duration = Duration::from_millis(200);
 const MAX_CHECK_COUNT: u32 = 12;
 
 #[derive(Default)]
@@ -52,7 +52,7 @@ impl BagChecks {
             // The next check stays due, while the bag is still in view.
             self.sighting_count += 1;
         } else {
-            self.next_check_at = Some(observation.at + BAG_CHECK_INTERVAL);
+            self.next_check_at = Some(observation.at + CHECK_INTERVAL_STEP * self.check_count);
         }
         Ok(())
     }
@@ -61,7 +61,7 @@ impl BagChecks {
 fn is_whole_person(observation: &Observation) -> bool {
     observation.detection.class.kind() == ObjectKind::Person
         && observation.detection.bounding_box.height >= MIN_PERSON_HEIGHT
-        && !observation.find_border_edges().contains(&true)
+        && !observation.is_on_border()
 }
 
 fn detect_bag(detector: &mut Detector, observation: &Observation) -> Result<bool, VisionError> {

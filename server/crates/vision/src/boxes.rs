@@ -25,6 +25,10 @@ pub fn find_border_edges(bounding_box: &BoundingBox, frame_size: FrameSize) -> [
     find_touched_edges(bounding_box, Window::covering(frame_size))
 }
 
+pub fn is_on_border(bounding_box: &BoundingBox, frame_size: FrameSize) -> bool {
+    find_border_edges(bounding_box, frame_size).contains(&true)
+}
+
 /// The smallest box that contains both.
 pub fn enclose_boxes(left: BoundingBox, right: BoundingBox) -> BoundingBox {
     BoundingBox::from_edges(

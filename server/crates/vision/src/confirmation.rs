@@ -9,6 +9,8 @@ use crate::observation::Observation;
 
 /// A box has changed when it correlates with the reference frame by no more than this.
 const MAX_CHANGED_CORRELATION: f32 = 0.7;
+/// A vehicle's box must change more than people who walk in front of it would change it.
+const MAX_MOVED_VEHICLE_CORRELATION: f32 = 0.55;
 /// Displacements are in box sizes: the square root of the smaller box's area.
 const MIN_VEHICLE_DISPLACEMENT: f32 = 0.25;
 /// The smallest displacement that is more than the detector's jitter.
@@ -24,19 +26,16 @@ const MIN_TRAVEL_DISPLACEMENT: f32 = 1.0;
 /// Evidence is the sum of the scores of successive detections that show movement. It takes
 /// two confident detections, or more doubtful ones.
 const REQUIRED_EVIDENCE: f32 = 1.0;
-const MAX_EVIDENCE_PER_DETECTION: f32 = 0.9;
 /// A vehicle's detection is evidence only if its score times the moving fraction of its box reaches
-/// this. Below it, the box is usually the swinging door of a parked vehicle.
+/// this. Below it, the box is usually a parked vehicle with a swinging door or a passer-by.
 const MIN_VEHICLE_MOTION_SCORE: f32 = 0.16;
-/// This much evidence confirms a creeping vehicle before `MIN_VEHICLE_DISPLACEMENT`, if its box
-/// has changed more than a passer-by would change it.
+/// This much evidence confirms a creeping vehicle before `MIN_VEHICLE_DISPLACEMENT`.
 const CREEPING_VEHICLE_EVIDENCE: f32 = 2.0;
-const MAX_CREEPING_CORRELATION: f32 = 0.45;
 const MIN_CREEPING_DISPLACEMENT: f32 = 0.08;
 /// A box has been vacated when no more than this fraction of it lies inside the next one.
 const MAX_VACATED_CONTAINMENT: f32 = 0.8;
-/// A box that overlaps the track's first box by less than this is in another place.
-const MAX_OTHER_PLACE_IOU: f32 = 0.3;
+/// A box that overlaps the track's first box by less than this is at another position.
+const MAX_OTHER_POSITION_IOU: f32 = 0.3;
 
 pub struct Confirmation {
     reference_frame: Frame,
@@ -75,7 +74,8 @@ impl Confirmation {
         let overlap = self
             .first_box
             .intersection_over_union(&observation.detection.bounding_box);
-        overlap < MAX_OTHER_PLACE_IOU
+        !observation.is_moving()
+            && overlap < MAX_OTHER_POSITION_IOU
             && self.correlate_with_reference(observation) > MAX_CHANGED_CORRELATION
     }
 
@@ -94,22 +94,25 @@ impl Confirmation {
             .take_if(|first| first.at < observation.at);
         if let Some(first) = first_observation.filter(|first| has_driven_off(first, observation)) {
             // A first detection has no displacement, so it counts only once the vehicle has left it.
-            self.evidence = measure_evidence(&first);
+            self.evidence = first.confidence();
         }
         let is_traveling = self.update_travel(current_box);
         let displacement = self.measure_displacement_from_rest(observation);
 
         let is_vehicle = observation.is_vehicle();
-        let has_moved = has_changed && (!is_vehicle || displacement >= MIN_DISPLACEMENT);
+        let has_moved = if is_vehicle {
+            correlation <= MAX_MOVED_VEHICLE_CORRELATION && displacement >= MIN_DISPLACEMENT
+        } else {
+            has_changed
+        };
         if is_credible(observation) && (has_moved || is_traveling) {
-            self.evidence += measure_evidence(observation);
+            self.evidence += observation.confidence();
         } else {
             self.evidence = 0.0;
         }
         let is_displaced = is_traveling || displacement >= MIN_VEHICLE_DISPLACEMENT;
-        let is_creeping = self.evidence >= CREEPING_VEHICLE_EVIDENCE
-            && correlation <= MAX_CREEPING_CORRELATION
-            && displacement >= MIN_CREEPING_DISPLACEMENT;
+        let is_creeping =
+            self.evidence >= CREEPING_VEHICLE_EVIDENCE && displacement >= MIN_CREEPING_DISPLACEMENT;
         if self.evidence >= REQUIRED_EVIDENCE && (!is_vehicle || is_displaced || is_creeping) {
             self.confirmed_at = Some(observation.at);
         }
@@ -151,10 +154,6 @@ fn has_driven_off(first: &Observation, second: &Observation) -> bool {
         && is_credible(first)
         && first_box.fraction_inside(&second.detection.bounding_box) <= MAX_VACATED_CONTAINMENT
         && correlate_gradients(&first.frame, &second.frame, first_box) <= MAX_CHANGED_CORRELATION
-}
-
-fn measure_evidence(observation: &Observation) -> f32 {
-    observation.confidence().min(MAX_EVIDENCE_PER_DETECTION)
 }
 
 fn is_credible(observation: &Observation) -> bool {

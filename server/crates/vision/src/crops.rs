@@ -2,7 +2,7 @@
 
 use yardlight_protocol::{BoundingBox, Timestamp};
 
-use crate::boxes::{enclose_boxes, find_border_edges};
+use crate::boxes::{enclose_boxes, is_on_border};
 use crate::frame::FrameSize;
 use crate::images::Window;
 use crate::model::{INPUT_SIDE_MULTIPLE, MIN_SUBJECT_SIDE, PREFERRED_SUBJECT_SIDE};
@@ -42,7 +42,7 @@ pub struct CropPlan {
 
 impl CropPlan {
     pub fn around_subject(subject: &BoundingBox, frame_size: FrameSize) -> Self {
-        let is_cut = find_border_edges(subject, frame_size).contains(&true);
+        let is_cut = is_on_border(subject, frame_size);
         let size_factor = if is_cut { CUT_SUBJECT_SIZE_FACTOR } else { 1.0 };
         Self::new(
             subject,
@@ -84,7 +84,7 @@ impl CropPlan {
 /// Where a track is expected in the current frame.
 pub struct TrackSearch {
     pub predicted_box: BoundingBox,
-    /// Whether the track is confirmed, and its latest search found the object.
+    /// Whether the track is confirmed, and its latest search found the object beyond doubt.
     pub is_reliable: bool,
 }
 

@@ -2,7 +2,7 @@
 
 use yardlight_protocol::{BoundingBox, ObjectKind};
 
-use crate::boxes::{find_border_edges, find_touched_edges, measure_overlap};
+use crate::boxes::{find_border_edges, find_touched_edges, is_on_border, measure_overlap};
 use crate::classification::Detection;
 use crate::crops::{CropPlan, View};
 use crate::detector::Detector;
@@ -16,11 +16,12 @@ const MIN_DETECTION_SCORE: f32 = 0.3;
 /// The model often takes a whole crop for one object, with a low score.
 const MIN_ARTIFACT_AREA_FRACTION: f32 = 0.45;
 const MAX_ARTIFACT_SCORE: f32 = 0.55;
-/// Among parked cars, the model takes a distant person for one more car. No vehicle in full view
+/// The model takes some distant people for cars or motorcycles. No vehicle in full view
 /// is both this narrow, in frame pixels, and this much taller than wide.
 const MAX_PERSON_SHAPE_WIDTH: f32 = 32.0;
 const MIN_PERSON_SHAPE_RATIO: f32 = 1.5;
-/// A person this wide, in frame pixels, is easy to detect. With a low score it is a patch of light.
+/// A person this wide, in frame pixels, is easy to detect. With a low score it is a patch of light
+/// or a car seen from above.
 const MIN_LARGE_PERSON_WIDTH: f32 = 120.0;
 /// Two boxes of one kind are one object when they overlap by more than this.
 const DUPLICATE_IOU: f32 = 0.5;
@@ -92,7 +93,7 @@ fn is_person_shaped_vehicle(detection: &Detection, frame_size: FrameSize) -> boo
     detection.class.kind() == ObjectKind::Vehicle
         && bounding_box.width <= MAX_PERSON_SHAPE_WIDTH
         && bounding_box.height >= bounding_box.width * MIN_PERSON_SHAPE_RATIO
-        && !find_border_edges(bounding_box, frame_size).contains(&true)
+        && !is_on_border(bounding_box, frame_size)
 }
 
 fn is_large_doubtful_person(detection: &Detection) -> bool {

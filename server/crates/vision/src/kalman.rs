@@ -10,7 +10,7 @@ pub struct Measurement {
 pub struct KalmanFilter {
     pub position: f32,
     velocity: f32,
-    pub position_variance: f32,
+    position_variance: f32,
     velocity_variance: f32,
     covariance: f32,
 }
@@ -42,6 +42,12 @@ impl KalmanFilter {
                 + self.velocity_variance * seconds
                 + process_noise * seconds.powi(2) / 2.0,
         }
+    }
+
+    /// Returns the measurement's difference from the position, in standard deviations.
+    pub fn normalize_residual(&self, measurement: Measurement) -> f32 {
+        (measurement.position - self.position)
+            / (self.position_variance + measurement.variance).sqrt()
     }
 
     pub fn correct(&self, Measurement { position, variance }: Measurement) -> Self {

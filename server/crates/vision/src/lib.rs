@@ -1,8 +1,9 @@
 //! All of Yardlight's pixel code. docs/detection.md describes the pipeline.
 //!
 //! The gateway passes frames to a [`CameraAnalyzer`], which runs `motion`, `crops`, `detections`,
-//! `tracker`, `confirmation` and `reporting` in that order. The server passes the reported crops to
-//! [`verify_crops`]. Boxes are in pixels inside this crate, and in fractions in reports.
+//! `tracker`, `confirmation`, `attributes` and `reporting` in that order. The server passes the
+//! reported crops to [`verify_crops`]. Boxes are in pixels inside this crate, and in fractions in
+//! reports.
 
 mod analyzer;
 mod attributes;

@@ -1,6 +1,6 @@
 use yardlight_protocol::{ObjectKind, Timestamp};
 
-use crate::boxes::find_border_edges;
+use crate::boxes::{find_border_edges, is_on_border};
 use crate::classification::Detection;
 use crate::frame::Frame;
 
@@ -46,6 +46,10 @@ impl Observation {
 
     pub fn is_vehicle(&self) -> bool {
         self.detection.class.kind() == ObjectKind::Vehicle
+    }
+
+    pub fn is_on_border(&self) -> bool {
+        is_on_border(&self.detection.bounding_box, self.frame.size())
     }
 
     /// Whether the box's left, top, right and bottom edges lie on the frame's border.

@@ -48,22 +48,20 @@ impl TrackReporter {
     }
 
     pub fn add_observation(&mut self, observation: &Observation, trajectory: &Trajectory) {
-        let Observation {
-            detection,
-            frame,
-            at,
-            ..
-        } = observation;
+        let (detection, at) = (&observation.detection, observation.at);
         let point = TrackPoint {
-            at: *at,
-            bounding_box: frame.size().to_fractions(&trajectory.predict_box(*at)),
+            at,
+            bounding_box: observation
+                .frame
+                .size()
+                .to_fractions(&trajectory.predict_box(at)),
             score: detection.score,
         };
         self.points
             .add_point(point, trajectory.measure_visibility(detection));
         self.snapshots.add_observation(observation);
         if !self.has_reported() {
-            self.started_at = self.points.first_point_at().unwrap_or(observation.at);
+            self.started_at = self.points.first_point_at().unwrap_or(at);
         }
     }
 
@@ -74,7 +72,7 @@ impl TrackReporter {
     pub fn is_report_due(&self, confirmed_at: Timestamp, at: Timestamp) -> bool {
         let is_entering = !self.has_reported()
             && at < confirmed_at + MAX_ENTRY_DELAY
-            && self.snapshots.has_partial_crops();
+            && self.snapshots.has_entering_subject();
         !is_entering
             && self.points.first_point_at().is_some()
             && (at >= self.next_report_at || self.snapshots.are_crops_due(at))

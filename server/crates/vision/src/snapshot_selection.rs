@@ -5,7 +5,7 @@ use std::time::Duration;
 
 use yardlight_protocol::{BoundingBox, SnapshotMetadata, Timestamp};
 
-use crate::boxes::find_border_edges;
+use crate::boxes::is_on_border;
 use crate::enhancement::prepare_crop;
 use crate::images::Window;
 use crate::jpeg::encode_jpeg;
@@ -69,11 +69,16 @@ impl SnapshotSelector {
         at >= self.next_crops_at && self.crop_candidates.len() == CROPS_PER_REPORT
     }
 
-    /// Whether the next crops would show a doubtful object that the frame's border cuts.
-    pub fn has_partial_crops(&self) -> bool {
-        self.crop_candidates.iter().any(|observation| {
-            observation.find_border_edges().contains(&true) && observation.is_doubtful()
-        })
+    /// Whether the next crops would show a doubtful object that is still coming into the frame.
+    pub fn has_entering_subject(&self) -> bool {
+        let candidates = &self.crop_candidates;
+        let is_growing = candidates
+            .iter()
+            .is_sorted_by_key(|candidate| candidate.detection.bounding_box.area());
+        is_growing
+            && candidates
+                .iter()
+                .any(|candidate| candidate.is_on_border() && candidate.is_doubtful())
     }
 
     pub fn take_crops(&mut self, at: Timestamp) -> Vec<EncodedSnapshot> {
@@ -108,7 +113,7 @@ fn measure_view_quality(observation: &Observation) -> f32 {
     // A thumbnail can center the subject only if it has room on both sides.
     let width = subject.width + subject.height;
     let surroundings = BoundingBox::from_center(subject.center(), width, subject.height);
-    if find_border_edges(&surroundings, observation.frame.size()).contains(&true) {
+    if is_on_border(&surroundings, observation.frame.size()) {
         quality / 2.0
     } else {
         quality

@@ -19,11 +19,12 @@ use crate::trajectory::Trajectory;
 const SPARSE_DETECTION_INTERVAL: Duration = Duration::from_secs(1);
 const CONFIRMED_TRACK_TIMEOUT: Duration = Duration::from_secs(3);
 const UNCONFIRMED_TRACK_TIMEOUT: Duration = Duration::from_secs(1);
+/// Keeps the track of a vehicle that has driven out of the frame from taking the next one.
+const EXITING_VEHICLE_TIMEOUT: Duration = Duration::from_secs(1);
 /// A vehicle that stays within `MAX_STOPPED_DISPLACEMENT` box sizes for this long has parked. Its
 /// track closes, so that its event ends and its departure is a new track.
 const PARKING_DURATION: Duration = Duration::from_secs(30);
 const MAX_STOPPED_DISPLACEMENT: f32 = 0.25;
-const MAX_DRIVING_PAUSE: Duration = Duration::from_secs(1);
 
 pub struct Track {
     pub confirmation: Confirmation,
@@ -33,7 +34,7 @@ pub struct Track {
     reporter: TrackReporter,
     last_moving_at: Timestamp,
     last_searched_at: Timestamp,
-    /// Where and since when the object has stayed in one place.
+    /// Where and since when the object has been at rest.
     stopped_box: BoundingBox,
     stopped_at: Timestamp,
 }
@@ -58,15 +59,6 @@ impl Track {
     /// People and animals share tracks, since the detector confuses them; vehicles have their own.
     pub fn is_vehicle(&self) -> bool {
         self.latest_observation.is_vehicle()
-    }
-
-    /// The fraction of the observation's box that lies inside this track's predicted box.
-    pub fn measure_containment(&self, observation: &Observation) -> f32 {
-        let predicted_box = self.trajectory.predict_box(observation.at);
-        observation
-            .detection
-            .bounding_box
-            .fraction_inside(&predicted_box)
     }
 
     pub fn add_observation(&mut self, observation: Observation) {
@@ -109,15 +101,11 @@ impl Track {
             self.last_searched_at = at;
             TrackSearch {
                 predicted_box: self.trajectory.predict_box(at),
-                is_reliable: was_found && self.confirmation.is_confirmed(),
+                is_reliable: was_found
+                    && self.confirmation.is_confirmed()
+                    && !self.latest_observation.is_doubtful(),
             }
         })
-    }
-
-    pub fn is_driving(&self, at: Timestamp) -> bool {
-        self.is_vehicle()
-            && self.confirmation.is_confirmed()
-            && at.duration_since(self.stopped_at) <= MAX_DRIVING_PAUSE
     }
 
     pub fn has_ended(&self, at: Timestamp) -> bool {
@@ -126,7 +114,14 @@ impl Track {
         }
         let has_parked =
             self.is_vehicle() && at.duration_since(self.stopped_at) >= PARKING_DURATION;
-        has_parked || at.duration_since(self.latest_observation.at) > CONFIRMED_TRACK_TIMEOUT
+        let latest = &self.latest_observation;
+        let is_exiting = self.is_vehicle() && latest.is_moving() && latest.is_on_border();
+        let timeout = if is_exiting {
+            EXITING_VEHICLE_TIMEOUT
+        } else {
+            CONFIRMED_TRACK_TIMEOUT
+        };
+        has_parked || at.duration_since(latest.at) > timeout
     }
 
     pub fn take_due_update(&mut self, at: Timestamp) -> Option<TrackUpdate> {

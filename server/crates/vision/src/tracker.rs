@@ -8,18 +8,18 @@ use crate::detector::Detector;
 use crate::error::VisionError;
 use crate::frame::Frame;
 use crate::matching::match_observations;
+use crate::model::MIN_SUBJECT_SIDE;
 use crate::observation::Observation;
 use crate::reporting::TrackUpdate;
 use crate::track::Track;
 
-/// The fraction of a box that must move for it to start a track.
-const MIN_NEW_TRACK_MOVING_FRACTION: f32 = 0.1;
+/// A distant object moves as a whole. A small box that moves less is a cone or a sign, with someone
+/// passing its edge.
+const MIN_SMALL_MOVING_FRACTION: f32 = 0.3;
 /// Two detections that overlap by this fraction do not start separate tracks.
 const MAX_NEW_TRACK_OVERLAP: f32 = 0.3;
 /// A box this far inside the predicted box of a confirmed track is a part of that object.
 const MIN_PART_CONTAINMENT: f32 = 0.5;
-/// A person inside a driving vehicle, up to this score, is its lamp or wheel.
-const MAX_VEHICLE_PART_SCORE: f32 = 0.6;
 /// Limits the detector time that one camera can take.
 const MAX_TRACK_COUNT: usize = 32;
 
@@ -55,29 +55,27 @@ impl Tracker {
     }
 
     /// Adds `observations` to the tracks that they continue, and returns those of new objects.
-    pub fn continue_tracks(&mut self, mut observations: Vec<Observation>) -> Vec<Observation> {
-        observations.retain(|observation| !self.is_part_of_vehicle(observation));
+    pub fn continue_tracks(&mut self, observations: Vec<Observation>) -> Vec<Observation> {
         let track_indexes = match_observations(&self.tracks, &observations);
-        let (mut objects, mut unmatched_observations) = (Vec::new(), Vec::new());
+        let (mut matched_observations, mut unmatched_observations) = (Vec::new(), Vec::new());
         for (observation, track_index) in observations.into_iter().zip(track_indexes) {
             if let Some(track_index) = track_index {
                 self.tracks[track_index].add_observation(observation.clone());
-                objects.push(observation);
+                matched_observations.push(observation);
             } else {
                 unmatched_observations.push(observation);
             }
         }
-        let matched_count = objects.len();
+        let mut new_observations = Vec::new();
         for observation in unmatched_observations {
-            let is_duplicate = objects
-                .iter()
-                .any(|object| is_same_object(&observation, object));
+            let is_duplicate = (matched_observations.iter().chain(&new_observations))
+                .any(|other| is_same_object(&observation, other));
             if !is_duplicate && self.can_start_track(&observation) {
-                objects.push(observation);
+                new_observations.push(observation);
             }
         }
-        objects.truncate(matched_count + MAX_TRACK_COUNT - self.tracks.len());
-        objects.split_off(matched_count)
+        new_observations.truncate(MAX_TRACK_COUNT - self.tracks.len());
+        new_observations
     }
 
     /// Starts a track, unless `earlier_observation` shows that the object has one, which failed to
@@ -95,7 +93,8 @@ impl Tracker {
             })
         });
         if let Some(track) = missed_track {
-            return track.add_observation(observation);
+            track.add_observation(observation);
+            return;
         }
         let first_observation = earlier_observation.as_ref().unwrap_or(&observation);
         let mut track = Track::new(first_observation, reference_frame.clone());
@@ -131,27 +130,21 @@ impl Tracker {
         self.tracks.drain(..).filter_map(Track::close).collect()
     }
 
-    fn list_containing_tracks(&self, observation: &Observation) -> impl Iterator<Item = &Track> {
-        self.tracks.iter().filter(|track| {
-            track.confirmation.is_confirmed()
-                && track.measure_containment(observation) >= MIN_PART_CONTAINMENT
-        })
-    }
-
-    fn is_part_of_vehicle(&self, observation: &Observation) -> bool {
-        !observation.is_vehicle()
-            && observation.detection.score <= MAX_VEHICLE_PART_SCORE
-            && self
-                .list_containing_tracks(observation)
-                .any(|track| track.is_driving(observation.at))
-    }
-
     fn can_start_track(&self, observation: &Observation) -> bool {
+        let is_part_of = |track: &Track| {
+            let predicted_box = track.trajectory.predict_box(observation.at);
+            track.confirmation.is_confirmed()
+                && track.is_vehicle() == observation.is_vehicle()
+                && observation
+                    .detection
+                    .bounding_box
+                    .fraction_inside(&predicted_box)
+                    >= MIN_PART_CONTAINMENT
+        };
+        let is_small = observation.detection.bounding_box.longer_side() < MIN_SUBJECT_SIDE;
         observation.is_moving()
-            && observation.moving_fraction >= MIN_NEW_TRACK_MOVING_FRACTION
-            && self
-                .list_containing_tracks(observation)
-                .all(|track| track.is_vehicle() != observation.is_vehicle())
+            && (!is_small || observation.moving_fraction >= MIN_SMALL_MOVING_FRACTION)
+            && !self.tracks.iter().any(is_part_of)
     }
 }
 

@@ -32,14 +32,6 @@ pub struct Trajectory {
     updated_at: Timestamp,
 }
 
-/// How well a detection agrees with a trajectory.
-pub struct Fit {
-    /// The distance from the predicted center, in standard deviations.
-    pub mahalanobis_distance: f32,
-    /// The logarithm of the area, in squared box lengths, over which the prediction is spread.
-    pub log_uncertainty: f32,
-}
-
 impl Trajectory {
     pub fn new(detection: &Detection, at: Timestamp) -> Self {
         let bounding_box = &detection.bounding_box;
@@ -66,21 +58,11 @@ impl Trajectory {
         (detection.score / self.best_score).min(1.0)
     }
 
-    pub fn measure_fit(&self, detection: &Detection, at: Timestamp) -> Fit {
-        let (mut squared_distance, mut log_uncertainty) = (0.0, 0.0);
-        for (filter, measurement) in self
-            .predict_center(at)
-            .iter()
-            .zip(self.measure_center(detection))
-        {
-            let variance = filter.position_variance + measurement.variance;
-            squared_distance += (measurement.position - filter.position).powi(2) / variance;
-            log_uncertainty += (variance.sqrt() / self.box_length()).ln();
-        }
-        Fit {
-            mahalanobis_distance: f32::sqrt(squared_distance),
-            log_uncertainty,
-        }
+    /// The distance from the predicted center, in standard deviations.
+    pub fn measure_mahalanobis_distance(&self, detection: &Detection, at: Timestamp) -> f32 {
+        let (predictions, measurements) = (self.predict_center(at), self.measure_center(detection));
+        let [x, y] = [0, 1].map(|axis| predictions[axis].normalize_residual(measurements[axis]));
+        x.hypot(y)
     }
 
     pub fn add_detection(&mut self, detection: &Detection, at: Timestamp) {

@@ -129,17 +129,11 @@ fn score_view(
     };
 
     let expected_box = window.to_fractions(subject);
-    let find_best_score = |kind: ObjectKind| {
-        let best_detection = detections.iter().find(|detection| {
-            detection.class.kind() == kind
-                && detection
-                    .bounding_box
-                    .intersection_over_union(&expected_box)
-                    > MIN_SUBJECT_IOU
-        });
-        best_detection.map_or(0.0, |detection| detection.score)
-    };
-    let score = find_best_score(kind);
-    let is_animal = kind == ObjectKind::Person && find_best_score(ObjectKind::Animal) > score;
-    Ok(if is_animal { 0.0 } else { score })
+    let best_detection = detections.iter().find(|detection| {
+        let overlap = detection
+            .bounding_box
+            .intersection_over_union(&expected_box);
+        detection.class.kind() == kind && overlap > MIN_SUBJECT_IOU
+    });
+    Ok(best_detection.map_or(0.0, |detection| detection.score))
 }

@@ -130,6 +130,13 @@ fn car_parked_since_startup_that_pulls_out_slowly_in_the_dark_alerts_once_within
 }
 
 #[test]
+fn car_behind_a_fence_alerts() {
+    let fence = "drawgrid=w=30:h=400:t=3:c=white";
+    let frames = read_filtered_clip("front-gate-white-car", 4.0..13.0, fence);
+    assert!(!find_alerts(frames, ObjectKind::Vehicle).is_empty());
+}
+
+#[test]
 fn fixed_figure_that_scores_as_a_person_does_not_alert_in_10_minutes() {
     let freeze_figure = |filters: &str| freeze_clip("loading-dock-person", 14.0, 3, filters);
     let still_frame = freeze_figure("null").remove(0);

@@ -1,6 +1,6 @@
 use yardlight_protocol::{ObjectKind, Timestamp};
 
-use crate::support::{find_alerts, get_frame_time, read_clip, read_frame};
+use crate::support::{find_alerts, get_frame_time, read_clip, read_frame, render_scene};
 
 #[test]
 fn two_people_at_night_are_two_verified_tracks() {
@@ -43,4 +43,22 @@ fn walker_who_is_hidden_for_two_frames_has_a_point_in_every_frame() {
 fn fast_car_that_shows_only_in_the_first_two_frames_alerts() {
     let frames = [9.0, 9.8, 0.0].map(|seconds| read_frame("north-lot-red-car", seconds));
     assert_eq!(find_alerts(frames.to_vec(), ObjectKind::Vehicle).len(), 1);
+}
+
+#[test]
+fn track_of_a_walker_who_disappears_behind_a_fixed_figure_ends() {
+    let frames = render_scene(
+        &[
+            ("loading-dock-person", 11.0..14.0),
+            ("loading-dock-person", 0.0..4.0),
+            ("loading-dock-person", 14.0..14.4),
+        ],
+        "[0][1]concat,fps=5,scale=640x360[walk];\
+         [2]scale=640x360,trim=end_frame=1,crop=60:100:256:140[figure];\
+         [walk][figure]overlay=256:140",
+    );
+
+    let tracks = find_alerts(frames, ObjectKind::Person);
+
+    assert!(tracks[0].points().last().unwrap().at < Timestamp::from_millis(4_000));
 }
