@@ -6,7 +6,7 @@ use crate::detector::Detector;
 use crate::error::VisionError;
 use crate::frame::Frame;
 use crate::reporting::TrackUpdate;
-use crate::scene::{Scene, refine_observation};
+use crate::scene::Scene;
 use crate::tracker::Tracker;
 
 /// How urgently a camera needs the detector, from least to most.
@@ -85,7 +85,6 @@ impl CameraAnalyzer {
 
         let observations = scene.observe_objects(detector, &self.tracker.take_searches(at))?;
         for observation in self.tracker.continue_tracks(observations) {
-            let observation = refine_observation(detector, observation)?;
             let earlier_observation = scene.observe_in_previous_frame(detector, &observation)?;
             self.tracker
                 .add_object(earlier_observation, observation, scene.reference_frame());

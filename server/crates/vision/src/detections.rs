@@ -28,8 +28,6 @@ const DUPLICATE_IOU: f32 = 0.5;
 /// A doubtful box, or one that its crop's edge cuts, is a duplicate from this overlap on.
 const MIN_FRAGMENT_OVERLAP: f32 = 0.6;
 const MIN_CONFIDENT_SCORE: f32 = 0.5;
-/// The overlap of one object's boxes in two crops, of one frame or of successive ones.
-const MIN_SAME_OBJECT_IOU: f32 = 0.3;
 
 struct CropDetection {
     detection: Detection,
@@ -64,22 +62,6 @@ pub fn detect_in_crops(
         }
     }
     Ok(merge_duplicates(candidates))
-}
-
-/// Looks for `subject` in a crop that is centered on it and scaled for it.
-pub fn detect_again(
-    detector: &mut Detector,
-    frame: &Frame,
-    subject: &Detection,
-) -> Result<Option<Detection>, VisionError> {
-    let crop = CropPlan::around_subject(&subject.bounding_box, frame.size());
-    let mut detections = detect_in_crops(detector, frame, &[crop])?.into_iter();
-    Ok(detections.find(|detection| {
-        let overlap = detection
-            .bounding_box
-            .intersection_over_union(&subject.bounding_box);
-        detection.class.kind() == subject.class.kind() && overlap >= MIN_SAME_OBJECT_IOU
-    }))
 }
 
 /// The box of `detection` is in fractions of its crop.

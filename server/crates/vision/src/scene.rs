@@ -5,8 +5,8 @@ use std::time::Duration;
 
 use yardlight_protocol::Timestamp;
 
-use crate::crops::{TrackSearch, plan_crops};
-use crate::detections::{detect_again, detect_in_crops};
+use crate::crops::{CropPlan, TrackSearch, plan_crops};
+use crate::detections::detect_in_crops;
 use crate::detector::Detector;
 use crate::error::VisionError;
 use crate::frame::{Frame, FrameSize};
@@ -20,6 +20,8 @@ const MAX_BACKWARD_STEP: Duration = Duration::from_secs(1);
 const REFERENCE_FRAME_AGE: Duration = Duration::from_secs(2);
 /// The spacing of the frames that are kept to become the reference frame.
 const HISTORY_INTERVAL: Duration = Duration::from_millis(500);
+/// The overlap of one object's boxes in two successive frames.
+const MIN_LOOK_BACK_IOU: f32 = 0.3;
 
 #[derive(Clone)]
 struct TimedFrame {
@@ -128,7 +130,15 @@ impl Scene {
         observation: &Observation,
     ) -> Result<Option<Observation>, VisionError> {
         let TimedFrame { frame, at } = &self.previous;
-        let detection = detect_again(detector, frame, &observation.detection)?;
+        let subject = &observation.detection;
+        let crop = CropPlan::around_subject(&subject.bounding_box, frame.size());
+        let mut detections = detect_in_crops(detector, frame, &[crop])?.into_iter();
+        let detection = detections.find(|detection| {
+            let overlap = detection
+                .bounding_box
+                .intersection_over_union(&subject.bounding_box);
+            detection.class.kind() == subject.class.kind() && overlap >= MIN_LOOK_BACK_IOU
+        });
         Ok(detection.map(|detection| Observation {
             detection,
             moving_fraction: observation.moving_fraction,
@@ -136,19 +146,4 @@ impl Scene {
             at: *at,
         }))
     }
-}
-
-/// A moving region, with its shadow and trail, only suggests an object's size. A doubtful new object
-/// therefore gets a second look, in a crop of its own.
-pub fn refine_observation(
-    detector: &mut Detector,
-    mut observation: Observation,
-) -> Result<Observation, VisionError> {
-    if observation.is_doubtful()
-        && let Some(detection) = detect_again(detector, &observation.frame, &observation.detection)?
-        && detection.score > observation.detection.score
-    {
-        observation.detection = detection;
-    }
-    Ok(observation)
 }
