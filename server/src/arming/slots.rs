@@ -2,6 +2,7 @@
 
 use serde::Serialize;
 use sqlx::SqliteConnection;
+use sqlx::types::Json;
 use utoipa::ToSchema;
 use yardlight_protocol::{SiteId, define_id};
 
@@ -40,12 +41,17 @@ pub async fn load_week(
     connection: &mut SqliteConnection,
     site_id: SiteId,
 ) -> sqlx::Result<WeeklySchedule> {
-    let slots = list_slots(connection, site_id).await?;
-    Ok(WeeklySchedule::from_slots(slots.iter().map(|slot| Slot {
-        weekday: slot.weekday,
-        start: slot.start,
-        end: slot.end,
-    })))
+    // Every track report runs this, and SQLx passes each row between threads, so it is one row.
+    let Json(slots) = sqlx::query_scalar!(
+        r#"SELECT json_group_array(
+               json_object('weekday', weekday, 'start', start_time, 'end', end_time)
+           ) AS "slots!: Json<Vec<Slot>>"
+           FROM arming_slots WHERE site_id = ?"#,
+        site_id
+    )
+    .fetch_one(connection)
+    .await?;
+    Ok(WeeklySchedule::from_slots(slots))
 }
 
 pub async fn replace_slots(

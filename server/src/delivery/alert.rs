@@ -65,7 +65,8 @@ pub async fn offer_to_monitoring(
         is_armed: context.rules.schedule.is_armed(event.last_seen_at),
         is_delayed: now > event.last_seen_at + MAX_REPORT_DELAY,
     };
-    forward_event(transaction, &context.site, forwardable_event, now).await
+    let (site, setting) = (&context.site, &context.monitoring_setting);
+    forward_event(transaction, site, setting, forwardable_event, now).await
 }
 
 fn compose_notification(

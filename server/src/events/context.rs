@@ -2,6 +2,7 @@ use yardlight_protocol::CameraId;
 
 use crate::alert_rules::{AlertRule, get_rule};
 use crate::arming::{Schedule, load_schedule};
+use crate::monitoring::{StoredSetting, load_setting};
 use crate::orgs::PlanStatus;
 use crate::sites::{Site, get_site};
 use crate::state::AppState;
@@ -14,11 +15,13 @@ pub struct RuleContext {
     pub is_plan_inactive: bool,
 }
 
+/// Read before a write transaction begins, so that it holds the write connection for less time.
 pub struct CameraContext {
     pub site: Site,
     pub camera_id: CameraId,
     pub camera_name: String,
     pub rules: RuleContext,
+    pub monitoring_setting: StoredSetting,
 }
 
 impl CameraContext {
@@ -42,6 +45,7 @@ impl CameraContext {
             is_plan_inactive: camera.plan_status == PlanStatus::Inactive,
         };
         Ok(Self {
+            monitoring_setting: load_setting(&mut connection, &site).await?,
             site,
             camera_id,
             camera_name: camera.name,

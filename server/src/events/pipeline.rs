@@ -8,7 +8,9 @@ use yardlight_protocol::{CameraId, SnapshotMetadata};
 
 use super::changes::record_change;
 use super::snapshots::{request_snapshot, store_frame};
-use super::store::{list_event_states, record_detections, refresh_description, save_event};
+use super::store::{
+    add_event_track, list_event_states, record_detections, refresh_description, save_event,
+};
 use super::{
     AiVerdict, CameraContext, EventBuilder, EventState, EventType, MAX_DETECTION_GAP,
     publish_change,
@@ -39,6 +41,7 @@ struct EventChange<'a> {
     stored: Option<&'a EventState>,
     event: &'a EventState,
     has_new_detections: bool,
+    has_new_track: bool,
     has_new_frame: bool,
     is_description_stale: bool,
 }
@@ -61,6 +64,8 @@ pub async fn apply_track_change(
     let now = state.now();
     let stored_events =
         load_nearby_events(transaction, context.camera_id, track, &change.points).await?;
+    let memberships = track.progress.memberships.iter();
+    let earlier_event_ids: HashSet<_> = memberships.map(|membership| membership.event_id).collect();
     let mut builder = EventBuilder::new(&context.rules, stored_events.clone());
     let mut extended_event_ids = HashSet::new();
     for point in change.points {
@@ -85,6 +90,7 @@ pub async fn apply_track_change(
                 stored: stored_events.iter().find(|stored| stored.id == event.id),
                 event,
                 has_new_detections,
+                has_new_track: has_new_detections && !earlier_event_ids.contains(&event.id),
                 has_new_frame: has_new_frame && has_new_detections,
                 is_description_stale,
             };
@@ -127,9 +133,13 @@ async fn save_event_change(
     if is_visible {
         save_event(transaction, context, event, now).await?;
     }
-    let has_new_track =
-        change.has_new_detections && record_detections(transaction, event, track_id, now).await?;
-    if is_visible || has_new_track || change.is_description_stale {
+    if change.has_new_detections {
+        record_detections(transaction, event, now).await?;
+    }
+    if change.has_new_track {
+        add_event_track(transaction, event.id, track_id).await?;
+    }
+    if is_visible || change.has_new_track || change.is_description_stale {
         is_visible |= refresh_description(transaction, event).await?;
     }
 

@@ -7,7 +7,7 @@ use sqlx::types::Json;
 use yardlight_protocol::{CameraId, Timestamp, TrackId};
 
 use super::state::MAX_EVENT_DURATION;
-use super::{CameraContext, EventDescription, EventState, describe_event, mark_groups};
+use super::{CameraContext, EventDescription, EventId, EventState, describe_event, mark_groups};
 use crate::tracks::{Behavior, add_track_behavior, list_event_tracks};
 
 /// Lists the camera's events that overlap `period`.
@@ -70,30 +70,36 @@ pub async fn save_event(
     Ok(())
 }
 
-/// Records that the track has new detections in the event, which postpones the event's end.
-/// Returns whether the track is new to the event.
+/// Records that the event has new detections, which postpones its end.
 pub async fn record_detections(
     connection: &mut SqliteConnection,
     event: &EventState,
-    track_id: TrackId,
     now: Timestamp,
-) -> sqlx::Result<bool> {
+) -> sqlx::Result<()> {
     sqlx::query!(
         "UPDATE events SET last_seen_at = ?, last_reported_at = ? WHERE id = ?",
         event.last_seen_at,
         now,
         event.id
     )
-    .execute(&mut *connection)
+    .execute(connection)
     .await?;
-    let insertion = sqlx::query!(
+    Ok(())
+}
+
+pub async fn add_event_track(
+    connection: &mut SqliteConnection,
+    event_id: EventId,
+    track_id: TrackId,
+) -> sqlx::Result<()> {
+    sqlx::query!(
         "INSERT INTO event_tracks (event_id, track_id) VALUES (?, ?) ON CONFLICT DO NOTHING",
-        event.id,
+        event_id,
         track_id
     )
     .execute(connection)
     .await?;
-    Ok(insertion.rows_affected() > 0)
+    Ok(())
 }
 
 /// Rewrites the labels and the note from the event's tracks. Returns whether either changed.

@@ -1,7 +1,7 @@
 use sqlx::SqliteExecutor;
 use yardlight_protocol::Timestamp;
 
-use super::{MonitoredEvent, MonitoredSite, WebhookContent, enqueue_webhook, load_setting};
+use super::{MonitoredEvent, MonitoredSite, StoredSetting, WebhookContent, enqueue_webhook};
 use crate::error::{ApiError, ApiResult};
 use crate::events::EventId;
 use crate::realtime::ServerMessage;
@@ -22,10 +22,10 @@ pub struct ForwardableEvent {
 pub async fn forward_event(
     transaction: &mut Transaction,
     site: &Site,
+    setting: &StoredSetting,
     event: ForwardableEvent,
     now: Timestamp,
 ) -> anyhow::Result<bool> {
-    let setting = load_setting(transaction, site).await?;
     if !setting.is_monitored(event.occurred_at, event.is_armed) {
         return Ok(false);
     }

@@ -108,6 +108,9 @@ async fn join_summaries<T>(
     executor: impl SqliteExecutor<'_>,
     mut values: HashMap<TrackId, T>,
 ) -> sqlx::Result<Vec<(TrackSummary, T)>> {
+    if values.is_empty() {
+        return Ok(Vec::new());
+    }
     let track_ids: Vec<_> = values.keys().copied().collect();
     let summaries = get_summaries(executor, &track_ids).await?.into_iter();
     let pairs = summaries.filter_map(|summary| {
@@ -121,13 +124,15 @@ pub async fn list_event_tracks(
     connection: &mut SqliteConnection,
     event_id: EventId,
 ) -> sqlx::Result<Vec<TrackSummary>> {
-    let track_ids = sqlx::query_scalar!(
-        "SELECT track_id FROM event_tracks WHERE event_id = ?",
+    sqlx::query_as!(
+        TrackSummary,
+        "SELECT id, object_class, color, has_bag, behaviors, is_after_hours, verdict,
+                verification_outcome, score, best_seen_at, started_at, last_seen_at
+         FROM event_tracks CROSS JOIN tracks ON tracks.id = track_id WHERE event_id = ?",
         event_id
     )
-    .fetch_all(&mut *connection)
-    .await?;
-    get_summaries(connection, &track_ids).await
+    .fetch_all(connection)
+    .await
 }
 
 /// `stored_summary` is the track's row as it was read, or `None` for a new track.
