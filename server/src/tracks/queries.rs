@@ -34,21 +34,34 @@ pub async fn find_track(
     camera_id: CameraId,
     track_id: TrackId,
 ) -> sqlx::Result<Option<Track>> {
-    let details = sqlx::query!(
-        "SELECT progress, path FROM track_details WHERE track_id = ? AND camera_id = ?",
+    let row = sqlx::query!(
+        "SELECT object_class, color, has_bag, behaviors, is_after_hours, verdict,
+                verification_outcome, score, best_seen_at, started_at, tracks.last_seen_at,
+                progress, path
+         FROM track_details JOIN tracks ON tracks.id = track_id
+         WHERE track_id = ? AND track_details.camera_id = ?",
         track_id,
         camera_id
     )
-    .fetch_optional(&mut *connection)
+    .fetch_optional(connection)
     .await?;
-    let Some(details) = details else {
-        return Ok(None);
-    };
-    let mut summaries = get_summaries(connection, &[track_id]).await?;
-    Ok(summaries.pop().map(|summary| Track {
-        summary,
-        progress: details.progress,
-        path: details.path,
+    Ok(row.map(|row| Track {
+        summary: TrackSummary {
+            id: track_id,
+            object_class: row.object_class,
+            color: row.color,
+            has_bag: row.has_bag,
+            behaviors: row.behaviors,
+            is_after_hours: row.is_after_hours,
+            verdict: row.verdict,
+            verification_outcome: row.verification_outcome,
+            score: row.score,
+            best_seen_at: row.best_seen_at,
+            started_at: row.started_at,
+            last_seen_at: row.last_seen_at,
+        },
+        progress: row.progress,
+        path: row.path,
     }))
 }
 
