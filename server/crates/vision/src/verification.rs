@@ -9,6 +9,7 @@ use crate::frame::FrameSize;
 use crate::images::{Window, crop_image, scale_image};
 use crate::model::MIN_SUBJECT_SIDE;
 use crate::snapshots::decode_snapshot;
+use crate::statistics::compute_mean;
 
 /// One way of presenting a crop to the detector.
 struct View {
@@ -35,6 +36,8 @@ const VIEWS: [View; 2] = [
 /// A lower score counts as 0.
 const MIN_VIEW_SCORE: f32 = 0.15;
 const MIN_SUBJECT_IOU: f32 = 0.4;
+/// The remaining crops are skipped once the mean score is this far above the `verified` threshold.
+const CONCLUSIVE_MARGIN: f32 = 0.15;
 
 struct Thresholds {
     verified: f32,
@@ -68,8 +71,7 @@ pub enum Verdict {
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Verification {
-    /// The mean detector score over all crops and views, from 0 to 1. Once it is high enough for
-    /// `Verdict::Verified`, the remaining views are skipped and count as 0.
+    /// The mean detector score over the views of the checked crops, from 0 to 1.
     pub score: f32,
     pub verdict: Verdict,
 }
@@ -83,16 +85,17 @@ pub fn verify_crops(
     if crops.is_empty() {
         return Err(VisionError::NoCrops);
     }
-    let view_count = (crops.len() * VIEWS.len()) as f32;
-    let mut score = 0.0;
+    let mut scores = Vec::new();
     for crop in crops {
         let (image, subject) = decode_snapshot(crop.jpeg, crop.bounding_box)?;
         for view in &VIEWS {
-            if decide_verdict(kind, score) != Verdict::Verified {
-                score += score_view(detector, kind, &image, &subject, view)? / view_count;
-            }
+            scores.push(score_view(detector, kind, &image, &subject, view)?);
+        }
+        if decide_verdict(kind, compute_mean(&scores) - CONCLUSIVE_MARGIN) == Verdict::Verified {
+            break;
         }
     }
+    let score = compute_mean(&scores);
     let verdict = decide_verdict(kind, score);
     Ok(Verification { score, verdict })
 }

@@ -10,6 +10,20 @@ const PERSON_SHAPED_BOX: BoundingBox = BoundingBox {
     height: 0.35,
 };
 
+/// The walker at 14 s of his clip.
+const WALKER_BOX: BoundingBox = BoundingBox {
+    x: 0.41,
+    y: 0.44,
+    width: 0.06,
+    height: 0.2,
+};
+
+fn count_detector_pixels(crops: &[Crop<'_>]) -> u64 {
+    let mut detector = load_detector();
+    verify_crops(&mut detector, ObjectKind::Person, crops).unwrap();
+    detector.processed_pixel_count()
+}
+
 fn verify_person(jpeg: &[u8], bounding_box: BoundingBox) -> Result<Verification, VisionError> {
     verify_crops(
         &mut load_detector(),
@@ -35,6 +49,32 @@ fn snapshot_of_the_empty_lot_is_rejected_as_a_person() {
     assert_eq!(
         verify_person(&jpeg, PERSON_SHAPED_BOX).unwrap().verdict,
         Verdict::Rejected
+    );
+}
+
+#[test]
+fn conclusive_first_crop_skips_the_second() {
+    let jpeg = encode_snapshot(&read_frame("loading-dock-person", 14.0));
+    let crop = Crop {
+        jpeg: &jpeg,
+        bounding_box: WALKER_BOX,
+    };
+    assert_eq!(
+        count_detector_pixels(&[crop, crop]),
+        count_detector_pixels(&[crop])
+    );
+}
+
+#[test]
+fn first_crop_without_the_subject_does_not_skip_the_second() {
+    let jpeg = encode_snapshot(&read_frame("north-lot-empty", 0.0));
+    let crop = Crop {
+        jpeg: &jpeg,
+        bounding_box: PERSON_SHAPED_BOX,
+    };
+    assert_eq!(
+        count_detector_pixels(&[crop, crop]),
+        2 * count_detector_pixels(&[crop])
     );
 }
 
