@@ -40,15 +40,18 @@ fn bytes_that_are_not_a_jpeg_are_refused() {
 }
 
 #[test]
-fn thumbnail_has_one_size_wherever_the_subject_is() {
+fn thumbnail_is_4_by_3_and_from_128_to_320_pixels_wide() {
     let jpeg = encode_snapshot(&read_frame("north-lot-empty", 0.0));
-    for subject in [
-        BoundingBox::from_edges(0.0, 0.0, 0.01, 0.01),
-        BoundingBox::from_edges(0.87, 0.63, 1.0, 1.0),
-        BoundingBox::from_edges(0.0, 0.0, 1.0, 1.0),
+    for (subject, expected_size) in [
+        (BoundingBox::from_edges(0.0, 0.0, 0.01, 0.01), "128x96"),
+        (BoundingBox::from_edges(0.87, 0.63, 1.0, 1.0), "264x198"),
+        (BoundingBox::from_edges(0.0, 0.0, 1.0, 1.0), "320x240"),
     ] {
         let thumbnail = crop_thumbnail(&jpeg, subject).unwrap();
-        assert_eq!(read_jpeg_size(&thumbnail).unwrap().to_string(), "320x240");
+        assert_eq!(
+            read_jpeg_size(&thumbnail).unwrap().to_string(),
+            expected_size
+        );
     }
 }
 
@@ -56,5 +59,5 @@ fn thumbnail_has_one_size_wherever_the_subject_is() {
 fn thumbnail_of_a_one_pixel_jpeg_is_readable() {
     let subject = BoundingBox::from_edges(0.0, 0.0, 1.0, 1.0);
     let thumbnail = crop_thumbnail(&encode_gray_jpeg(1, 1), subject).unwrap();
-    assert_eq!(read_jpeg_size(&thumbnail).unwrap().width, 320);
+    assert_eq!(read_jpeg_size(&thumbnail).unwrap().width, 1);
 }
