@@ -39,8 +39,18 @@ enum Command {
 }
 
 impl Cli {
-    #[tokio::main]
-    pub async fn run(self) -> anyhow::Result<()> {
+    /// Async tasks get half of the cores. SQLite and the detector run on threads of their own, and
+    /// with more async workers, each statement of a write transaction would wait for a core.
+    pub fn run(self) -> anyhow::Result<()> {
+        let core_count = std::thread::available_parallelism()?.get();
+        tokio::runtime::Builder::new_multi_thread()
+            .worker_threads(core_count.div_ceil(2))
+            .enable_all()
+            .build()?
+            .block_on(self.run_command())
+    }
+
+    async fn run_command(self) -> anyhow::Result<()> {
         match self.command {
             Command::Serve(config) => serve::run_server(*config).await,
             Command::Backup {

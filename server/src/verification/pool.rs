@@ -20,10 +20,17 @@ pub struct DetectorConfig {
     #[arg(
         long,
         env = "YARDLIGHT_VERIFIER_THREAD_COUNT",
-        default_value_t = 2,
+        default_value_t = choose_thread_count(),
         value_parser = clap::value_parser!(u8).range(1..=i64::from(MAX_THREAD_COUNT))
     )]
     pub verifier_thread_count: u8,
+}
+
+/// Leaves a core for the database and the requests, whose many short steps would otherwise each
+/// wait for a detector's time slice.
+fn choose_thread_count() -> u8 {
+    let core_count = std::thread::available_parallelism().map_or(1, usize::from);
+    if core_count > 2 { 2 } else { 1 }
 }
 
 /// Lends detectors to blocking threads, in the order of the requests.
