@@ -129,18 +129,24 @@ impl Catalog {
         select_files!("WHERE is_open").fetch_all(&self.0).await
     }
 
-    pub async fn find_oldest_closed_file(&self) -> sqlx::Result<Option<RecordingFile>> {
-        select_files!("WHERE NOT is_open ORDER BY id LIMIT 1")
+    pub async fn find_next_closed_file(
+        &self,
+        previous_id: i64,
+    ) -> sqlx::Result<Option<RecordingFile>> {
+        select_files!("WHERE id > ? AND NOT is_open ORDER BY id LIMIT 1")
+            .bind(previous_id)
             .fetch_optional(&self.0)
             .await
     }
 
     /// Skips files that a wrong clock dated after `now`.
-    pub async fn find_oldest_past_file(
+    pub async fn find_next_past_file(
         &self,
+        previous_id: i64,
         now: Timestamp,
     ) -> sqlx::Result<Option<RecordingFile>> {
-        select_files!("WHERE ended_at <= ? ORDER BY id LIMIT 1")
+        select_files!("WHERE id > ? AND ended_at <= ? ORDER BY id LIMIT 1")
+            .bind(previous_id)
             .bind(now)
             .fetch_optional(&self.0)
             .await

@@ -8,7 +8,7 @@ use super::test_recorder::{
 };
 
 #[tokio::test]
-async fn clip_runs_from_the_preceding_keyframe_to_the_end_of_the_span() {
+async fn clip_runs_from_the_preceding_keyframe_through_the_last_fragment_of_the_span() {
     let test = TestRecorder::with_recording(20, H264).await;
 
     let (bytes, span) = test.download_clip(span_seconds(5, 11)).await.unwrap();

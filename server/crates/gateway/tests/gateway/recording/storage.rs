@@ -1,4 +1,5 @@
 use std::fs;
+use std::path::Path;
 use std::time::Duration;
 
 use yardlight_protocol::DiskHealth;
@@ -104,6 +105,52 @@ async fn recording_that_is_no_longer_on_disk_frees_no_space() {
     test.recorder.enforce_retention().await.unwrap();
 
     assert!(!test.get_file_path(2).exists());
+}
+
+/// `unlink` refuses a directory, also when the test runs as root.
+fn make_undeletable(path: &Path) {
+    fs::remove_file(path).unwrap();
+    fs::create_dir(path).unwrap();
+}
+
+#[tokio::test]
+async fn undeletable_recording_does_not_keep_the_disk_full() {
+    let test = record_on_a_full_disk().await;
+    make_undeletable(&test.get_file_path(1));
+
+    let error = test.recorder.enforce_retention().await.unwrap_err();
+
+    assert_eq!(Path::new(&error.to_string()), test.get_file_path(1));
+    assert!(!test.get_file_path(2).exists());
+}
+
+#[tokio::test]
+async fn undeletable_recording_does_not_keep_later_ones_from_expiring() {
+    let mut test = TestRecorder::with_recording(2, H264).await;
+    test.record(&CameraStream::encode(2, H264).await, at_second(60))
+        .await;
+    test.reboot(at_second(120)).await;
+    make_undeletable(&test.get_file_path(1));
+
+    test.clock
+        .synchronize(at_second(120) + DAY * 90, Duration::ZERO);
+    test.recorder.enforce_retention().await.unwrap_err();
+
+    assert!(!test.get_file_path(2).exists());
+}
+
+#[tokio::test]
+async fn undeletable_recording_does_not_count_toward_the_quota() {
+    let mut test = TestRecorder::with_recording(2, H264).await;
+    test.record(&CameraStream::encode(2, H264).await, at_second(60))
+        .await;
+    test.settings.quota_bytes = Some(test.recorder.get_disk_status().used_bytes - 1);
+    test.restart().await;
+    make_undeletable(&test.get_file_path(1));
+
+    test.recorder.enforce_retention().await.unwrap_err();
+
+    assert!(test.get_file_path(2).exists());
 }
 
 #[tokio::test]
