@@ -19,6 +19,8 @@ const READ_CONNECTION_COUNT: u32 = 8;
 const BUSY_TIMEOUT: Duration = Duration::from_secs(30);
 /// A checkpoint holds the write connection for two disk syncs, so it runs only every 32 MiB.
 const CHECKPOINT_PAGE_COUNT: u32 = 8192;
+/// Readers keep the default size, because each commit empties their caches.
+const WRITE_CACHE_KIBIBYTES: u32 = 16 * 1024;
 
 /// One write connection and a pool of read-only ones. Writers queue for the connection, so no
 /// transaction fails because another one of this process holds SQLite's write lock.
@@ -42,6 +44,7 @@ impl Database {
             .clone()
             .journal_mode(SqliteJournalMode::Wal)
             .synchronous(SqliteSynchronous::Normal)
+            .pragma("cache_size", format!("-{WRITE_CACHE_KIBIBYTES}"))
             .pragma("wal_autocheckpoint", CHECKPOINT_PAGE_COUNT.to_string());
         let writer = connect_pool(write_options, 1)
             .await

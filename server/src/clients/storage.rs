@@ -22,7 +22,7 @@ const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 /// Short, because a site uploads one clip at a time and a hung request delays the others.
 const RESPONSE_TIMEOUT: Duration = Duration::from_secs(15);
 const MIN_UPLOAD_BYTES_PER_SECOND: u64 = 250_000;
-const DELETE_CONCURRENCY: usize = 16;
+const DELETE_CONCURRENCY: usize = 4;
 
 #[derive(Clone, Args)]
 pub struct StorageConfig {

@@ -11,7 +11,7 @@ pub struct DeleteObjects {
 
 impl Job for DeleteObjects {
     const QUEUE: &'static str = "delete_objects";
-    const CONCURRENCY: usize = 2;
+    const CONCURRENCY: usize = 16;
     /// About a month, since video that is not deleted breaks the 90-day promise.
     const MAX_ATTEMPTS: usize = 45_000;
 

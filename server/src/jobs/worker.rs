@@ -62,9 +62,12 @@ impl JobWorker {
             let strategy = Strategy::new()
                 .stream(WatchStream::new(signals))
                 .interval(POLL_INTERVAL);
+            // A fetched job already belongs to this worker. Marking it as running too would take
+            // another transaction, which reads every pending job of every queue.
             let config = apalis_sqlite::Config::default()
                 .queue(self.queue)
-                .batch_size(self.concurrency);
+                .batch_size(self.concurrency)
+                .lock_tasks(false);
             let backend = SqliteStorage::<Value>::new(&state.database.writer)
                 .with_config(config)
                 .poll_with_strategy(strategy);
