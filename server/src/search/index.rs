@@ -1,4 +1,4 @@
-//! Reads tracks through the signature indexes. No query's cost depends on the number of tracks.
+//! Reads tracks through their indexes. No query's cost depends on the number of tracks.
 
 use std::ops::Range;
 use std::time::Duration;
@@ -11,6 +11,8 @@ use crate::events::{EventId, EventType};
 
 /// A track that started this long before the range is found if it lasts into the range.
 const MAX_TRACK_LEAD: Duration = Duration::from_hours(1);
+/// Reading this many tracks in order takes about as long as 500 index seeks.
+const MAX_SCANNED_TRACK_COUNT: u16 = 2000;
 
 pub struct TrackScope {
     pub site_id: SiteId,
@@ -30,19 +32,14 @@ pub struct TrackEvent {
     pub event_last_seen_at: Timestamp,
 }
 
-/// Lists the distinct signatures of a site's tracks, with one index seek for each.
 pub async fn list_signatures(
     connection: &mut SqliteConnection,
     site_id: SiteId,
 ) -> sqlx::Result<Vec<String>> {
+    // One row, because SQLx passes each row from one thread to another.
     let lines = sqlx::query_scalar!(
-        r#"WITH RECURSIVE signatures (value) AS (
-               SELECT min(signature) FROM tracks WHERE site_id = ?1
-               UNION ALL
-               SELECT (SELECT min(signature) FROM tracks WHERE site_id = ?1 AND signature > value)
-               FROM signatures WHERE value IS NOT NULL
-           )
-           SELECT group_concat(value, char(10)) AS "lines: String" FROM signatures"#,
+        r#"SELECT group_concat(signature, char(10)) AS "lines: String"
+           FROM site_signatures WHERE site_id = ?"#,
         site_id
     )
     .fetch_one(connection)
@@ -82,34 +79,95 @@ pub async fn list_track_events(
     .await
 }
 
-/// SQLite reads each signature's tracks newest first, and moves to the next signature at the first
-/// track that is too old for the limit.
+/// A broad question has many signatures, and finds enough among the newest tracks. A narrow one
+/// needs few index seeks.
 async fn find_track_rows(
     connection: &mut SqliteConnection,
     scope: &TrackScope,
     signatures: &[String],
     limit: u16,
 ) -> sqlx::Result<Vec<i64>> {
-    let Range { start, end } = scope.time_range;
-    let mut query = sqlx::QueryBuilder::new("SELECT rowid FROM tracks WHERE ");
-    match &scope.camera_ids {
-        None => query.push("site_id = ").push_bind(scope.site_id),
-        Some(camera_ids) => {
-            query.push("camera_id IN (SELECT value FROM json_each(");
-            query.push_bind(Json(camera_ids)).push("))")
-        }
+    let earliest_start = scope.time_range.start - MAX_TRACK_LEAD;
+    let scan_start = sqlx::query_scalar!(
+        "SELECT started_at FROM tracks INDEXED BY tracks_by_time
+         WHERE site_id = ? AND started_at >= ? AND started_at < ?
+         ORDER BY started_at DESC LIMIT 1 OFFSET ?",
+        scope.site_id,
+        earliest_start,
+        scope.time_range.end,
+        MAX_SCANNED_TRACK_COUNT
+    )
+    .fetch_optional(&mut *connection)
+    .await?;
+
+    let query = TrackQuery {
+        scope,
+        signatures,
+        limit,
     };
-    query.push(" AND signature IN (SELECT value FROM json_each(");
-    query.push_bind(Json(signatures)).push("))");
-    query
-        .push(" AND started_at >= ")
-        .push_bind(start - MAX_TRACK_LEAD);
-    query.push(" AND started_at < ").push_bind(end);
-    // The first operand is in the index, which spares most tracks the read of their row.
-    query.push(" AND (started_at >= ").push_bind(start);
-    query.push(" OR last_seen_at >= ").push_bind(start);
-    query
-        .push(") ORDER BY started_at DESC LIMIT ")
-        .push_bind(limit);
-    query.build_query_scalar().fetch_all(connection).await
+    let scanned_rows = query
+        .fetch_rows(
+            connection,
+            TrackIndex::Time,
+            scan_start.unwrap_or(earliest_start),
+        )
+        .await?;
+    if scan_start.is_none() || scanned_rows.len() == usize::from(limit) {
+        return Ok(scanned_rows);
+    }
+    let index = match scope.camera_ids {
+        None => TrackIndex::SiteSignature,
+        Some(_) => TrackIndex::CameraSignature,
+    };
+    query.fetch_rows(connection, index, earliest_start).await
+}
+
+/// With a signature index, SQLite reads each signature's tracks newest first, and moves to the
+/// next signature at the first track that is too old for the limit.
+#[derive(Clone, Copy, PartialEq, strum::Display)]
+enum TrackIndex {
+    #[strum(to_string = "tracks_by_time")]
+    Time,
+    #[strum(to_string = "tracks_by_site_signature")]
+    SiteSignature,
+    #[strum(to_string = "tracks_by_camera_signature")]
+    CameraSignature,
+}
+
+struct TrackQuery<'a> {
+    scope: &'a TrackScope,
+    signatures: &'a [String],
+    limit: u16,
+}
+
+impl TrackQuery<'_> {
+    async fn fetch_rows(
+        &self,
+        connection: &mut SqliteConnection,
+        index: TrackIndex,
+        earliest_start: Timestamp,
+    ) -> sqlx::Result<Vec<i64>> {
+        let Range { start, end } = self.scope.time_range;
+        let mut query = sqlx::QueryBuilder::new("SELECT json_group_array(rowid) FROM (");
+        query.push(format_args!("SELECT rowid FROM tracks INDEXED BY {index}"));
+        query.push(" WHERE signature IN (SELECT value FROM json_each(");
+        query.push_bind(Json(self.signatures)).push("))");
+        // The camera index lacks `site_id`, so this test would read each candidate's row.
+        if index != TrackIndex::CameraSignature {
+            query.push(" AND site_id = ").push_bind(self.scope.site_id);
+        }
+        if let Some(camera_ids) = &self.scope.camera_ids {
+            query.push(" AND camera_id IN (SELECT value FROM json_each(");
+            query.push_bind(Json(camera_ids)).push("))");
+        }
+        query.push(" AND started_at >= ").push_bind(earliest_start);
+        query.push(" AND started_at < ").push_bind(end);
+        // The first operand is in the index, which spares most tracks the read of their row.
+        query.push(" AND (started_at >= ").push_bind(start);
+        query.push(" OR last_seen_at >= ").push_bind(start);
+        query.push(") ORDER BY started_at DESC LIMIT ");
+        query.push_bind(self.limit).push(")");
+        let Json(row_ids) = query.build_query_scalar().fetch_one(connection).await?;
+        Ok(row_ids)
+    }
 }

@@ -5,7 +5,7 @@ use std::fs;
 use std::path::{Path, PathBuf};
 
 use serde::Deserialize;
-use serde_json::Value;
+use serde_json::{Value, json};
 use sqlx::types::Json;
 use webauthn_rs::prelude::Passkey;
 
@@ -84,6 +84,20 @@ async fn records_of_each_release_read_back_unchanged() {
             let actual = release.owner.get(path).await.expect_success();
             assert_includes(&actual, expected, path);
         }
+    }
+}
+
+#[tokio::test]
+async fn tracks_of_each_release_can_be_searched() {
+    for directory in list_releases() {
+        let release = open_release(&directory).await;
+        let sites = release.owner.get("/sites").await.expect_success();
+        let path = format!("/sites/{}/search", sites[0]["id"].as_str().unwrap());
+
+        let question = json!({ "text": "people in red" });
+        let results = release.owner.post(&path, question).await.expect_success();
+
+        assert_eq!(results[0]["quality"], "exact");
     }
 }
 

@@ -3,6 +3,7 @@ mod follow_ups;
 mod history;
 mod interpreter_properties;
 mod interpreter_support;
+mod large_site;
 mod requests;
 mod results;
 mod time_phrases;

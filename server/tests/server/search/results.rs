@@ -218,6 +218,17 @@ async fn a_track_with_two_events_gives_the_one_that_was_asked_for() {
 }
 
 #[tokio::test]
+async fn finds_a_track_by_an_attribute_that_a_later_report_changed() {
+    let site = SiteHistory::start(NOW).await;
+    let event_id = site.add_sighting(build_car()).await;
+
+    let update = "UPDATE tracks SET color = 'red'";
+    site.app.execute_sql(update).await;
+
+    assert_eq!(site.find_events("red cars").await, [event_id]);
+}
+
+#[tokio::test]
 async fn returns_the_newest_fifty_matches() {
     let site = SiteHistory::start(NOW).await;
     let oldest = site
