@@ -1,8 +1,10 @@
 //! The listed events of one camera. Each query makes a bounded number of index seeks, whatever
 //! the number of events.
 
+use itertools::Itertools;
 use serde::Serialize;
 use sqlx::SqlitePool;
+use sqlx::types::Json;
 use utoipa::ToSchema;
 use yardlight_protocol::{CameraId, TimeSpan, Timestamp};
 
@@ -34,35 +36,41 @@ pub async fn list_timeline_events(
     span: TimeSpan,
 ) -> sqlx::Result<Vec<TimelineEvent>> {
     let min_spacing_millis = span.duration().as_millis() as i64 / MAX_EVENTS_PER_TYPE + 1;
-    let mut events = Vec::new();
-    for event_type in EVENT_TYPES {
-        let query = sqlx::query_as!(
-            TimelineEvent,
-            "WITH RECURSIVE start_times (started_at) AS (
-                 SELECT min(started_at) FROM events INDEXED BY timeline_events
-                 WHERE is_listed AND camera_id = ?1 AND type = ?2 AND started_at >= ?3
-                 UNION ALL
-                 SELECT (
-                     SELECT min(started_at) FROM events INDEXED BY timeline_events
-                     WHERE is_listed AND camera_id = ?1 AND type = ?2
-                         AND started_at >= start_times.started_at + ?5
-                 )
-                 FROM start_times WHERE started_at < ?4
-             )
-             SELECT id, type AS event_type, started_at, last_seen_at
-             FROM events INDEXED BY timeline_events
-             WHERE is_listed AND camera_id = ?1 AND type = ?2
-                 AND started_at IN (SELECT started_at FROM start_times WHERE started_at < ?4)
-             ORDER BY started_at",
-            camera_id,
+    // One row, because SQLx passes each row from one thread to another.
+    let Json(rows) = sqlx::query_scalar!(
+        r#"WITH RECURSIVE shown (id, type, started_at, last_seen_at) AS (
+               SELECT NULL, value, ?3 - ?5, NULL FROM json_each(?2)
+               UNION ALL
+               SELECT events.id, events.type, events.started_at, events.last_seen_at
+               FROM shown JOIN events ON events.rowid = (
+                   SELECT rowid FROM events INDEXED BY timeline_events
+                   WHERE is_listed AND camera_id = ?1 AND type = shown.type
+                       AND started_at >= shown.started_at + ?5 AND started_at < ?4
+                   ORDER BY started_at LIMIT 1
+               )
+           )
+           SELECT json_group_array(json_array(id, type, started_at, last_seen_at))
+               AS "rows!: Json<Vec<(EventId, EventType, i64, i64)>>"
+           FROM shown WHERE id IS NOT NULL"#,
+        camera_id,
+        Json(EVENT_TYPES),
+        span.from,
+        span.to,
+        min_spacing_millis
+    )
+    .fetch_one(pool)
+    .await?;
+    let events = rows
+        .into_iter()
+        .map(|(id, event_type, started_at, last_seen_at)| TimelineEvent {
+            id,
             event_type,
-            span.from,
-            span.to,
-            min_spacing_millis
-        );
-        events.extend(query.fetch_all(pool).await?);
-    }
-    Ok(events)
+            started_at: Timestamp::from_millis(started_at),
+            last_seen_at: Timestamp::from_millis(last_seen_at),
+        });
+    Ok(events
+        .sorted_by_key(|event| (event.event_type, event.started_at))
+        .collect())
 }
 
 pub async fn find_previous_event(
