@@ -9,7 +9,7 @@ mod scheduler;
 mod upload;
 
 pub use delete_objects::DeleteObjects;
-pub use plan::{ClipEvent, ClipPlan, ClipQueue, ClipRange, plan_clip};
+pub use plan::{CLIP_PADDING, ClipEvent, ClipPlan, ClipQueue, ClipRange, plan_clip};
 pub use requests::request_clips;
 pub use retention::expire_events;
 pub use retention::is_expired;

@@ -8,7 +8,7 @@ use yardlight_protocol::{StreamKind, TimeSpan, Timestamp, UploadPriority};
 use crate::database::store_as_json;
 
 /// The video before an event's start and after its end.
-const CLIP_PADDING: Duration = Duration::from_secs(5);
+pub const CLIP_PADDING: Duration = Duration::from_secs(5);
 /// The time in which a frame reaches the gateway's disk.
 const RECORDING_DELAY: Duration = Duration::from_secs(1);
 /// A clip needs this much video of its event to show the subject.
@@ -17,6 +17,8 @@ const MIN_SUBJECT_DURATION: Duration = Duration::from_millis(500);
 const MAX_FIRST_CLIP_DURATION: Duration = Duration::from_secs(10);
 /// Leaves time for the verdict, so that an alert's first clip does not wait for a substream clip.
 const BACKGROUND_DELAY: Duration = Duration::from_secs(3);
+/// An open track is reported every second, so a subject that is unseen for this long has left.
+const MIN_ABSENCE_DURATION: Duration = Duration::from_secs(2);
 
 /// Each site uploads one clip at a time in each queue, so a long clip or a backlog never delays
 /// the first clip of a new alert.
@@ -42,7 +44,8 @@ impl ClipQueue {
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct ClipEvent {
     pub started_at: Timestamp,
-    pub ended_at: Option<Timestamp>,
+    pub last_seen_at: Timestamp,
+    pub has_ended: bool,
     /// Delivered to the org's users, or forwarded to the monitoring center.
     pub is_alert: bool,
 }
@@ -66,8 +69,8 @@ pub struct ClipPlan {
 }
 
 /// `previous` is the latest request that the gateway answered. Returns `None` when it covers the
-/// whole event. The clip of an open event doubles in length with each request, so that all of
-/// its uploads together are at most about three times the last.
+/// event's detections so far. The clip of an open event doubles in length with each request, so
+/// that all of its uploads together are at most about three times the last.
 pub fn plan_clip(
     event: ClipEvent,
     previous: Option<ClipRange>,
@@ -78,25 +81,23 @@ pub fn plan_clip(
         false => (StreamKind::Sub, ClipQueue::Background),
     };
     let from = event.started_at - CLIP_PADDING;
+    let end = event.last_seen_at + CLIP_PADDING;
     let min_end = event.started_at + MIN_SUBJECT_DURATION;
     let previous_span = previous
         .filter(|range| range.stream == stream)
         .map(|range| range.span);
-    let (to, due_at) = match (event.ended_at, previous_span) {
-        (Some(ended_at), _) => {
-            let to = ended_at + CLIP_PADDING;
-            if previous_span == Some(TimeSpan { from, to }) {
-                return None;
-            }
-            (to, to + RECORDING_DELAY)
-        }
-        (None, Some(span)) => (now, span.to + span.duration().max(CLIP_PADDING)),
-        (None, None) if event.is_alert => {
+    if previous_span == Some(TimeSpan { from, to: end }) {
+        return None;
+    }
+    let (to, due_at) = match previous_span {
+        _ if event.has_ended => (end, end + RECORDING_DELAY),
+        Some(span) => (now.min(end), schedule_longer_clip(event, span, now)),
+        None if event.is_alert => {
             queue = ClipQueue::FirstAlertClip;
             let due_at = min_end + RECORDING_DELAY;
             (now.min(from + MAX_FIRST_CLIP_DURATION), due_at)
         }
-        (None, None) => (now, event.started_at + BACKGROUND_DELAY),
+        None => (now.min(end), event.started_at + BACKGROUND_DELAY),
     };
     Some(ClipPlan {
         range: ClipRange {
@@ -107,4 +108,14 @@ pub fn plan_clip(
         due_at,
         min_end,
     })
+}
+
+/// If the subject has left, waits a few seconds more for the whole clip, which saves an upload.
+fn schedule_longer_clip(event: ClipEvent, previous_span: TimeSpan, now: Timestamp) -> Timestamp {
+    let doubled_at = previous_span.to + previous_span.duration().max(CLIP_PADDING);
+    if now < event.last_seen_at + MIN_ABSENCE_DURATION {
+        return doubled_at;
+    }
+    let completed_at = event.last_seen_at + CLIP_PADDING + RECORDING_DELAY;
+    completed_at.clamp(doubled_at, doubled_at + CLIP_PADDING)
 }

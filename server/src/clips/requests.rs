@@ -20,8 +20,8 @@ pub struct ClipRequest {
     pub failure_count: i64,
 }
 
-/// Queues what the event's clip lacks. Call it after the event is created, alerts or ends;
-/// repeating a call changes nothing.
+/// Queues what the event's clip lacks. Call it after the event is created, alerts, ends, or has a
+/// detection after `CLIP_PADDING` without one; repeating a call changes nothing.
 pub async fn request_clips(
     connection: &mut SqliteConnection,
     event_id: EventId,
@@ -47,8 +47,8 @@ pub async fn load_request(
     now: Timestamp,
 ) -> sqlx::Result<ClipRequest> {
     let row = sqlx::query!(
-        r#"SELECT events.site_id, events.camera_id, events.started_at, events.ended_at,
-                  events.clip_expired,
+        r#"SELECT events.site_id, events.camera_id, events.started_at, events.last_seen_at,
+                  events.ended_at, events.clip_expired,
                   coalesce(delivered_at, forwarded_at) IS NOT NULL AS "is_alert!: bool",
                   clip_requests.answered_range, clips.version AS "version?",
                   clip_requests.failure_count AS "failure_count?"
@@ -63,7 +63,8 @@ pub async fn load_request(
     .await?;
     let event = ClipEvent {
         started_at: row.started_at,
-        ended_at: row.ended_at,
+        last_seen_at: row.last_seen_at,
+        has_ended: row.ended_at.is_some(),
         is_alert: row.is_alert,
     };
     Ok(ClipRequest {

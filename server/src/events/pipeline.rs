@@ -15,7 +15,7 @@ use super::{
     AiVerdict, CameraContext, EventBuilder, EventState, EventType, MAX_DETECTION_GAP,
     publish_change,
 };
-use crate::clips::request_clips;
+use crate::clips::{CLIP_PADDING, request_clips};
 use crate::delivery::{deliver_event, offer_to_monitoring};
 use crate::realtime::ServerMessage;
 use crate::state::AppState;
@@ -154,7 +154,12 @@ async fn save_event_change(
     let is_newly_forwarded = offer_to_monitoring(transaction, context, event, now).await?;
     let is_clip_outdated =
         change.has_changed(|event| (event.started_at, event.has_ended, is_sent(event)));
-    if is_clip_outdated || is_newly_forwarded {
+    // The clip of an open event is complete once it has the video after the last detection.
+    let has_resumed = change.has_new_detections
+        && change
+            .stored
+            .is_some_and(|stored| now >= stored.last_seen_at + CLIP_PADDING);
+    if is_clip_outdated || has_resumed || is_newly_forwarded {
         request_clips(transaction, event.id, now).await?;
     }
     if is_visible {

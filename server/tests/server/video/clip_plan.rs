@@ -1,5 +1,5 @@
 use yardlight_protocol::{StreamKind, TimeSpan, Timestamp};
-use yardlight_server::clips::{ClipEvent, ClipQueue, ClipRange, plan_clip};
+use yardlight_server::clips::{ClipEvent, ClipPlan, ClipQueue, ClipRange, plan_clip};
 
 use super::fixture::{SECOND, build_ended_alert};
 
@@ -19,9 +19,23 @@ fn build_range(stream: StreamKind, from: u32, to: u32) -> ClipRange {
 
 fn build_open_alert() -> ClipEvent {
     ClipEvent {
-        ended_at: None,
+        has_ended: false,
         ..build_ended_alert(at_second(100))
     }
+}
+
+/// For an open alert from second 100 on, whose stored clip starts at second 95.
+fn plan_longer_clip(
+    clip_end_second: u32,
+    last_seen_second: u32,
+    now_second: u32,
+) -> Option<ClipPlan> {
+    let event = ClipEvent {
+        last_seen_at: at_second(last_seen_second),
+        ..build_open_alert()
+    };
+    let previous = build_range(StreamKind::Main, 95, clip_end_second);
+    plan_clip(event, Some(previous), at_second(now_second))
 }
 
 #[test]
@@ -53,14 +67,47 @@ fn first_clip_of_a_late_alert_is_short() {
 
 #[test]
 fn open_event_is_requested_again_when_its_length_has_doubled() {
-    let previous = build_range(StreamKind::Main, 95, 115);
+    let plan = plan_longer_clip(115, 116, 116).unwrap();
 
-    assert_eq!(
-        plan_clip(build_open_alert(), Some(previous), at_second(116))
-            .unwrap()
-            .due_at,
-        at_second(135)
-    );
+    assert_eq!(plan.due_at, at_second(135));
+}
+
+#[test]
+fn clip_of_a_subject_that_has_left_waits_for_its_last_video() {
+    let plan = plan_longer_clip(102, 106, 109).unwrap();
+
+    assert_eq!(plan.due_at, at_second(112));
+}
+
+#[test]
+fn late_reports_postpone_a_longer_clip_by_at_most_5_s() {
+    let plan = plan_longer_clip(102, 111, 114).unwrap();
+
+    assert_eq!(plan.due_at, at_second(114));
+}
+
+#[test]
+fn open_event_needs_nothing_once_its_clip_has_the_video_after_the_last_detection() {
+    assert_eq!(plan_longer_clip(111, 106, 112), None);
+}
+
+#[test]
+fn longer_clip_of_an_alert_reported_after_an_outage_ends_with_the_alert() {
+    let plan = plan_longer_clip(105, 110, 10_000).unwrap();
+
+    assert_eq!(plan.range, build_range(StreamKind::Main, 95, 115));
+}
+
+#[test]
+fn background_clip_of_an_event_reported_after_an_outage_ends_with_the_event() {
+    let event = ClipEvent {
+        is_alert: false,
+        ..build_open_alert()
+    };
+
+    let plan = plan_clip(event, None, at_second(10_000)).unwrap();
+
+    assert_eq!(plan.range, build_range(StreamKind::Sub, 95, 115));
 }
 
 #[test]

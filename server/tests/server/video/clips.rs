@@ -1,17 +1,33 @@
 use reqwest::Method;
+use serde_json::json;
 use sha2::{Digest, Sha256};
-use yardlight_protocol::{StreamKind, TimeSpan, UploadContent, UploadPriority};
+use yardlight_protocol::{StreamKind, TimeSpan, Timestamp, UploadContent, UploadPriority};
 use yardlight_server::clips::ClipEvent;
+use yardlight_server::events::EventId;
 
 use super::fixture::{DAY, Fixture, SECOND, build_ended_alert, get_text};
 use crate::support::client::send_request;
+use crate::support::track::TestTrack;
 use crate::support::{wait_for, wait_until};
 
 fn build_open_alert(fixture: &Fixture) -> ClipEvent {
     ClipEvent {
-        ended_at: None,
+        has_ended: false,
         ..build_ended_alert(fixture.app.now())
     }
+}
+
+/// Returns the track's event, after its verdict.
+async fn report_detection(fixture: &Fixture, track: &mut TestTrack, at: Timestamp) -> EventId {
+    let update = track.build_update(&[at], false);
+    let upload = fixture
+        .gateway_client
+        .upload_track(fixture.camera_id, update);
+    upload.await.expect_success();
+    fixture.app.wait_for_idle_jobs().await;
+    let path = format!("/sites/{}/events", fixture.org.site_id);
+    let page = fixture.org.owner.get(&path).await.expect_success();
+    get_text(&page["events"][0], "id").parse().unwrap()
 }
 
 #[tokio::test]
@@ -38,6 +54,22 @@ async fn alert_gets_a_main_stream_clip_with_5_s_before_and_after() {
         fixture.download_content(&get_text(&clip, "url")).await,
         expected
     );
+}
+
+#[tokio::test]
+async fn complete_clip_of_an_open_event_grows_when_its_subject_is_seen_again() {
+    let fixture = Fixture::start().await;
+    let mut track = TestTrack::create_person();
+    let event_id = report_detection(&fixture, &mut track, fixture.app.now()).await;
+    fixture.app.advance_time(SECOND * 12).await;
+    fixture.wait_for_clip(event_id, true).await;
+
+    let seen_again_at = fixture.app.now();
+    report_detection(&fixture, &mut track, seen_again_at).await;
+    fixture.app.advance_time(SECOND * 8).await;
+
+    let clip = fixture.wait_for_clip(event_id, true).await;
+    assert_eq!(clip["endedAt"], json!(seen_again_at + SECOND * 5));
 }
 
 #[tokio::test]
@@ -78,7 +110,7 @@ async fn replaced_clip_is_deleted_once_its_signed_urls_have_expired() {
         .save_event(
             event_id,
             ClipEvent {
-                ended_at: Some(event.started_at + SECOND * 60),
+                last_seen_at: event.started_at + SECOND * 60,
                 ..event
             },
         )

@@ -35,7 +35,8 @@ pub fn build_segments(run_id: u32, indexes: std::ops::Range<u32>) -> Vec<Segment
 pub fn build_ended_alert(started_at: Timestamp) -> ClipEvent {
     ClipEvent {
         started_at,
-        ended_at: Some(started_at + SECOND * 10),
+        last_seen_at: started_at + SECOND * 10,
+        has_ended: true,
         is_alert: true,
     }
 }
@@ -125,16 +126,17 @@ impl Fixture {
                  (id, site_id, camera_id, type, started_at, last_seen_at, ended_at, last_reported_at,
                   is_in_zone, is_type_enabled, ai_verdict, is_listed, delivery_reason, delivered_at,
                   subject_track_id)
-             VALUES (?1, ?2, ?3, 'intrusion', ?4, ?4, ?5, ?6, 1, 1, 'verified', 1, 'sent', ?7, ?1)
-             ON CONFLICT (id) DO UPDATE SET ended_at = ?5, delivered_at = ?7",
+             VALUES (?1, ?2, ?3, 'intrusion', ?4, ?8, ?5, ?6, 1, 1, 'verified', 1, 'sent', ?7, ?1)
+             ON CONFLICT (id) DO UPDATE SET last_seen_at = ?8, ended_at = ?5, delivered_at = ?7",
         )
         .bind(id)
         .bind(self.org.site_id)
         .bind(self.camera_id)
         .bind(event.started_at)
-        .bind(event.ended_at)
+        .bind(event.has_ended.then_some(event.last_seen_at))
         .bind(Timestamp::MAX)
         .bind(event.is_alert.then_some(event.started_at))
+        .bind(event.last_seen_at)
         .execute(&mut *transaction)
         .await
         .unwrap();
