@@ -73,8 +73,8 @@ impl Database {
         Ok(Transaction::new(inner, self.clone()))
     }
 
-    /// `begin` for the bulk of the gateways' uploads. Only one such caller at a time waits for the
-    /// write connection, so verdicts, pushes and users' requests do not queue behind all of them.
+    /// `begin` for clips and camera snapshots. Only one such caller at a time waits for the write
+    /// connection, so tracks, pushes and users' requests do not queue behind all of them.
     pub async fn begin_with_low_priority(&self) -> sqlx::Result<Transaction> {
         let _queue_guard = tokio::time::timeout(BUSY_TIMEOUT, self.low_priority_queue.lock())
             .await

@@ -47,3 +47,4 @@ pub mod video;
 pub mod websocket;
 pub mod workers;
 pub mod write_ahead_log;
+pub mod write_thread;

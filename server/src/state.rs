@@ -18,8 +18,10 @@ use crate::passkeys::PasskeyState;
 use crate::push::PushProviders;
 use crate::rate_limit::RateLimit;
 use crate::realtime::Realtime;
+use crate::tracks::ReportQueue;
 use crate::verification::DetectorPool;
 use crate::video::VideoState;
+use crate::write_thread::WriteThread;
 
 pub type AppState = Arc<ServerState>;
 
@@ -40,12 +42,14 @@ pub struct ServerState {
     pub passkeys: PasskeyState,
     pub push: PushProviders,
     pub realtime: Realtime,
+    pub report_queue: ReportQueue,
     pub rule_preview_limit: RateLimit,
     /// Canceled when the server starts to shut down.
     pub shutdown: CancellationToken,
     pub sign_in_limits: SignInLimits,
     pub storage: Storage,
     pub video: VideoState,
+    write_thread: WriteThread,
 }
 
 impl ServerState {
@@ -66,16 +70,29 @@ impl ServerState {
             passkeys: PasskeyState::new(&config)?,
             push: PushProviders::new(&config)?,
             realtime,
+            report_queue: ReportQueue::default(),
             rule_preview_limit: crate::alert_rules::create_preview_limit(),
             shutdown: CancellationToken::new(),
             sign_in_limits: SignInLimits::default(),
             storage: Storage::new(&config.storage),
             video: VideoState::default(),
+            write_thread: WriteThread::start()?,
             config,
         }))
     }
 
     pub fn now(&self) -> Timestamp {
         self.clock.now()
+    }
+
+    /// For a transaction that runs for every event or report. It must not use the network.
+    pub async fn run_on_write_thread<F>(
+        self: &Arc<Self>,
+        create_task: impl FnOnce(AppState) -> F,
+    ) -> F::Output
+    where
+        F: Future<Output: Send> + Send + 'static,
+    {
+        self.write_thread.run(create_task(self.clone())).await
     }
 }

@@ -61,11 +61,11 @@ pub fn create_periodic_tasks() -> Vec<PeriodicTask> {
             Duration::from_secs(10),
             crate::events::delete_unused_frames,
         ),
-        PeriodicTask::new(
-            "end_silent_events",
-            Duration::from_secs(1),
-            crate::events::end_silent_events,
-        ),
+        PeriodicTask::new("end_silent_events", Duration::from_secs(1), async |state| {
+            state
+                .run_on_write_thread(crate::events::end_silent_events)
+                .await
+        }),
         PeriodicTask::new(
             "mark_disconnected_cameras_offline",
             Duration::from_mins(1),

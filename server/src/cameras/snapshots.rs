@@ -1,10 +1,10 @@
 use axum::body::{Body, to_bytes};
 use axum::extract::State;
 use axum::http::StatusCode;
-use yardlight_protocol::CameraId;
+use yardlight_protocol::{CameraId, OrgId, Timestamp};
 use yardlight_vision::read_jpeg_size;
 
-use super::GatewayCamera;
+use super::{Camera, GatewayCamera};
 use crate::clients::storage::{Storage, StorageError};
 use crate::clips::DeleteObjects;
 use crate::error::{ApiError, ApiResult, ErrorCode};
@@ -70,7 +70,18 @@ pub(super) async fn upload_camera_snapshot(
         .storage
         .put_object(&key, "image/jpeg", jpeg.into())
         .await?;
+    state
+        .run_on_write_thread(|state| record_snapshot(state, gateway.org_id, camera, now))
+        .await?;
+    Ok(StatusCode::NO_CONTENT)
+}
 
+async fn record_snapshot(
+    state: AppState,
+    org_id: OrgId,
+    camera: Camera,
+    now: Timestamp,
+) -> anyhow::Result<()> {
     let mut transaction = state.database.begin_with_low_priority().await?;
     sqlx::query!(
         "UPDATE cameras SET snapshot_at = ? WHERE id = ?",
@@ -81,8 +92,7 @@ pub(super) async fn upload_camera_snapshot(
     .await?;
     if camera.snapshot_at.is_none() {
         let site_id = camera.site_id;
-        transaction.publish_to_org(gateway.org_id, ServerMessage::SiteUpdate { site_id });
+        transaction.publish_to_org(org_id, ServerMessage::SiteUpdate { site_id });
     }
-    transaction.commit().await?;
-    Ok(StatusCode::NO_CONTENT)
+    transaction.commit().await
 }

@@ -33,15 +33,32 @@ struct StoredClip {
 pub async fn upload_clip(state: &AppState, event_id: EventId) -> anyhow::Result<()> {
     let request = load_request(state.database.reader(), event_id, state.now()).await?;
     let Some(plan) = request.plan.filter(|plan| plan.due_at <= state.now()) else {
-        let mut transaction = state.database.begin_with_low_priority().await?;
-        request_clips(&mut transaction, event_id, state.now()).await?;
-        return transaction.commit().await;
+        return state
+            .run_on_write_thread(|state| reschedule_request(state, event_id))
+            .await;
     };
     let clip = copy_to_storage(state, event_id, &request, plan).await?;
+    state
+        .run_on_write_thread(|state| store_answer(state, event_id, plan.range, clip))
+        .await
+}
+
+async fn reschedule_request(state: AppState, event_id: EventId) -> anyhow::Result<()> {
     let mut transaction = state.database.begin_with_low_priority().await?;
-    record_answer(&mut transaction, event_id, plan.range, state.now()).await?;
+    request_clips(&mut transaction, event_id, state.now()).await?;
+    transaction.commit().await
+}
+
+async fn store_answer(
+    state: AppState,
+    event_id: EventId,
+    range: ClipRange,
+    clip: Option<StoredClip>,
+) -> anyhow::Result<()> {
+    let mut transaction = state.database.begin_with_low_priority().await?;
+    record_answer(&mut transaction, event_id, range, state.now()).await?;
     if let Some(clip) = clip {
-        attach_clip(state, &mut transaction, event_id, clip).await?;
+        attach_clip(&state, &mut transaction, event_id, clip).await?;
     }
     transaction.commit().await
 }

@@ -153,13 +153,8 @@ impl Job for StoreSnapshot {
             }
         };
 
-        let mut transaction = state.database.begin().await?;
-        if let Some(keys) = keys {
-            self.save_keys(&state, &mut transaction, &snapshot, keys)
-                .await?;
-        }
-        self.complete_request(&mut transaction, &snapshot).await?;
-        Ok(transaction.commit().await?)
+        let finish_upload = |state| self.finish_upload(state, snapshot, keys);
+        Ok(state.run_on_write_thread(finish_upload).await?)
     }
 }
 
@@ -182,6 +177,21 @@ impl StoreSnapshot {
         )
         .await?;
         Ok(keys)
+    }
+
+    async fn finish_upload(
+        self,
+        state: AppState,
+        snapshot: PendingSnapshot,
+        keys: Option<ImageKeys>,
+    ) -> anyhow::Result<()> {
+        let mut transaction = state.database.begin().await?;
+        if let Some(keys) = keys {
+            self.save_keys(&state, &mut transaction, &snapshot, keys)
+                .await?;
+        }
+        self.complete_request(&mut transaction, &snapshot).await?;
+        transaction.commit().await
     }
 
     async fn save_keys(

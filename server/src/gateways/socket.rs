@@ -14,7 +14,7 @@ use yardlight_protocol::{
 use super::access::{RegisteredGateway, authenticate_gateway};
 use super::hub::{ConnectionReceivers, ReplySender};
 use super::pairing::issue_pairing_code;
-use super::status::apply_status;
+use super::status::store_status;
 use crate::cameras::mark_cameras_offline;
 use crate::error::ApiResult;
 use crate::realtime::ServerMessage;
@@ -158,16 +158,14 @@ impl Session {
             .set_latest_status(self.gateway.id, status.clone());
         // Anyone can register a gateway, so an unpaired one must not occupy the write connection.
         if self.gateway.pairing.is_some() {
-            self.store_status(&status).await?;
+            self.apply_status(status).await?;
         }
         Ok(())
     }
 
-    async fn store_status(&mut self, status: &StatusReport) -> anyhow::Result<()> {
-        let mut transaction = self.state.database.begin().await?;
-        let removed_keys =
-            apply_status(&mut transaction, self.gateway.id, status, self.state.now()).await?;
-        transaction.commit().await?;
+    async fn apply_status(&mut self, status: StatusReport) -> anyhow::Result<()> {
+        let store = |state| store_status(state, self.gateway.id, status);
+        let removed_keys = self.state.run_on_write_thread(store).await?;
         for key in removed_keys {
             self.send_request(RemoveCameraRequest { key }.into())
                 .await?;
@@ -195,7 +193,7 @@ impl Session {
         self.send_message(ControlMessage::Paired(pairing)).await?;
         // Covers a report that arrived during the pairing's transaction.
         if let Some(status) = self.state.gateways.get_latest_status(self.gateway.id) {
-            self.store_status(&status).await?;
+            self.apply_status(status).await?;
         }
         Ok(())
     }

@@ -2,9 +2,21 @@ use yardlight_protocol::{CameraKey, GatewayId, Pairing, StatusReport, Timestamp}
 
 use crate::cameras::apply_camera_reports;
 use crate::realtime::ServerMessage;
+use crate::state::AppState;
 use crate::transaction::Transaction;
 
-/// Stores a status report. Returns the cameras that the gateway has yet to remove.
+/// Returns the cameras that the gateway has yet to remove.
+pub(super) async fn store_status(
+    state: AppState,
+    gateway_id: GatewayId,
+    status: StatusReport,
+) -> anyhow::Result<Vec<CameraKey>> {
+    let mut transaction = state.database.begin().await?;
+    let removed_keys = apply_status(&mut transaction, gateway_id, &status, state.now()).await?;
+    transaction.commit().await?;
+    Ok(removed_keys)
+}
+
 pub(super) async fn apply_status(
     transaction: &mut Transaction,
     gateway_id: GatewayId,

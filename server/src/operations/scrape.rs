@@ -84,5 +84,8 @@ async fn measure_queue_depths(state: &AppState) -> sqlx::Result<Family<Label, Ga
     depths
         .get_or_create(&[("queue", "upload_clip")])
         .set(clip_count);
+    depths
+        .get_or_create(&[("queue", "store_report")])
+        .set(state.report_queue.count_reports() as i64);
     Ok(depths)
 }

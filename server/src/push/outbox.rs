@@ -138,22 +138,29 @@ impl OutboxEntry {
             attempt_delivery(&state, &device, &row.message).await?;
         }
 
+        let remove_entry = |state| self.remove(state, device, row.message.replacement_key);
+        Ok(state.run_on_write_thread(remove_entry).await?)
+    }
+
+    /// Also queues the device's next entry with the same `replacement_key`.
+    async fn remove(
+        self,
+        state: AppState,
+        device: PushDevice,
+        replacement_key: String,
+    ) -> anyhow::Result<()> {
         let mut transaction = state.database.begin().await?;
         sqlx::query!("DELETE FROM push_outbox WHERE id = ?", self.id)
             .execute(&mut *transaction)
             .await?;
-        let next_entry = find_oldest_entry(
-            &mut transaction,
-            device.session_id,
-            &row.message.replacement_key,
-        )
-        .await?;
+        let next_entry =
+            find_oldest_entry(&mut transaction, device.session_id, &replacement_key).await?;
         if let Some(next_entry) = next_entry {
             next_entry
                 .enqueue_job(&mut transaction, device.platform)
                 .await?;
         }
-        Ok(transaction.commit().await?)
+        transaction.commit().await
     }
 }
 

@@ -1,5 +1,6 @@
 //! The tracks that gateways report: their upload, state and behaviors.
 
+mod batching;
 mod behavior;
 mod ingestion;
 mod movement;
@@ -10,6 +11,7 @@ mod routes;
 mod track;
 mod upload;
 
+pub use batching::ReportQueue;
 pub use behavior::{Behavior, Behaviors};
 pub use path::{PathPoint, TrackPath};
 pub use progress::{EventMembership, TrackProgress, ZoneVisit};

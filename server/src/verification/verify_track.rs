@@ -65,16 +65,16 @@ impl VerifyTrack {
     }
 
     async fn finish_report(
-        &self,
-        state: &AppState,
+        self,
+        state: AppState,
+        context: CameraContext,
         report_sequence: u32,
         outcome: VerificationOutcome,
     ) -> anyhow::Result<()> {
-        let context = CameraContext::load(state, self.camera_id).await?;
         let mut transaction = state.database.begin().await?;
         let mut track = find_track(&mut transaction, self.camera_id, self.track_id).await?;
         if let Some(track) = &mut track {
-            record_outcome(state, &mut transaction, &context, track, outcome).await?;
+            record_outcome(&state, &mut transaction, &context, track, outcome).await?;
         }
 
         let unfinished_track = track.filter(|track| track.summary.needs_verification());
@@ -126,7 +126,9 @@ impl Job for VerifyTrack {
             tracing::warn!(track_id = %self.track_id, "verification failed: {error:#}");
             VerificationOutcome::Failed
         });
-        Ok(self.finish_report(&state, report_sequence, outcome).await?)
+        let context = CameraContext::load(&state, self.camera_id).await?;
+        let finish_report = |state| self.finish_report(state, context, report_sequence, outcome);
+        Ok(state.run_on_write_thread(finish_report).await?)
     }
 }
 

@@ -27,3 +27,4 @@ mod sites;
 mod staff;
 pub mod support;
 mod video;
+mod write_thread;

@@ -1,6 +1,7 @@
 //! From a gateway's tracks to events, verdicts and pushes.
 
 mod alert_rules;
+mod batching;
 mod classification;
 mod delivery;
 mod description;
