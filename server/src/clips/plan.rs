@@ -11,6 +11,8 @@ use crate::database::store_as_json;
 pub const CLIP_PADDING: Duration = Duration::from_secs(5);
 /// The time in which a frame reaches the gateway's disk.
 const RECORDING_DELAY: Duration = Duration::from_secs(1);
+/// The same on a disk that lags.
+const MAX_RECORDING_DELAY: Duration = Duration::from_secs(10);
 /// A clip needs this much video of its event to show the subject.
 const MIN_SUBJECT_DURATION: Duration = Duration::from_millis(500);
 /// Keeps the first upload short when an event alerts long after it starts, as loitering does.
@@ -55,9 +57,23 @@ pub struct ClipEvent {
 pub struct ClipRange {
     pub stream: StreamKind,
     pub span: TimeSpan,
+    /// The answer lacked the end of `span`, which may not have reached the disk yet.
+    #[serde(default)]
+    pub is_provisional: bool,
 }
 
 store_as_json!(ClipRange);
+
+impl ClipRange {
+    /// `video_end` is `None` if the answer had no video.
+    pub fn with_answer(self, requested_at: Timestamp, video_end: Option<Timestamp>) -> Self {
+        let is_short = video_end.is_none_or(|end| end < self.span.to);
+        Self {
+            is_provisional: is_short && requested_at < self.span.to + MAX_RECORDING_DELAY,
+            ..self
+        }
+    }
+}
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub struct ClipPlan {
@@ -83,15 +99,15 @@ pub fn plan_clip(
     let from = event.started_at - CLIP_PADDING;
     let end = event.last_seen_at + CLIP_PADDING;
     let min_end = event.started_at + MIN_SUBJECT_DURATION;
-    let previous_span = previous
-        .filter(|range| range.stream == stream)
-        .map(|range| range.span);
-    if previous_span == Some(TimeSpan { from, to: end }) {
+    let previous = previous.filter(|range| range.stream == stream);
+    let whole_range = previous.filter(|range| range.span == TimeSpan { from, to: end });
+    if whole_range.is_some_and(|range| !range.is_provisional) {
         return None;
     }
-    let (to, due_at) = match previous_span {
+    let (to, due_at) = match previous {
+        _ if whole_range.is_some() => (end, end + MAX_RECORDING_DELAY),
         _ if event.has_ended => (end, end + RECORDING_DELAY),
-        Some(span) => (now.min(end), schedule_longer_clip(event, span, now)),
+        Some(range) => (now.min(end), schedule_longer_clip(event, range.span, now)),
         None if event.is_alert => {
             queue = ClipQueue::FirstAlertClip;
             let due_at = min_end + RECORDING_DELAY;
@@ -103,6 +119,7 @@ pub fn plan_clip(
         range: ClipRange {
             stream,
             span: TimeSpan { from, to },
+            is_provisional: false,
         },
         queue,
         due_at,

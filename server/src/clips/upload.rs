@@ -31,15 +31,18 @@ struct StoredClip {
 /// The object is stored before a row names it. After a crash between the two, the retry has the
 /// same version and overwrites it.
 pub async fn upload_clip(state: &AppState, event_id: EventId) -> anyhow::Result<()> {
-    let request = load_request(state.database.reader(), event_id, state.now()).await?;
-    let Some(plan) = request.plan.filter(|plan| plan.due_at <= state.now()) else {
+    let requested_at = state.now();
+    let request = load_request(state.database.reader(), event_id, requested_at).await?;
+    let Some(plan) = request.plan.filter(|plan| plan.due_at <= requested_at) else {
         return state
             .run_on_write_thread(|state| reschedule_request(state, event_id))
             .await;
     };
     let clip = copy_to_storage(state, event_id, &request, plan).await?;
+    let video_end = clip.as_ref().map(|clip| clip.file.ended_at);
+    let range = plan.range.with_answer(requested_at, video_end);
     state
-        .run_on_write_thread(|state| store_answer(state, event_id, plan.range, clip))
+        .run_on_write_thread(|state| store_answer(state, event_id, range, clip))
         .await
 }
 
@@ -70,7 +73,7 @@ async fn copy_to_storage(
     request: &ClipRequest,
     plan: ClipPlan,
 ) -> anyhow::Result<Option<StoredClip>> {
-    let ClipRange { stream, span } = plan.range;
+    let ClipRange { stream, span, .. } = plan.range;
     let content = UploadContent::Mp4 { stream, span };
     let priority = plan.queue.to_upload_priority();
     let mut upload =

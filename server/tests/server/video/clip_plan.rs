@@ -14,6 +14,7 @@ fn build_range(stream: StreamKind, from: u32, to: u32) -> ClipRange {
             from: at_second(from),
             to: at_second(to),
         },
+        is_provisional: false,
     }
 }
 
@@ -89,6 +90,25 @@ fn late_reports_postpone_a_longer_clip_by_at_most_5_s() {
 #[test]
 fn open_event_needs_nothing_once_its_clip_has_the_video_after_the_last_detection() {
     assert_eq!(plan_longer_clip(111, 106, 112), None);
+}
+
+/// The gateway answered a request for the whole clip with video up to second 113 of 115.
+fn plan_after_short_answer(requested_at: Timestamp) -> Option<ClipPlan> {
+    let range = build_range(StreamKind::Main, 95, 115);
+    let previous = range.with_answer(requested_at, Some(at_second(113)));
+    plan_clip(build_open_alert(), Some(previous), requested_at)
+}
+
+#[test]
+fn clip_that_lacks_its_newest_video_is_requested_again_10_s_after_its_end() {
+    let plan = plan_after_short_answer(at_second(116)).unwrap();
+
+    assert_eq!(plan.due_at, at_second(125));
+}
+
+#[test]
+fn clip_that_is_still_short_10_s_after_its_end_is_complete() {
+    assert_eq!(plan_after_short_answer(at_second(125)), None);
 }
 
 #[test]
