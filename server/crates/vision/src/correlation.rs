@@ -4,11 +4,14 @@
 use yardlight_protocol::BoundingBox;
 
 use crate::frame::Frame;
+use crate::noise::measure_noise_level;
 
 const MAX_CELLS_PER_SIDE: f32 = 24.0;
 const MIN_CELL_SIDE: f32 = 2.0;
 /// The camera shake, in frame pixels, that the comparison tolerates.
 const MAX_SHIFT: f32 = 4.0;
+/// Limits the correction for noise, which would magnify chance similarity in a box without edges.
+const MAX_NOISE_ENERGY_FRACTION: f32 = 0.6;
 
 /// The horizontal and vertical brightness gradients of a grid of square cells.
 struct GradientGrid {
@@ -45,8 +48,9 @@ impl GradientGrid {
         }
     }
 
-    /// The cosine similarity with the part of `larger` that starts at `column`, `row`.
-    fn correlate(&self, larger: &Self, column: usize, row: usize) -> f32 {
+    /// The cosine similarity with the part of `larger` that starts at `column`, `row`. It leaves
+    /// out the energy of noise, which adds `noise_variance` to each gradient and never correlates.
+    fn correlate(&self, larger: &Self, column: usize, row: usize, noise_variance: f32) -> f32 {
         let own_rows = self.gradients.chunks_exact(self.column_count);
         let other_rows = larger.gradients.chunks_exact(larger.column_count).skip(row);
         let (mut product, mut own_energy, mut other_energy) = (0.0, 0.0, 0.0);
@@ -61,7 +65,10 @@ impl GradientGrid {
                 other_energy += other * other;
             }
         }
-        product / f32::sqrt(own_energy * other_energy).max(1.0)
+        let noise_energy = noise_variance * self.gradients.as_flattened().len() as f32;
+        let subtract_noise =
+            |energy: f32| energy - noise_energy.min(energy * MAX_NOISE_ENERGY_FRACTION);
+        product / f32::sqrt(subtract_noise(own_energy) * subtract_noise(other_energy)).max(1.0)
     }
 }
 
@@ -80,7 +87,8 @@ fn sum_cell(frame: &Frame, left: f32, top: f32, side: usize) -> f32 {
     sum as f32
 }
 
-/// Returns 1 where `area` shows the same edges in both frames, and about 0 where they are unrelated.
+/// Returns about 1 where `area` shows the same edges in both frames, and about 0 where they are
+/// unrelated.
 pub fn correlate_gradients(frame: &Frame, reference: &Frame, area: &BoundingBox) -> f32 {
     let cell_side = (area.longer_side() / MAX_CELLS_PER_SIDE)
         .ceil()
@@ -88,8 +96,22 @@ pub fn correlate_gradients(frame: &Frame, reference: &Frame, area: &BoundingBox)
     let margin = (MAX_SHIFT / cell_side).round() as usize;
     let grid = GradientGrid::sample(frame, area, cell_side, 0);
     let reference_grid = GradientGrid::sample(reference, area, cell_side, margin);
+    // The scene cancels in the difference of the frames. That has the noise of two pixels, as a
+    // gradient has that of two cells.
+    let (luma, reference_luma) = (frame.luma(), reference.luma());
+    let noise_level = measure_noise_level(frame.size(), |index| {
+        f32::from(luma[index]) - f32::from(reference_luma[index])
+    });
+    let noise_variance = (noise_level * cell_side).powi(2);
     let shift_count = 2 * margin + 1;
     (0..shift_count * shift_count)
-        .map(|shift| grid.correlate(&reference_grid, shift % shift_count, shift / shift_count))
+        .map(|shift| {
+            grid.correlate(
+                &reference_grid,
+                shift % shift_count,
+                shift / shift_count,
+                noise_variance,
+            )
+        })
         .fold(f32::MIN, f32::max)
 }

@@ -1,84 +1,108 @@
-//! Non-local means denoising: each pixel becomes the average of the nearby pixels whose
-//! surroundings look like its own, which removes noise and keeps edges.
+//! Sliding DCT denoising: in each of many overlapping blocks, the frequencies that are no stronger
+//! than noise are removed, and the blocks are averaged.
 
-use crate::statistics::compute_mean;
+use std::f32::consts::PI;
+use std::sync::LazyLock;
 
-const SEARCH_RADIUS: usize = 3;
-const PATCH_RADIUS: usize = 2;
-const PATCH_SIDE: usize = 2 * PATCH_RADIUS + 1;
-/// Patches get no weight when their root-mean-square difference is this many noise levels.
-const MAX_DIFFERENCE_IN_NOISE_LEVELS: f32 = 2.5;
-/// The noise level compares pixels this far apart, since compression correlates adjacent ones.
-const NOISE_SAMPLE_DISTANCE: usize = 2;
-/// A larger difference is an edge, and counts as this much noise.
-const MAX_NOISE_SAMPLE: f32 = 12.0;
+use crate::frame::FrameSize;
+use crate::noise::measure_noise_level;
 
-/// `pixels` holds rows of `width` values. The rows are treated as one sequence, so that the loops
-/// vectorize; a patch that wraps around a side matches nothing, and its pixel stays as it is.
-pub fn denoise_plane(pixels: &[f32], width: usize) -> Vec<f32> {
-    let min_side = PATCH_SIDE + 2 * SEARCH_RADIUS;
-    if width < min_side || pixels.len() / width < min_side {
+const BLOCK_SIDE: usize = 8;
+const BLOCK_STEP: usize = 2;
+/// A coefficient below this many standard deviations of the noise is removed.
+const THRESHOLD_IN_NOISE_LEVELS: f32 = 2.7;
+
+type Vector = [f32; BLOCK_SIDE];
+type Matrix = [Vector; BLOCK_SIDE];
+
+/// The orthonormal DCT-II, indexed by frequency and then by position.
+static BASIS: LazyLock<Matrix> = LazyLock::new(|| {
+    let side = BLOCK_SIDE as f32;
+    std::array::from_fn(|frequency| {
+        let norm = (if frequency == 0 { 1.0 } else { 2.0 } / side).sqrt();
+        std::array::from_fn(|position| {
+            norm * (PI * (position as f32 + 0.5) * frequency as f32 / side).cos()
+        })
+    })
+});
+
+pub fn denoise_plane(pixels: &[f32], size: FrameSize) -> Vec<f32> {
+    let (width, height) = (size.width as usize, size.height as usize);
+    if width.min(height) < BLOCK_SIDE {
         return pixels.to_vec();
     }
-    let max_difference = (measure_noise_level(pixels) * MAX_DIFFERENCE_IN_NOISE_LEVELS).max(1.0);
-    let max_distance = (max_difference * PATCH_SIDE as f32).powi(2);
-    let patch_center = PATCH_RADIUS * width + PATCH_RADIUS;
+    let noise_level = measure_noise_level(size, |index| pixels[index]);
+    let threshold = noise_level * THRESHOLD_IN_NOISE_LEVELS;
+    let basis = &*BASIS;
+    let transposed_basis: Matrix =
+        std::array::from_fn(|position| basis.map(|function| function[position]));
 
-    let mut sums = pixels.to_vec();
-    let mut total_weights = vec![1.0; pixels.len()];
-    for offset in list_forward_offsets(width) {
-        let mut weights = measure_patch_distances(pixels, width, offset);
-        for weight in &mut weights {
-            *weight = (1.0 - *weight / max_distance).max(0.0).powi(2);
+    let mut sums = vec![0.0; pixels.len()];
+    let mut total_weights = vec![0.0; pixels.len()];
+    for top in list_block_starts(height) {
+        // The blocks of one strip share the vertical half of the transform, and of its inverse.
+        let index = |row: usize, column: usize| (top + row) * width + column;
+        let columns: Vec<Vector> = (0..width)
+            .map(|column| std::array::from_fn(|row| pixels[index(row, column)]))
+            .map(|values| combine_vectors(&values, &transposed_basis))
+            .collect();
+        let mut column_sums = vec![[0.0; BLOCK_SIDE]; width];
+        let mut column_weights = vec![0.0; width];
+        for left in list_block_starts(width) {
+            let block = columns[left..]
+                .first_chunk()
+                .expect("left + BLOCK_SIDE <= width");
+            let mut coefficients = basis.map(|function| combine_vectors(&function, block));
+            let weight = remove_noise(&mut coefficients, threshold);
+            for (column, factors) in (left..).zip(&transposed_basis) {
+                add_scaled(
+                    &mut column_sums[column],
+                    &combine_vectors(factors, &coefficients),
+                    weight,
+                );
+                column_weights[column] += weight;
+            }
         }
-        // The weight of a pair is symmetric, so it serves both of its pixels.
-        let pair = (patch_center, patch_center + offset);
-        for (target, source) in [pair, (pair.1, pair.0)] {
-            let targets = sums[target..].iter_mut().zip(&mut total_weights[target..]);
-            for (((sum, total_weight), pixel), weight) in
-                targets.zip(&pixels[source..]).zip(&weights)
-            {
-                *sum += pixel * weight;
-                *total_weight += weight;
+        for (column, (sum, weight)) in column_sums.iter().zip(column_weights).enumerate() {
+            for (row, value) in combine_vectors(sum, basis).into_iter().enumerate() {
+                sums[index(row, column)] += value;
+                total_weights[index(row, column)] += weight;
             }
         }
     }
-    sums.iter()
-        .zip(&total_weights)
-        .map(|(sum, weight)| sum / weight)
-        .collect()
+    let pairs = sums.iter().zip(&total_weights);
+    pairs.map(|(sum, weight)| sum / weight).collect()
 }
 
-fn measure_noise_level(pixels: &[f32]) -> f32 {
-    let pairs = pixels.iter().zip(&pixels[NOISE_SAMPLE_DISTANCE..]);
-    let differences: Vec<f32> = pairs
-        .map(|(left, right)| (left - right).abs().min(MAX_NOISE_SAMPLE))
-        .collect();
-    compute_mean(&differences)
+fn list_block_starts(length: usize) -> impl Iterator<Item = usize> {
+    let last_start = length - BLOCK_SIDE;
+    (0..last_start).step_by(BLOCK_STEP).chain([last_start])
 }
 
-/// The index offsets of the half of the search window that follows its center.
-fn list_forward_offsets(width: usize) -> impl Iterator<Item = usize> {
-    let lower_rows = (1..=SEARCH_RADIUS)
-        .flat_map(move |row| row * width - SEARCH_RADIUS..=row * width + SEARCH_RADIUS);
-    (1..=SEARCH_RADIUS).chain(lower_rows)
-}
-
-/// For the patch whose top left corner is at each index, the sum of squared differences from the
-/// patch `offset` indexes later.
-fn measure_patch_distances(pixels: &[f32], width: usize, offset: usize) -> Vec<f32> {
-    let pairs = pixels.iter().zip(&pixels[offset..]);
-    let squares: Vec<f32> = pairs.map(|(own, other)| (own - other).powi(2)).collect();
-    sum_runs(&sum_runs(&squares, 1), width)
-}
-
-/// Sums each run of `PATCH_SIDE` values that are `step` indexes apart.
-fn sum_runs(values: &[f32], step: usize) -> Vec<f32> {
-    let mut sums = values[..values.len() - (PATCH_SIDE - 1) * step].to_vec();
-    for position in 1..PATCH_SIDE {
-        for (sum, value) in sums.iter_mut().zip(&values[position * step..]) {
-            *sum += value;
-        }
+/// Returns the block's weight, which is higher the fewer coefficients, and so the less noise, remain.
+fn remove_noise(coefficients: &mut Matrix, threshold: f32) -> f32 {
+    let mean = std::mem::take(&mut coefficients[0][0]);
+    let mut kept_count = 1u32;
+    for coefficient in coefficients.as_flattened_mut() {
+        let is_kept = coefficient.abs() > threshold;
+        *coefficient = if is_kept { *coefficient } else { 0.0 };
+        kept_count += u32::from(is_kept);
     }
-    sums
+    coefficients[0][0] = mean;
+    1.0 / kept_count as f32
+}
+
+/// The sum of `vectors`, each multiplied by its factor.
+fn combine_vectors(factors: &Vector, vectors: &Matrix) -> Vector {
+    let mut sum = [0.0; BLOCK_SIDE];
+    for (vector, &factor) in vectors.iter().zip(factors) {
+        add_scaled(&mut sum, vector, factor);
+    }
+    sum
+}
+
+fn add_scaled(sum: &mut Vector, vector: &Vector, factor: f32) {
+    for (total, value) in sum.iter_mut().zip(vector) {
+        *total += value * factor;
+    }
 }

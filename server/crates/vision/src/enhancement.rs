@@ -82,7 +82,7 @@ fn denoise_and_stretch(gray_image: &mut RgbImage) {
         .pixels()
         .map(|pixel| f32::from(pixel[0]))
         .collect();
-    let luma = denoise_plane(&luma, gray_image.width() as usize);
+    let luma = denoise_plane(&luma, FrameSize::of_image(gray_image));
     let mut samples: Vec<f32> = luma
         .iter()
         .step_by(DENOISED_SAMPLING_STEP)

@@ -84,13 +84,19 @@ pub fn scale_image(image: RgbImage, scale: f32) -> RgbImage {
     let (source_width, source_height) = (image.width() as usize, image.height() as usize);
     let (width, height) = (scale_side(source_width), scale_side(source_height));
     let mut output = RgbImage::new(width as u32, height as u32);
+    // A cubic filter keeps the outline of an enlarged subject sharper.
+    let filter = if scale > 1.0 {
+        Type::Catrom
+    } else {
+        Type::Triangle
+    };
     resize::new(
         source_width,
         source_height,
         width,
         height,
         Pixel::RGB8,
-        Type::Triangle,
+        filter,
     )
     .and_then(|mut resizer| resizer.resize(image.as_rgb(), output.as_rgb_mut()))
     .expect("both images have pixels, and buffers that match their sizes");

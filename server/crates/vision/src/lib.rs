@@ -27,6 +27,7 @@ mod kalman;
 mod matching;
 mod model;
 mod motion;
+mod noise;
 mod observation;
 mod points;
 mod reporting;
