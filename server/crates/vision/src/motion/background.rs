@@ -12,7 +12,8 @@ const MIN_DIFFERENCE_FLOOR: f32 = 3.0;
 const MAX_DIFFERENCE_FLOOR: f32 = 10.0;
 /// In a shadow, the floor is at most this fraction of the pixel's brightness.
 const FLOOR_PER_BRIGHTNESS: f32 = 0.25;
-/// A pixel moves when its difference exceeds the floor plus this multiple of its noise.
+/// A pixel moves when its difference exceeds the floor plus this multiple of its noise. A faint
+/// difference exceeds each of the two, if not their sum.
 const MOTION_NOISE_FACTOR: f32 = 3.0;
 /// Caps a noise sample in the same way, so that a passing object barely raises the noise.
 const SAMPLE_CAP_NOISE_FACTOR: f32 = 2.0;
@@ -39,15 +40,23 @@ impl BackgroundModel {
         }
     }
 
-    /// Writes to `mask` which of `pixels` move, then blends them into the model.
-    pub fn update(&mut self, pixels: &[f32], elapsed: Duration, mask: &mut [bool]) {
+    /// Writes to `mask` which of `pixels` move, and to `faint_mask` which differ at least faintly.
+    /// Then blends them into the model.
+    pub fn update(
+        &mut self,
+        pixels: &[f32],
+        elapsed: Duration,
+        mask: &mut [bool],
+        faint_mask: &mut [bool],
+    ) {
         let exposure_ratio = self.measure_exposure_ratio(pixels);
         let frame_floor = compute_difference_floor(pixels);
         let mean_weight = compute_sample_weight(elapsed, BACKGROUND_TIME_CONSTANT);
         let noise_weight = compute_sample_weight(elapsed, NOISE_TIME_CONSTANT);
 
         let model = self.means.iter_mut().zip(&mut self.noise_levels);
-        for (((mean, noise), pixel), is_moving) in model.zip(pixels).zip(mask) {
+        let masks = mask.iter_mut().zip(faint_mask);
+        for (((mean, noise), pixel), (is_moving, is_faint)) in model.zip(pixels).zip(masks) {
             let expected = *mean * exposure_ratio;
             let difference = (pixel - expected).abs();
             let floor = (expected * FLOOR_PER_BRIGHTNESS)
@@ -55,6 +64,7 @@ impl BackgroundModel {
                 .min(frame_floor);
             let threshold = floor + MOTION_NOISE_FACTOR * *noise;
             *is_moving = difference > threshold;
+            *is_faint = difference > floor.max(MOTION_NOISE_FACTOR * *noise);
             let noise_sample = difference.min(floor + SAMPLE_CAP_NOISE_FACTOR * *noise);
             *noise += (noise_sample + MIN_NOISE_SAMPLE - *noise) * noise_weight;
             let step = difference.min(threshold * MAX_MEAN_STEP_IN_THRESHOLDS);

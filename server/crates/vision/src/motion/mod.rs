@@ -2,6 +2,8 @@
 
 mod background;
 mod downscale;
+mod flood_fill;
+mod hysteresis;
 mod regions;
 
 use std::time::Duration;
@@ -10,6 +12,7 @@ use yardlight_protocol::BoundingBox;
 
 use self::background::BackgroundModel;
 use self::downscale::{DOWNSCALE_FACTOR, downscale_frame, get_downscaled_size};
+use self::hysteresis::extend_motion;
 pub use self::regions::MotionRegion;
 use self::regions::RegionFinder;
 use crate::frame::{Frame, FrameSize};
@@ -39,7 +42,14 @@ impl MotionDetector {
     /// `frame` has the size of the first frame, and follows the previous one after `elapsed`.
     pub fn update(&mut self, frame: &Frame, elapsed: Duration) {
         let pixels = downscale_frame(frame);
-        self.background.update(&pixels, elapsed, &mut self.mask);
+        let mut faint_mask = vec![false; pixels.len()];
+        self.background
+            .update(&pixels, elapsed, &mut self.mask, &mut faint_mask);
+        extend_motion(
+            &mut self.mask,
+            &mut faint_mask,
+            self.mask_size.width as usize,
+        );
         self.regions = self.region_finder.find_regions(&self.mask, elapsed);
     }
 

@@ -5,6 +5,7 @@ use yardlight_protocol::BoundingBox;
 
 use super::compute_sample_weight;
 use super::downscale::DOWNSCALE_FACTOR;
+use super::flood_fill::{ALL_NEIGHBORS, take_connected_cells};
 use crate::frame::FrameSize;
 
 /// Moving pixels in touching cells of this side, in mask pixels, form one region.
@@ -29,7 +30,6 @@ pub struct MotionRegion {
 pub struct RegionFinder {
     mask_width: usize,
     column_count: usize,
-    row_count: usize,
     /// For each cell, the fraction of the recent frames in which it moved.
     activities: Vec<f32>,
 }
@@ -42,7 +42,6 @@ impl RegionFinder {
         Self {
             mask_width,
             column_count,
-            row_count,
             activities: vec![STATIC_CELL_ACTIVITY; column_count * row_count],
         }
     }
@@ -54,7 +53,8 @@ impl RegionFinder {
         let mut regions = Vec::new();
         for cell in 0..pixel_counts.len() {
             if is_unvisited[cell] {
-                let cells = self.visit_connected_cells(cell, &mut is_unvisited);
+                let cells =
+                    take_connected_cells(&mut is_unvisited, self.column_count, cell, ALL_NEIGHBORS);
                 regions.push(self.describe_region(&cells, &pixel_counts));
             }
         }
@@ -88,26 +88,6 @@ impl RegionFinder {
             }
         }
         pixel_counts
-    }
-
-    /// Flood-fills from `first_cell` through each cell's eight neighbors.
-    fn visit_connected_cells(&self, first_cell: usize, is_unvisited: &mut [bool]) -> Vec<usize> {
-        is_unvisited[first_cell] = false;
-        let mut cells = Vec::new();
-        let mut pending_cells = vec![first_cell];
-        while let Some(cell) = pending_cells.pop() {
-            cells.push(cell);
-            let (column, row) = (cell % self.column_count, cell / self.column_count);
-            for y in row.saturating_sub(1)..(row + 2).min(self.row_count) {
-                for x in column.saturating_sub(1)..(column + 2).min(self.column_count) {
-                    let neighbor = y * self.column_count + x;
-                    if std::mem::take(&mut is_unvisited[neighbor]) {
-                        pending_cells.push(neighbor);
-                    }
-                }
-            }
-        }
-        cells
     }
 
     fn describe_region(&self, cells: &[usize], pixel_counts: &[u8]) -> MotionRegion {
