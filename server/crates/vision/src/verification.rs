@@ -13,22 +13,21 @@ use crate::statistics::compute_mean;
 
 /// One way of presenting a crop to the detector.
 struct View {
-    /// The view's side, as a multiple of the subject's longer side.
-    context: f32,
     input_side: f32,
     is_mirrored: bool,
 }
 
-/// Both views differ from the gateway's, so that a chance error is not repeated.
+/// A view's side, as a multiple of the subject's longer side.
+const VIEW_CONTEXT: f32 = 2.0;
+/// Both views differ from the gateway's, so that a chance error is not repeated. The smaller one
+/// hides blur and noise.
 const VIEWS: [View; 2] = [
     View {
-        context: 2.0,
         input_side: 160.0,
         is_mirrored: true,
     },
     View {
-        context: 1.7,
-        input_side: 160.0,
+        input_side: 128.0,
         is_mirrored: false,
     },
 ];
@@ -71,7 +70,7 @@ pub enum Verdict {
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Verification {
-    /// The mean detector score over the views of the checked crops, from 0 to 1.
+    /// The mean detector score of the checked crops, from 0 to 1.
     pub score: f32,
     pub verdict: Verdict,
 }
@@ -87,10 +86,7 @@ pub fn verify_crops(
     }
     let mut scores = Vec::new();
     for crop in crops {
-        let (image, subject) = decode_snapshot(crop.jpeg, crop.bounding_box)?;
-        for view in &VIEWS {
-            scores.push(score_view(detector, kind, &image, &subject, view)?);
-        }
+        scores.push(score_crop(detector, kind, crop)?);
         if decide_verdict(kind, compute_mean(&scores) - CONCLUSIVE_MARGIN) == Verdict::Verified {
             break;
         }
@@ -115,6 +111,23 @@ fn decide_verdict(kind: ObjectKind, score: f32) -> Verdict {
     }
 }
 
+/// A person's score is the mean of the views. A vehicle has shown displacement already, so its
+/// better view counts.
+fn score_crop(
+    detector: &mut Detector,
+    kind: ObjectKind,
+    crop: &Crop<'_>,
+) -> Result<f32, VisionError> {
+    let (image, subject) = decode_snapshot(crop.jpeg, crop.bounding_box)?;
+    let scores: Vec<f32> = (VIEWS.iter())
+        .map(|view| score_view(detector, kind, &image, &subject, view))
+        .collect::<Result<_, _>>()?;
+    Ok(match kind {
+        ObjectKind::Vehicle => scores.into_iter().fold(0.0, f32::max),
+        _ => compute_mean(&scores),
+    })
+}
+
 fn score_view(
     detector: &mut Detector,
     kind: ObjectKind,
@@ -122,7 +135,7 @@ fn score_view(
     subject: &BoundingBox,
     view: &View,
 ) -> Result<f32, VisionError> {
-    let side = (subject.longer_side().max(MIN_SUBJECT_SIDE) * view.context).ceil();
+    let side = (subject.longer_side().max(MIN_SUBJECT_SIDE) * VIEW_CONTEXT).ceil();
     let window = Window::fit_square(subject.center(), side, FrameSize::of_image(image));
     let input = scale_image(crop_image(image, window), view.input_side / side);
     let detections = if view.is_mirrored {
