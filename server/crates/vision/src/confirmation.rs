@@ -1,6 +1,6 @@
 //! Decides whether a track is an object that moves, or a fixed one under changing light or weather.
 
-use yardlight_protocol::{BoundingBox, Timestamp};
+use yardlight_protocol::BoundingBox;
 
 use crate::boxes::{measure_box_size, measure_displacement, measure_shift};
 use crate::correlation::correlate_gradients;
@@ -26,9 +26,14 @@ const MIN_TRAVEL_DISPLACEMENT: f32 = 1.0;
 /// Evidence is the sum of the scores of successive detections that show movement. It takes
 /// two confident detections, or more doubtful ones.
 const REQUIRED_EVIDENCE: f32 = 1.0;
+/// Two detections with more failed searches between them are not successive.
+const MAX_MISS_COUNT: u32 = 2;
 /// A vehicle's detection is evidence only if its score times the moving fraction of its box reaches
 /// this. Below it, the box is usually a parked vehicle with a swinging door or a passer-by.
 const MIN_VEHICLE_MOTION_SCORE: f32 = 0.16;
+/// That limit does not apply to a displaced box that correlates by no more than this, since little
+/// of a dark vehicle on a dark road counts as moving.
+const MAX_ARRIVED_CORRELATION: f32 = 0.3;
 /// This much evidence confirms a creeping vehicle before `MIN_VEHICLE_DISPLACEMENT`.
 const CREEPING_VEHICLE_EVIDENCE: f32 = 2.0;
 const MIN_CREEPING_DISPLACEMENT: f32 = 0.08;
@@ -45,9 +50,11 @@ pub struct Confirmation {
     /// The latest box that had not changed, or else the first.
     resting_box: BoundingBox,
     evidence: f32,
+    /// The searches that have failed since the latest observation.
+    miss_count: u32,
     previous_box: BoundingBox,
     travel_step_count: u32,
-    pub confirmed_at: Option<Timestamp>,
+    is_confirmed: bool,
 }
 
 impl Confirmation {
@@ -59,14 +66,15 @@ impl Confirmation {
             first_box,
             resting_box: first_box,
             evidence: 0.0,
+            miss_count: 0,
             previous_box: first_box,
             travel_step_count: 0,
-            confirmed_at: None,
+            is_confirmed: false,
         }
     }
 
     pub fn is_confirmed(&self) -> bool {
-        self.confirmed_at.is_some()
+        self.is_confirmed
     }
 
     /// Whether the observation is a fixed object that the tracked one only passes.
@@ -79,10 +87,20 @@ impl Confirmation {
             && self.correlate_with_reference(observation) > MAX_CHANGED_CORRELATION
     }
 
+    /// Call this for each search that does not find the object.
+    pub fn add_miss(&mut self) {
+        self.miss_count += 1;
+        if self.miss_count > MAX_MISS_COUNT {
+            self.evidence = 0.0;
+            self.first_observation = None;
+        }
+    }
+
     pub fn add_observation(&mut self, observation: &Observation) {
         if self.is_confirmed() {
             return;
         }
+        self.miss_count = 0;
         let current_box = observation.detection.bounding_box;
         let correlation = self.correlate_with_reference(observation);
         let has_changed = correlation <= MAX_CHANGED_CORRELATION;
@@ -96,6 +114,7 @@ impl Confirmation {
             // A first detection has no displacement, so it counts only once the vehicle has left it.
             self.evidence = first.confidence();
         }
+        let is_ambiguous = self.is_ambiguous(observation);
         let is_traveling = self.update_travel(current_box);
         let displacement = self.measure_displacement_from_rest(observation);
 
@@ -105,16 +124,38 @@ impl Confirmation {
         } else {
             has_changed
         };
-        if is_credible(observation) && (has_moved || is_traveling) {
-            self.evidence += observation.confidence();
-        } else {
+        let has_arrived = observation.is_moving()
+            && correlation <= MAX_ARRIVED_CORRELATION
+            && displacement >= MIN_VEHICLE_DISPLACEMENT;
+        let shows_movement =
+            has_arrived || (is_credible(observation) && (has_moved || is_traveling));
+        if !shows_movement {
             self.evidence = 0.0;
+        } else if !is_ambiguous {
+            self.evidence += observation.confidence();
         }
         let is_displaced = is_traveling || displacement >= MIN_VEHICLE_DISPLACEMENT;
-        let is_creeping =
-            self.evidence >= CREEPING_VEHICLE_EVIDENCE && displacement >= MIN_CREEPING_DISPLACEMENT;
-        if self.evidence >= REQUIRED_EVIDENCE && (!is_vehicle || is_displaced || is_creeping) {
-            self.confirmed_at = Some(observation.at);
+        // On the border, one edge alone gives the displacement, and a passer-by can shift that edge.
+        let is_creeping = self.evidence >= CREEPING_VEHICLE_EVIDENCE
+            && displacement >= MIN_CREEPING_DISPLACEMENT
+            && !observation.is_on_border();
+        self.is_confirmed =
+            self.evidence >= REQUIRED_EVIDENCE && (!is_vehicle || is_displaced || is_creeping);
+    }
+
+    /// Whether a doubtful detection is one of the model's usual errors, and so adds no evidence: a
+    /// vehicle that stays where it was, such as an open car door, or a person at the frame's side,
+    /// such as the front of an entering truck.
+    fn is_ambiguous(&self, observation: &Observation) -> bool {
+        if !observation.is_doubtful() {
+            return false;
+        }
+        let edges_on_border @ [left, _, right, _] = observation.find_border_edges();
+        if observation.is_vehicle() {
+            let (from, to) = (&self.previous_box, &observation.detection.bounding_box);
+            measure_shift(from, to, edges_on_border) < MIN_DISPLACEMENT * measure_box_size(from, to)
+        } else {
+            left || right
         }
     }
 

@@ -11,9 +11,6 @@ use crate::snapshot_selection::SnapshotSelector;
 use crate::trajectory::Trajectory;
 
 const REPORT_INTERVAL: Duration = Duration::from_secs(1);
-/// The first report waits at most this long for an object to enter the frame, since the crops of
-/// half an object would make its alert unverified.
-const MAX_ENTRY_DELAY: Duration = Duration::from_millis(500);
 
 /// A report with the JPEGs that its `crops` and `frame` describe.
 #[derive(Clone, Debug)]
@@ -69,12 +66,8 @@ impl TrackReporter {
         self.next_sequence > 0
     }
 
-    pub fn is_report_due(&self, confirmed_at: Timestamp, at: Timestamp) -> bool {
-        let is_entering = !self.has_reported()
-            && at < confirmed_at + MAX_ENTRY_DELAY
-            && self.snapshots.has_entering_subject();
-        !is_entering
-            && self.points.first_point_at().is_some()
+    pub fn is_report_due(&self, at: Timestamp) -> bool {
+        self.points.first_point_at().is_some()
             && (at >= self.next_report_at || self.snapshots.are_crops_due(at))
     }
 

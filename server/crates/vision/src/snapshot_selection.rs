@@ -69,18 +69,6 @@ impl SnapshotSelector {
         at >= self.next_crops_at && self.crop_candidates.len() == CROPS_PER_REPORT
     }
 
-    /// Whether the next crops would show a doubtful object that is still coming into the frame.
-    pub fn has_entering_subject(&self) -> bool {
-        let candidates = &self.crop_candidates;
-        let is_growing = candidates
-            .iter()
-            .is_sorted_by_key(|candidate| candidate.detection.bounding_box.area());
-        is_growing
-            && candidates
-                .iter()
-                .any(|candidate| candidate.is_on_border() && candidate.is_doubtful())
-    }
-
     pub fn take_crops(&mut self, at: Timestamp) -> Vec<EncodedSnapshot> {
         if !self.are_crops_due(at) {
             return Vec::new();

@@ -98,6 +98,9 @@ impl Track {
             || at.duration_since(self.last_searched_at) >= SPARSE_DETECTION_INTERVAL;
         is_due.then(|| {
             let was_found = self.last_searched_at <= self.latest_observation.at;
+            if !was_found {
+                self.confirmation.add_miss();
+            }
             self.last_searched_at = at;
             TrackSearch {
                 predicted_box: self.trajectory.predict_box(at),
@@ -125,9 +128,7 @@ impl Track {
     }
 
     pub fn take_due_update(&mut self, at: Timestamp) -> Option<TrackUpdate> {
-        let is_due = self
-            .reporter
-            .is_report_due(self.confirmation.confirmed_at?, at);
+        let is_due = self.confirmation.is_confirmed() && self.reporter.is_report_due(at);
         is_due.then(|| self.reporter.take_update(&self.attributes, at))
     }
 
