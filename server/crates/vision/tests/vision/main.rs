@@ -1,4 +1,5 @@
 mod analyzer;
+mod bag;
 mod classification;
 mod colors;
 mod covered_lens;

@@ -6,7 +6,7 @@ use yardlight_protocol::ObjectKind;
 use yardlight_vision::Frame;
 
 use crate::support::{
-    DARKNESS, find_alerts, load_detector, read_clip, read_filtered_clip, render_scene,
+    DARKNESS, find_alerts, freeze_clip, load_detector, read_clip, read_filtered_clip, render_scene,
 };
 
 /// Builds a filter that adds light to the picture. `brightness` is an expression of the time `T`
@@ -42,12 +42,6 @@ fn add_infrared_insect() -> String {
 fn add_infrared_fog() -> String {
     let banks = "70+35*sin(X/13+T*1.5+sin(Y/9))+25*sin(Y/7-T*2+X/31)";
     format!("hue=s=0,{}", add_light(banks, "x/2+y"))
-}
-
-/// The frame at `seconds`, repeated for `duration_seconds`, after the `filters`.
-fn freeze_clip(name: &str, seconds: f32, duration_seconds: u32, filters: &str) -> Vec<Frame> {
-    let freeze = format!("trim=end_frame=1,tpad=stop_mode=clone:stop_duration={duration_seconds}");
-    read_filtered_clip(name, seconds..seconds + 0.4, &format!("{freeze},{filters}"))
 }
 
 fn find_alert_seconds(frames: Vec<Frame>, kind: ObjectKind) -> Vec<f32> {
@@ -131,9 +125,25 @@ fn car_parked_since_startup_that_pulls_out_slowly_in_the_dark_alerts_once_within
 
 #[test]
 fn car_behind_a_fence_alerts() {
-    let fence = "drawgrid=w=30:h=400:t=3:c=white";
-    let frames = read_filtered_clip("front-gate-white-car", 4.0..13.0, fence);
+    // The bars keep the edges in the car's box unchanged, so only its steady travel confirms it.
+    let fence = "drawgrid=w=24:h=400:t=4:c=black";
+    let frames = read_filtered_clip("north-lot-red-car", 5.0..11.0, fence);
     assert!(!find_alerts(frames, ObjectKind::Vehicle).is_empty());
+}
+
+#[test]
+fn car_that_is_as_faint_as_the_noise_alerts() {
+    let filters = "hue=s=0,lutyuv=y=16+(val-16)*0.04,noise=c0s=4:c0f=t";
+    let frames = read_filtered_clip("front-gate-white-car", 8.0..10.0, filters);
+    assert_eq!(find_alerts(frames, ObjectKind::Vehicle).len(), 1);
+}
+
+#[test]
+fn fixed_figure_in_fog_and_heavy_noise_does_not_alert() {
+    let darkness = "lutyuv=y=16+(val-16)*0.3,noise=c0s=14:c0f=t";
+    let filters = format!("{},{darkness}", add_infrared_fog());
+    let frames = freeze_clip("loading-dock-person", 14.0, 4, &filters);
+    assert_eq!(find_alert_seconds(frames, ObjectKind::Person), [0.0; 0]);
 }
 
 #[test]

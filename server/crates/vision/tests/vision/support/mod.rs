@@ -58,6 +58,12 @@ pub fn render_scene(inputs: &[(&str, Range<f32>)], filter_graph: &str) -> Vec<Fr
     read_frames(command, FRAME_SIZE)
 }
 
+/// The frame at `seconds`, repeated for `duration_seconds`, after the `filters`.
+pub fn freeze_clip(name: &str, seconds: f32, duration_seconds: u32, filters: &str) -> Vec<Frame> {
+    let freeze = format!("trim=end_frame=1,tpad=stop_mode=clone:stop_duration={duration_seconds}");
+    read_filtered_clip(name, seconds..seconds + 0.4, &format!("{freeze},{filters}"))
+}
+
 pub fn read_frame(name: &str, seconds: f32) -> Frame {
     read_clip(name, seconds..seconds + 0.4).remove(0)
 }
