@@ -29,6 +29,7 @@ mod model;
 mod motion;
 mod noise;
 mod observation;
+mod overlaps;
 mod points;
 mod reporting;
 mod scene;

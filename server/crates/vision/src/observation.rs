@@ -10,8 +10,6 @@ const MIN_VEHICLE_MOVING_FRACTION: f32 = 0.2;
 /// The detector scores vehicles lower than people by about this much.
 const VEHICLE_SCORE_OFFSET: f32 = 0.1;
 const MAX_DOUBTFUL_CONFIDENCE: f32 = 0.55;
-/// The fraction of its box that a part of a vehicle has inside the vehicle's box.
-const MIN_VEHICLE_PART_CONTAINMENT: f32 = 0.3;
 
 /// A detection together with the frame in which it was made.
 #[derive(Clone)]
@@ -58,25 +56,4 @@ impl Observation {
     pub fn find_border_edges(&self) -> [bool; 4] {
         find_border_edges(&self.detection.bounding_box, self.frame.size())
     }
-}
-
-/// The model takes the lamps and pillars of a vehicle for people. This drops each doubtful person or
-/// animal that lies on a moving vehicle with a higher confidence, among one frame's `observations`.
-pub fn drop_vehicle_parts(observations: Vec<Observation>) -> Vec<Observation> {
-    let is_vehicle_part = |part: &Observation| {
-        let part_box = &part.detection.bounding_box;
-        !part.is_vehicle()
-            && part.is_doubtful()
-            && observations.iter().any(|other| {
-                other.is_vehicle()
-                    && other.is_moving()
-                    && other.confidence() > part.confidence()
-                    && part_box.fraction_inside(&other.detection.bounding_box)
-                        >= MIN_VEHICLE_PART_CONTAINMENT
-            })
-    };
-    let objects = observations
-        .iter()
-        .filter(|observation| !is_vehicle_part(observation));
-    objects.cloned().collect()
 }

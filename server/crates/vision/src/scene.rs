@@ -11,7 +11,8 @@ use crate::detector::Detector;
 use crate::error::VisionError;
 use crate::frame::{Frame, FrameSize};
 use crate::motion::{MotionDetector, MotionRegion};
-use crate::observation::{Observation, drop_vehicle_parts};
+use crate::observation::Observation;
+use crate::overlaps::resolve_overlaps;
 use crate::search_throttle::SearchThrottle;
 
 /// After a longer gap between frames, or a larger backward clock step, the analysis starts over.
@@ -119,7 +120,7 @@ impl Scene {
             frame: frame.clone(),
             at: *at,
         });
-        Ok(drop_vehicle_parts(observations.collect()))
+        Ok(resolve_overlaps(observations.collect()))
     }
 
     /// Looks for a new object in the frame before, now that its position and size are known. This
