@@ -35,7 +35,7 @@ const VIEWS: [View; 2] = [
 /// A lower score counts as 0.
 const MIN_VIEW_SCORE: f32 = 0.15;
 const MIN_SUBJECT_IOU: f32 = 0.4;
-/// The remaining crops are skipped once the mean score is this far above the `verified` threshold.
+/// The remaining views and crops are skipped once the score is this far above the `verified` threshold.
 const CONCLUSIVE_MARGIN: f32 = 0.15;
 
 struct Thresholds {
@@ -87,13 +87,17 @@ pub fn verify_crops(
     let mut scores = Vec::new();
     for crop in crops {
         scores.push(score_crop(detector, kind, crop)?);
-        if decide_verdict(kind, compute_mean(&scores) - CONCLUSIVE_MARGIN) == Verdict::Verified {
+        if is_conclusive(kind, compute_mean(&scores)) {
             break;
         }
     }
     let score = compute_mean(&scores);
     let verdict = decide_verdict(kind, score);
     Ok(Verification { score, verdict })
+}
+
+fn is_conclusive(kind: ObjectKind, score: f32) -> bool {
+    decide_verdict(kind, score - CONCLUSIVE_MARGIN) == Verdict::Verified
 }
 
 fn decide_verdict(kind: ObjectKind, score: f32) -> Verdict {
@@ -119,9 +123,13 @@ fn score_crop(
     crop: &Crop<'_>,
 ) -> Result<f32, VisionError> {
     let (image, subject) = decode_snapshot(crop.jpeg, crop.bounding_box)?;
-    let scores: Vec<f32> = (VIEWS.iter())
-        .map(|view| score_view(detector, kind, &image, &subject, view))
-        .collect::<Result<_, _>>()?;
+    let mut scores = Vec::new();
+    for view in &VIEWS {
+        scores.push(score_view(detector, kind, &image, &subject, view)?);
+        if is_conclusive(kind, compute_mean(&scores)) {
+            break;
+        }
+    }
     Ok(match kind {
         ObjectKind::Vehicle => scores.into_iter().fold(0.0, f32::max),
         _ => compute_mean(&scores),

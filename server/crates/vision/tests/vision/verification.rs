@@ -66,6 +66,16 @@ fn conclusive_first_crop_skips_the_second() {
 }
 
 #[test]
+fn clear_first_view_skips_the_second() {
+    let jpeg = encode_snapshot(&read_frame("loading-dock-person", 14.0));
+    let crop = Crop {
+        jpeg: &jpeg,
+        bounding_box: WALKER_BOX,
+    };
+    assert_eq!(count_detector_pixels(&[crop]), 160 * 160);
+}
+
+#[test]
 fn first_crop_without_the_subject_does_not_skip_the_second() {
     let jpeg = encode_snapshot(&read_frame("north-lot-empty", 0.0));
     let crop = Crop {
