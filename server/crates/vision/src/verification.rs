@@ -35,7 +35,7 @@ const VIEWS: [View; 2] = [
 /// A lower score counts as 0.
 const MIN_VIEW_SCORE: f32 = 0.15;
 const MIN_SUBJECT_IOU: f32 = 0.4;
-/// The remaining views and crops are skipped once the score is this far above the `verified` threshold.
+/// A score this far above the `verified` threshold skips the remaining views and crops.
 const CONCLUSIVE_MARGIN: f32 = 0.15;
 
 struct Thresholds {
