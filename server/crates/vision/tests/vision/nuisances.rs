@@ -125,6 +125,13 @@ fn car_parked_since_startup_that_pulls_out_slowly_in_the_dark_alerts_once_within
 
 #[test]
 fn car_behind_a_fence_alerts() {
+    let fence = "drawgrid=w=30:h=400:t=3:c=white";
+    let frames = read_filtered_clip("front-gate-white-car", 4.0..13.0, fence);
+    assert!(!find_alerts(frames, ObjectKind::Vehicle).is_empty());
+}
+
+#[test]
+fn car_behind_dense_bars_is_confirmed_by_its_travel() {
     // The bars keep the edges in the car's box unchanged, so only its steady travel confirms it.
     let fence = "drawgrid=w=24:h=400:t=4:c=black";
     let frames = read_filtered_clip("north-lot-red-car", 5.0..11.0, fence);
