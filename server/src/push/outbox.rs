@@ -138,12 +138,12 @@ impl OutboxEntry {
             attempt_delivery(&state, &device, &row.message).await?;
         }
 
-        let remove_entry = |state| self.remove(state, device, row.message.replacement_key);
+        let remove_entry = |state| self.remove_entry(state, device, row.message.replacement_key);
         Ok(state.run_on_write_thread(remove_entry).await?)
     }
 
     /// Also queues the device's next entry with the same `replacement_key`.
-    async fn remove(
+    async fn remove_entry(
         self,
         state: AppState,
         device: PushDevice,
